@@ -1,0 +1,1 @@
+"""League rules as pure functions. No framework imports; the current time is a parameter."""
