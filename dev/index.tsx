@@ -1,0 +1,26 @@
+// Fast Refresh in the browser requires this import to come first.
+import '@expo/metro-runtime';
+
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+
+import { App } from '@/App';
+import type { Services } from '@/services';
+import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { shareText } from '@/services/native/shareText';
+
+import { getDevApiUrl } from './services/apiUrl';
+import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
+import { consoleCrashReporter } from './services/consoleCrashReporter';
+import { logSharedText } from './services/logSharedText';
+
+const isBrowser = Platform.OS === 'web';
+
+const services: Services = {
+  apiUrl: getDevApiUrl(),
+  crashReporter: consoleCrashReporter,
+  DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
+  shareText: isBrowser ? logSharedText : shareText,
+};
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from '@/App';
+import type { Services } from '@/services';
+import { getConfiguredApiUrl } from '@/services/native/apiUrl';
+import { createCrashReporter } from '@/services/native/crashReporter';
+import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { shareText } from '@/services/native/shareText';
+
+const services: Services = {
+  apiUrl: getConfiguredApiUrl(),
+  crashReporter: createCrashReporter(),
+  DateTimePicker,
+  shareText,
+};
+
+registerRootComponent(() => <App services={services} />);

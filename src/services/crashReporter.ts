@@ -1,0 +1,5 @@
+export interface CrashReporter {
+  recordError: (error: Error) => void;
+  /** Attaches `userId` to later reports; `null` detaches it. */
+  setUserId: (userId: string | null) => void;
+}
