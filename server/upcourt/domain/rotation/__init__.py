@@ -1,0 +1,1 @@
+"""The rotation rule: courts that minimise repeated pairs. docs/rotation.md describes the method."""
