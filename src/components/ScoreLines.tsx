@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { createStyles, maxFontScale, spacing } from '@/theme';
+
+import type { CourtSide } from './CourtDiagram';
+import { Row } from './Row';
+import { Text, type TextProps } from './Text';
+
+const setColumnWidth = 22;
+const tiebreakColumnWidth = 36;
+
+type SetScore = Record<CourtSide, number>;
+
+interface ScoreLinesProps {
+  sideAName: string;
+  sideBName: string;
+  sets: readonly SetScore[];
+  /** Points of a match tiebreak, shown in brackets instead of the last set, which is 1–0. */
+  matchTiebreak?: SetScore | null;
+  winner: CourtSide | null;
+  /** The side on the first line. */
+  topSide?: CourtSide;
+}
+
+function getOpponent(side: CourtSide): CourtSide {
+  return side === 'a' ? 'b' : 'a';
+}
+
+function getRegularSets({ sets, matchTiebreak }: ScoreLinesProps): readonly SetScore[] {
+  return matchTiebreak ? sets.slice(0, -1) : sets;
+}
+
+function getEmphasis(hasWon: boolean): Pick<TextProps, 'weight' | 'color'> {
+  return hasWon ? { weight: 'bold' } : { color: 'onSurfaceVariant' };
+}
+
+/** One sentence for screen readers, with scores from the winner's side. */
+function describeResult(props: ScoreLinesProps): string {
+  const { sideAName, sideBName, matchTiebreak, winner } = props;
+  const names = { a: sideAName, b: sideBName };
+  const side = winner ?? 'a';
+  const opponent = getOpponent(side);
+  const parts = [
+    `${names[side]} ${winner ? 'beat' : 'against'} ${names[opponent]}`,
+    ...getRegularSets(props).map((set) => `${set[side]}–${set[opponent]}`),
+  ];
+  if (matchTiebreak) parts.push(`match tiebreak ${matchTiebreak[side]}–${matchTiebreak[opponent]}`);
+  return parts.join(', ');
+}
+
+export function ScoreLines(props: ScoreLinesProps): ReactNode {
+  const { sideAName, sideBName, matchTiebreak, winner, topSide = 'a' } = props;
+  const styles = useStyles();
+  const columnScale = Math.min(useWindowDimensions().fontScale, maxFontScale.content);
+
+  return (
+    <View accessible role="group" aria-label={describeResult(props)} style={styles.lines}>
+      {[topSide, getOpponent(topSide)].map((side) => (
+        <Row key={side} gap="xs">
+          <Text variant="bodySmall" {...getEmphasis(side === winner)} style={styles.name}>
+            {side === 'a' ? sideAName : sideBName}
+          </Text>
+          {getRegularSets(props).map((set, index) => (
+            <Text
+              key={index}
+              tabular
+              align="center"
+              {...getEmphasis(set[side] > set[getOpponent(side)])}
+              style={{ width: setColumnWidth * columnScale }}
+            >
+              {set[side]}
+            </Text>
+          ))}
+          {matchTiebreak && (
+            <Text
+              variant="bodySmall"
+              tabular
+              align="center"
+              {...getEmphasis(side === winner)}
+              style={{ width: tiebreakColumnWidth * columnScale }}
+            >{`[${matchTiebreak[side]}]`}</Text>
+          )}
+        </Row>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  lines: { gap: spacing.xs },
+  name: { flex: 1 },
+}));

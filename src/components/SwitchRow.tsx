@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native-paper';
+
+import { spacing } from '@/theme';
+
+import { ListRow, type ListRowProps } from './ListRow';
+
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+  value: boolean;
+  onChange: (value: boolean) => void;
+}
+
+export function SwitchRow({
+  title,
+  subtitle,
+  icon,
+  disabled,
+  value,
+  onChange,
+}: SwitchRowProps): ReactNode {
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      icon={icon}
+      trailing={
+        <Switch
+          aria-label={title}
+          hitSlop={spacing.md}
+          disabled={disabled}
+          value={value}
+          onValueChange={onChange}
+        />
+      }
+    />
+  );
+}
