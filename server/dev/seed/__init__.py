@@ -1,0 +1,1 @@
+"""Demo data, created through the services and dated from today."""

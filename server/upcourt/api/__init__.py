@@ -1,0 +1,1 @@
+"""The HTTP layer: authentication, authorization, routes and error replies."""

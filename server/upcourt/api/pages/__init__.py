@@ -1,0 +1,1 @@
+"""Web pages for people who follow a link without the app."""

@@ -1,0 +1,22 @@
+from http import HTTPStatus
+
+from fastapi.responses import HTMLResponse
+
+from upcourt.services.templating import render_template
+
+# Page addresses contain tokens: keep them out of caches, referrers, frames and search engines.
+PAGE_HEADERS = {
+    "Cache-Control": "no-store",
+    "Content-Security-Policy": (
+        "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
+    ),
+    "Referrer-Policy": "no-referrer",
+    "X-Robots-Tag": "noindex, nofollow",
+}
+
+
+def render_page(
+    template_stem: str, status: HTTPStatus = HTTPStatus.OK, **values: object
+) -> HTMLResponse:
+    html = render_template(f"pages/{template_stem}.html", **values)
+    return HTMLResponse(html, status, PAGE_HEADERS)

@@ -1,0 +1,61 @@
+from fastapi import APIRouter
+from fastapi.routing import APIRoute
+
+from upcourt.api.pages import account_deletion, email_actions, invites
+from upcourt.api.routes import (
+    auth,
+    chat,
+    courts,
+    events,
+    groups,
+    health,
+    home,
+    invitations,
+    me,
+    members,
+    moderation,
+    notifications,
+    records,
+    results,
+    rsvps,
+    series,
+    socket,
+    standings,
+    venues,
+)
+from upcourt.schemas.base import ErrorResponse
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return route.name
+
+
+router = APIRouter(
+    generate_unique_id_function=get_operation_id,
+    responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+)
+for module in (
+    health,
+    auth,
+    me,
+    groups,
+    members,
+    invitations,
+    venues,
+    home,
+    series,
+    events,
+    rsvps,
+    courts,
+    results,
+    standings,
+    records,
+    notifications,
+    chat,
+    moderation,
+    socket,
+    account_deletion,
+    email_actions,
+    invites,
+):
+    router.include_router(module.router)

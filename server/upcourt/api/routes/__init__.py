@@ -1,0 +1,1 @@
+"""A route authorizes the caller, calls one service function and returns its result."""

@@ -1,0 +1,22 @@
+from fastapi import APIRouter
+
+from upcourt.api.authorization import EventForMember
+from upcourt.api.dependencies import ConfirmedCaller, RequestContext
+from upcourt.schemas.rsvps import AdvanceRsvpRequest, AdvanceRsvpResponse, RsvpRequest, RsvpStatus
+from upcourt.services.schedule import rsvps
+
+router = APIRouter(tags=["rsvps"])
+
+
+@router.put("/events/{event_id}/rsvp")
+async def answer_event(
+    body: RsvpRequest, access: EventForMember, context: RequestContext
+) -> RsvpStatus:
+    return await rsvps.answer_event(context, access.resource, access.member, body)
+
+
+@router.post("/rsvps/advance")
+async def answer_in_advance(
+    body: AdvanceRsvpRequest, caller: ConfirmedCaller, context: RequestContext
+) -> AdvanceRsvpResponse:
+    return await rsvps.answer_in_advance(context, caller.user_id, body)

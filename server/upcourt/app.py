@@ -1,0 +1,28 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from upcourt.api.error_handlers import register_error_handlers
+from upcourt.api.router import router
+from upcourt.jobs.scheduler import run_scheduler
+from upcourt.services.runtime import Runtime
+
+API_TITLE = "Upcourt API"
+API_VERSION = "1.0.0"
+
+
+def create_app(runtime: Runtime) -> FastAPI:
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        with run_scheduler(runtime):
+            yield
+        await runtime.close_connections()
+
+    app = FastAPI(
+        title=API_TITLE, version=API_VERSION, lifespan=lifespan, docs_url=None, redoc_url=None
+    )
+    app.state.runtime = runtime
+    register_error_handlers(app)
+    app.include_router(router)
+    return app

@@ -1,0 +1,1 @@
+"""Interfaces to everything outside the process, with their production implementations."""

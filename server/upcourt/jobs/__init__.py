@@ -1,0 +1,1 @@
+"""Background jobs. Each is safe to run in several processes at once."""

@@ -1,0 +1,27 @@
+"""SQLAlchemy models. Importing the package registers every table in `Base.metadata`."""
+
+from upcourt.models import (
+    accounts,
+    chat,
+    courts,
+    events,
+    groups,
+    invitations,
+    notifications,
+    results,
+    series,
+)
+from upcourt.models.base import Base
+
+__all__ = [
+    "Base",
+    "accounts",
+    "chat",
+    "courts",
+    "events",
+    "groups",
+    "invitations",
+    "notifications",
+    "results",
+    "series",
+]

@@ -1,0 +1,1 @@
+"""Email invitations to a group."""

@@ -1,0 +1,56 @@
+"""The base class and the field types that several schemas share."""
+
+import unicodedata
+from typing import Annotated
+
+from email_validator import EmailNotValidError, validate_email
+from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field
+from pydantic.alias_generators import to_camel
+
+
+class Schema(BaseModel):
+    model_config = ConfigDict(
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        from_attributes=True,
+        allow_inf_nan=False,
+    )
+
+
+def normalize_single_line(value: object) -> object:
+    """Replace each run of whitespace and control characters with one space, and trim."""
+    if not isinstance(value, str):
+        return value
+    characters = (" " if unicodedata.category(char) == "Cc" else char for char in value)
+    return " ".join("".join(characters).split())
+
+
+def normalize_email(value: str) -> str:
+    try:
+        return validate_email(value.strip().lower(), check_deliverability=False).normalized
+    except EmailNotValidError as error:
+        raise ValueError("Enter a valid email address.") from error
+
+
+SingleLine = BeforeValidator(normalize_single_line)
+
+# The upper bound is the largest integer that JavaScript represents exactly.
+RowId = Annotated[int, Field(ge=1, le=2**53 - 1)]
+ClientId = Annotated[str, Field(min_length=1, max_length=64)]
+EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
+DisplayName = Annotated[str, Field(min_length=1, max_length=40), SingleLine]
+Name = Annotated[str, Field(min_length=1, max_length=60), SingleLine]
+Reason = Annotated[str, Field(min_length=1, max_length=200), SingleLine]
+CourtCount = Annotated[int, Field(ge=1, le=40)]
+
+
+class MemberSummary(Schema):
+    id: int
+    display_name: str
+
+
+class ErrorResponse(Schema):
+    code: str
+    message: str
+    fields: dict[str, str] | None = None

@@ -1,0 +1,1 @@
+"""Sign-up, sign-in and everything else about one user."""

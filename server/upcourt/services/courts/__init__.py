@@ -1,0 +1,1 @@
+"""Court drafts, their publication and the published slots."""

@@ -1,0 +1,56 @@
+"""Queries for the court rows of an event."""
+
+from collections.abc import Iterable, Sequence
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from upcourt.domain.courts import Court
+from upcourt.domain.enums import CourtSide, EventState, ResultState
+from upcourt.models.courts import CourtAssignment, Slot
+from upcourt.models.events import Event
+from upcourt.models.results import Result
+from upcourt.services.context import Context
+
+
+async def load_assignments(context: Context, event: Event) -> Sequence[CourtAssignment]:
+    """Return the courts of `event` in order, with their published slots."""
+    assignments = await context.db.scalars(
+        select(CourtAssignment)
+        .where(CourtAssignment.event_id == event.id)
+        .order_by(CourtAssignment.court_number)
+        .options(joinedload(CourtAssignment.slots))
+    )
+    return assignments.unique().all()
+
+
+async def load_result_states(context: Context, event: Event) -> dict[int, ResultState]:
+    """Map the court number of each court with a pending or approved result to that state.
+
+    Such a court is locked: its slots never change.
+    """
+    rows = await context.db.execute(
+        select(CourtAssignment.court_number, Result.state)
+        .join(Result)
+        .where(CourtAssignment.event_id == event.id, Result.state != ResultState.REJECTED)
+    )
+    return dict(rows.all())
+
+
+async def update_event_state(context: Context, event: Event) -> None:
+    """A published event is `played` when every full court has an approved result."""
+    result_states = await load_result_states(context, event)
+    full_court_states = {
+        result_states.get(assignment.court_number)
+        for assignment in await load_assignments(context, event)
+        if build_court(assignment.slots).is_full(event.series.play_type)
+    }
+    is_played = full_court_states == {ResultState.APPROVED}
+    event.state = EventState.PLAYED if is_played else EventState.ASSIGNED
+
+
+def build_court(slots: Iterable[Slot]) -> Court:
+    sides: dict[CourtSide, list[int]] = {CourtSide.A: [], CourtSide.B: []}
+    for slot in slots:
+        sides[slot.side].append(slot.member_id)
+    return Court(side_a=tuple(sides[CourtSide.A]), side_b=tuple(sides[CourtSide.B]))

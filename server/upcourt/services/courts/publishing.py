@@ -1,0 +1,140 @@
+"""Turns the draft of an event into its published courts."""
+
+from sqlalchemy.dialects.mysql import insert
+
+from upcourt.domain.enums import CourtSide, RsvpAnswer
+from upcourt.errors import ConflictError
+from upcourt.models.events import Event, Rsvp
+from upcourt.models.notifications import NotificationKind
+from upcourt.schemas.courts import CourtDraft
+from upcourt.services.context import Context
+from upcourt.services.courts.assignments import build_court, update_event_state
+from upcourt.services.courts.drafts import delete_draft, get_draft, load_draft_layout, lock_courts
+from upcourt.services.courts.planning import (
+    CourtLayout,
+    PlanningData,
+    list_member_ids,
+    load_planning_data,
+)
+from upcourt.services.courts.spots import build_slot, fill_open_slots
+from upcourt.services.notifications.queue import notify_members
+from upcourt.services.results.standings_cache import rebuild_standings
+
+# A court number, and the two sides in any order.
+Matchup = tuple[int, set[frozenset[int]]]
+
+
+async def publish_draft(context: Context, event: Event, version: int) -> CourtDraft:
+    await lock_courts(context, event, version)
+    planning = await load_planning_data(context, event)
+    layout = await load_draft_layout(context, planning)
+    member_ids = list_member_ids(layout)
+    if not event.has_draft or not member_ids:
+        raise ConflictError("draft_empty", "Put players on a court before you publish.")
+
+    current_time = context.get_current_time()
+    if current_time < event.starts_at:
+        _check_members_are_in(planning, member_ids)
+    else:
+        await _record_attendance(context, planning, member_ids)
+
+    previous_layout = planning.get_published_layout()
+    await _replace_slots(context, planning, layout)
+    await delete_draft(context, event)
+    event.published_at = current_time
+    event.subs_opened_at = event.subs_opened_at or current_time
+    await fill_open_slots(context, event)
+    await update_event_state(context, event)
+    if planning.locked_courts:
+        await rebuild_standings(context, event.series)
+    if current_time < event.ends_at:
+        await _notify_affected_members(context, planning, previous_layout)
+    context.mark_group_changed(event.group_id)
+    return await get_draft(context, event)
+
+
+def _check_members_are_in(planning: PlanningData, member_ids: list[int]) -> None:
+    lineup = planning.lineup
+    allowed_ids = {*lineup.playing, *lineup.waitlisted, *list_member_ids(planning.locked_courts)}
+    names = [
+        planning.members[member_id].display_name
+        for member_id in member_ids
+        if member_id not in allowed_ids
+    ]
+    if names:
+        verb = "is" if len(names) == 1 else "are"
+        message = f"{', '.join(names)} {verb} no longer In. Take them off court to publish."
+        raise ConflictError("player_not_in", message)
+
+
+async def _record_attendance(
+    context: Context, planning: PlanningData, member_ids: list[int]
+) -> None:
+    """Set the active members among `member_ids` to In, whatever they answered before the start."""
+    current_time = context.get_current_time()
+    rows = [
+        {
+            "event_id": planning.event.id,
+            "member_id": member_id,
+            "answer": RsvpAnswer.IN,
+            "is_advance": False,
+            "answered_at": current_time,
+            "submitted_at": current_time,
+        }
+        for member_id in member_ids
+        if planning.members[member_id].removed_at is None
+    ]
+    if rows:
+        await context.db.execute(
+            insert(Rsvp).values(rows).on_duplicate_key_update(answer=RsvpAnswer.IN)
+        )
+
+
+async def _replace_slots(context: Context, planning: PlanningData, layout: CourtLayout) -> None:
+    changed_assignments = [
+        assignment
+        for court_number, assignment in planning.assignments.items()
+        if build_court(assignment.slots) != layout.get(court_number)
+    ]
+    previous_slots = {
+        slot.member_id: slot for assignment in changed_assignments for slot in assignment.slots
+    }
+    for assignment in changed_assignments:
+        assignment.slots = []
+        assignment.published_at = context.get_current_time()
+    # Deletes must reach the database first: a member has at most one slot per event.
+    await context.db.flush()
+
+    for assignment in changed_assignments:
+        court = layout.get(assignment.court_number)
+        for side in CourtSide:
+            for member_id in court.get_side(side) if court else ():
+                slot = build_slot(planning.event, side, planning.members[member_id])
+                if previous_slot := previous_slots.get(member_id):
+                    slot.is_sub = previous_slot.is_sub
+                    slot.counts_in_standings = previous_slot.counts_in_standings
+                assignment.slots.append(slot)
+
+
+async def _notify_affected_members(
+    context: Context, planning: PlanningData, previous_layout: CourtLayout
+) -> None:
+    previous_matchups = _map_matchups(previous_layout)
+    matchups = _map_matchups(planning.get_published_layout())
+    changed_ids = [
+        member_id
+        for member_id in matchups
+        if matchups[member_id] != previous_matchups.get(member_id)
+    ]
+    dropped_ids = previous_matchups.keys() - matchups.keys()
+    event_id = planning.event.id
+    await notify_members(context, NotificationKind.COURTS_PUBLISHED, changed_ids, event_id=event_id)
+    await notify_members(context, NotificationKind.SPOT_LOST, dropped_ids, event_id=event_id)
+
+
+def _map_matchups(layout: CourtLayout) -> dict[int, Matchup]:
+    return {
+        member_id: (court_number, {frozenset(court.side_a), frozenset(court.side_b)})
+        for court_number, court in layout.items()
+        for member_id in court.member_ids
+    }

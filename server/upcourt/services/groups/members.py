@@ -1,0 +1,28 @@
+"""Queries for the active members of a group."""
+
+from collections.abc import Sequence
+
+from sqlalchemy import ColumnElement, and_, select
+
+from upcourt.domain.enums import Role
+from upcourt.models.groups import Membership
+from upcourt.services.context import Context
+
+
+def is_active_member_of(group_id: int) -> ColumnElement[bool]:
+    return and_(Membership.group_id == group_id, Membership.removed_at.is_(None))
+
+
+async def load_active_members(context: Context, group_id: int) -> Sequence[Membership]:
+    members = await context.db.scalars(select(Membership).where(is_active_member_of(group_id)))
+    return members.all()
+
+
+async def load_captain_ids(context: Context, group_id: int) -> set[int]:
+    return set(
+        await context.db.scalars(
+            select(Membership.id).where(
+                is_active_member_of(group_id), Membership.role == Role.CAPTAIN
+            )
+        )
+    )

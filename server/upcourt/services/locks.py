@@ -1,0 +1,41 @@
+"""Row locks. To avoid deadlocks, acquire them in this order: series, group, events by id."""
+
+from sqlalchemy import select
+
+from upcourt.models.events import Event
+from upcourt.models.groups import Group
+from upcourt.models.series import Series
+from upcourt.services.context import Context
+
+
+async def lock_group(context: Context, group_id: int) -> Group:
+    """Serialize changes to the roster of `group_id`, which every series' standings depend on.
+
+    The series come first, because inserting a row takes a shared lock on the group it references.
+    """
+    await context.db.execute(
+        select(Series.name).where(Series.group_id == group_id).order_by(Series.id).with_for_update()
+    )
+    return await context.db.get_one(Group, group_id, with_for_update=True)
+
+
+async def lock_series(context: Context, series: Series) -> None:
+    """Serialize changes to the settings and the standings of `series`."""
+    await _lock_and_reload(context, series)
+
+
+async def lock_event(context: Context, event: Event) -> None:
+    """Serialize changes to the RSVPs, courts and results of `event`."""
+    await _lock_and_reload(context, event)
+
+
+async def lock_series_and_event(context: Context, event: Event) -> None:
+    await lock_series(context, event.series)
+    await lock_event(context, event)
+
+
+async def _lock_and_reload(context: Context, row: Series | Event) -> None:
+    # A refresh discards unflushed changes. Naming the columns keeps loaded relationships.
+    await context.db.flush()
+    column_names = row.__table__.columns.keys()
+    await context.db.refresh(row, column_names, with_for_update=True)

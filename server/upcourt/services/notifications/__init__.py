@@ -1,0 +1,1 @@
+"""Queueing, rendering and sending of pushes and emails."""

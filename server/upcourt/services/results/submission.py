@@ -1,0 +1,130 @@
+"""Submitting the score of a court."""
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from upcourt.domain.courts import Court
+from upcourt.domain.enums import ResultState
+from upcourt.domain.score import ScoreError, SetScore, validate_score
+from upcourt.errors import ConflictError, ForbiddenError, InvalidFieldError
+from upcourt.models.courts import CourtAssignment, CourtSlot
+from upcourt.models.events import Event
+from upcourt.models.groups import Membership
+from upcourt.models.notifications import NotificationKind
+from upcourt.models.results import Result
+from upcourt.schemas.results import ResultResponse, ScoreRequest, SubmitResultRequest
+from upcourt.services.access import load_access
+from upcourt.services.context import Context
+from upcourt.services.courts.assignments import build_court
+from upcourt.services.groups.members import load_captain_ids
+from upcourt.services.locks import lock_series_and_event
+from upcourt.services.notifications.queue import notify_members
+from upcourt.services.schedule.event_checks import check_not_cancelled
+from upcourt.services.schedule.series_status import update_series_status
+
+
+async def submit_result(
+    context: Context, user_id: int, request: SubmitResultRequest
+) -> ResultResponse:
+    with_event = joinedload(CourtAssignment.event).joinedload(Event.series)
+    access = await load_access(context, CourtAssignment, request.assignment_id, user_id, with_event)
+    assignment, member, event = access.resource, access.member, access.resource.event
+    await lock_series_and_event(context, event)
+
+    stored_results = await _load_results(context, assignment.id)
+    for stored in stored_results:
+        if stored.client_id == request.client_id:
+            return ResultResponse.model_validate(stored)
+
+    check_not_cancelled(event)
+    _check_court(await load_court(context, assignment.id), event, member, request)
+    result = build_pending_result(context, assignment, member, request)
+    for stored in stored_results:
+        if stored.state is ResultState.REJECTED:
+            continue
+        if _has_same_score(stored, result):
+            return ResultResponse.model_validate(stored)
+        _replace_result(context, stored, member)
+
+    context.db.add(result)
+    await update_series_status(context, event.series)
+    await notify_members(
+        context,
+        NotificationKind.RESULT_SUBMITTED,
+        await load_captain_ids(context, event.group_id) - {member.id},
+        event_id=event.id,
+        result_id=result.id,
+    )
+    context.mark_group_changed(event.group_id)
+    return ResultResponse.model_validate(result)
+
+
+def build_pending_result(
+    context: Context, assignment: CourtAssignment, member: Membership, request: ScoreRequest
+) -> Result:
+    try:
+        validate_score([SetScore(games.a, games.b) for games in request.sets])
+    except ScoreError as error:
+        raise InvalidFieldError("sets", str(error)) from error
+    return Result(
+        group_id=assignment.group_id,
+        assignment_id=assignment.id,
+        sets=[games.model_dump() for games in request.sets],
+        tiebreak=request.tiebreak.model_dump() if request.tiebreak else None,
+        outcome=request.outcome,
+        state=ResultState.PENDING,
+        client_id=request.client_id,
+        submitted_by=member,
+        submitted_at=context.get_current_time(),
+    )
+
+
+async def load_court(context: Context, assignment_id: int) -> Court:
+    return build_court(
+        await context.db.scalars(select(CourtSlot).where(CourtSlot.assignment_id == assignment_id))
+    )
+
+
+async def _load_results(context: Context, assignment_id: int) -> list[Result]:
+    return list(
+        await context.db.scalars(
+            select(Result)
+            .where(Result.assignment_id == assignment_id)
+            .options(joinedload(Result.submitted_by))
+        )
+    )
+
+
+def _check_court(
+    court: Court, event: Event, member: Membership, request: SubmitResultRequest
+) -> None:
+    if set(court.side_a) != set(request.side_a) or set(court.side_b) != set(request.side_b):
+        raise ConflictError("court_changed", "The players on this court have changed.")
+    if not member.is_captain and member.id not in court.member_ids:
+        raise ForbiddenError(
+            "not_on_court", "Only this court’s players or a captain can enter its score."
+        )
+    if not court.is_full(event.series.play_type):
+        raise ConflictError(
+            "court_incomplete", "This court is short of players, so it has no score."
+        )
+
+
+def _has_same_score(first: Result, second: Result) -> bool:
+    return (
+        first.sets == second.sets
+        and first.tiebreak == second.tiebreak
+        and first.outcome is second.outcome
+    )
+
+
+def _replace_result(context: Context, stored: Result, member: Membership) -> None:
+    """Reject `stored` in favor of a new score, which only its submitter may do while pending."""
+    if stored.state is ResultState.APPROVED or stored.submitted_by_id != member.id:
+        score = " ".join(f"{games['a']}–{games['b']}" for games in stored.sets)
+        message = f"{stored.submitted_by.display_name} already entered {score} for this court."
+        raise ConflictError("result_exists", message)
+    stored.state = ResultState.REJECTED
+    stored.reject_reason = "Replaced with a new score."
+    stored.decided_by_id = member.id
+    stored.decided_at = context.get_current_time()

@@ -1,0 +1,1 @@
+"""Series, events, RSVPs and the waitlist."""

@@ -1,0 +1,15 @@
+from datetime import datetime
+
+from upcourt.domain.enums import EventState
+from upcourt.errors import ConflictError
+from upcourt.models.events import Event
+
+
+def check_not_cancelled(event: Event) -> None:
+    if event.state is EventState.CANCELLED:
+        raise ConflictError("event_cancelled", "This event was cancelled.")
+
+
+def check_not_started(event: Event, current_time: datetime) -> None:
+    if current_time >= event.starts_at:
+        raise ConflictError("event_started", "This event has already started.")

@@ -1,0 +1,59 @@
+"""One event with everyone's RSVP, its published courts and their results."""
+
+from collections import Counter
+
+from sqlalchemy import and_, select
+
+from upcourt.domain.enums import RsvpAnswer
+from upcourt.domain.names import normalize_name
+from upcourt.models.events import Event, Rsvp
+from upcourt.models.groups import Membership
+from upcourt.schemas.events import Attendee, EventDetail, PublishedCourt
+from upcourt.services.context import Context
+from upcourt.services.courts.published_courts import list_published_courts
+from upcourt.services.groups.members import is_active_member_of
+from upcourt.services.schedule.event_summaries import build_event_summary, build_rsvp_status
+from upcourt.services.schedule.lineups import load_lineup
+
+
+async def get_event_detail(context: Context, event: Event, member: Membership) -> EventDetail:
+    courts = await list_published_courts(context, event)
+    attendees = await _list_attendees(context, event, courts)
+    rsvps = {attendee.id: attendee.rsvp for attendee in attendees}
+    answer_counts = Counter(rsvp.answer for rsvp in rsvps.values())
+    return EventDetail(
+        **dict(build_event_summary(event, rsvps[member.id])),
+        in_count=answer_counts[RsvpAnswer.IN],
+        out_count=answer_counts[RsvpAnswer.OUT],
+        no_answer_count=answer_counts[RsvpAnswer.NONE],
+        attendees=attendees,
+        courts=courts,
+    )
+
+
+async def _list_attendees(
+    context: Context, event: Event, courts: list[PublishedCourt]
+) -> list[Attendee]:
+    lineup = await load_lineup(context, event)
+    court_numbers = {player.id: court.court_number for court in courts for player in court.players}
+    rows = await context.db.execute(
+        select(Membership.id, Membership.display_name, Membership.is_sub, Rsvp.answer)
+        .outerjoin(Rsvp, and_(Rsvp.member_id == Membership.id, Rsvp.event_id == event.id))
+        .where(is_active_member_of(event.group_id))
+    )
+    attendees = [
+        Attendee(
+            id=member_id,
+            display_name=display_name,
+            is_sub=is_sub,
+            rsvp=build_rsvp_status(member_id, answer, court_numbers.get(member_id), lineup),
+        )
+        for member_id, display_name, is_sub, answer in rows
+    ]
+    queue = lineup.playing + lineup.waitlisted + lineup.standby
+    queue_indexes = {member_id: index for index, member_id in enumerate(queue)}
+
+    def get_sort_key(attendee: Attendee) -> tuple[int, str]:
+        return queue_indexes.get(attendee.id, len(queue)), normalize_name(attendee.display_name)
+
+    return sorted(attendees, key=get_sort_key)

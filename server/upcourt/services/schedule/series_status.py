@@ -1,0 +1,56 @@
+"""A series is finished when its last event has ended and no result is pending."""
+
+from datetime import datetime
+
+from sqlalchemy import ColumnElement, exists, or_, select
+
+from upcourt.domain.enums import EventState, ResultState, SeriesStatus
+from upcourt.models.courts import CourtAssignment
+from upcourt.models.events import Event
+from upcourt.models.results import Result
+from upcourt.models.series import Series
+from upcourt.services.context import Context, open_transaction
+from upcourt.services.runtime import Runtime
+
+
+async def update_series_status(context: Context, series: Series) -> None:
+    """Call after a change to the events or results of `series`, with its lock held."""
+    has_open_items = await context.db.scalar(
+        select(_has_open_items(context.get_current_time())).where(Series.id == series.id)
+    )
+    is_active = has_open_items and not series.is_finished_by_captain
+    series.status = SeriesStatus.ACTIVE if is_active else SeriesStatus.FINISHED
+
+
+async def finish_ended_series(runtime: Runtime) -> None:
+    async with open_transaction(runtime) as context:
+        series_ids = await context.db.scalars(
+            select(Series.id).where(
+                Series.status == SeriesStatus.ACTIVE, ~_has_open_items(context.get_current_time())
+            )
+        )
+    for series_id in series_ids:
+        async with open_transaction(runtime) as context:
+            if series := await context.db.get(Series, series_id, with_for_update=True):
+                await update_series_status(context, series)
+                context.mark_group_changed(series.group_id)
+
+
+def _has_open_items(current_time: datetime) -> ColumnElement[bool]:
+    has_future_event = exists().where(
+        Event.series_id == Series.id,
+        Event.state != EventState.CANCELLED,
+        Event.ends_at > current_time,
+    )
+    has_pending_result = (
+        select(Result.id)
+        .join(Result.assignment)
+        .join(CourtAssignment.event)
+        .where(
+            Result.group_id == Series.group_id,
+            Result.state == ResultState.PENDING,
+            Event.series_id == Series.id,
+        )
+        .exists()
+    )
+    return or_(has_future_event, has_pending_result)

@@ -1,0 +1,14 @@
+"""Settings that every entry point needs, read from environment variables."""
+
+from pydantic import Field, HttpUrl, SecretStr
+from pydantic_settings import BaseSettings
+
+
+class Settings(BaseSettings):
+    database_url: str
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: HttpUrl
+    password_hash_rounds: int = Field(default=12, ge=4, le=31)
+
+    def build_public_url(self, path: str) -> str:
+        return str(self.public_url).rstrip("/") + path
