@@ -9,6 +9,19 @@ function getAssetPath(fileName: string): string {
   return path.join(__dirname, 'assets', fileName);
 }
 
+const iosFirebaseFile = process.env.UPCOURT_GOOGLE_SERVICES_PLIST;
+const androidFirebaseFile = process.env.UPCOURT_GOOGLE_SERVICES_JSON;
+
+// Prebuild fails when the Firebase plugins are listed without their configuration files.
+const firebasePlugins =
+  iosFirebaseFile || androidFirebaseFile
+    ? [
+        path.join(__dirname, 'plugins/withFirebaseStartup.js'),
+        '@react-native-firebase/app',
+        '@react-native-firebase/crashlytics',
+      ]
+    : [];
+
 const config: ExpoConfig = {
   name: 'Upcourt',
   slug: 'upcourt',
@@ -20,10 +33,12 @@ const config: ExpoConfig = {
   icon: getAssetPath('icon.png'),
   ios: {
     bundleIdentifier: 'app.upcourt',
+    googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: 'app.upcourt',
+    googleServicesFile: androidFirebaseFile,
     // App storage holds the session token, which must not be restored on another device.
     allowBackup: false,
     adaptiveIcon: {
@@ -48,6 +63,9 @@ const config: ExpoConfig = {
       'expo-notifications',
       { icon: getAssetPath('notification-icon.png'), color: nativeColors.notificationTint },
     ],
+    // React Native Firebase links its iOS SDK through Swift Package Manager.
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ...firebasePlugins,
   ],
   extra: { apiUrl: process.env.UPCOURT_API_URL },
 };
