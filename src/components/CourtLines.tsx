@@ -8,7 +8,7 @@ import { useTheme } from '@/theme';
 const courtPath = 'M0 0H110V238H0ZM14 0V238M96 0V238M14 55H96M14 183H96M55 55V183M0 119H110';
 
 const layouts = {
-  card: { viewBox: '0 0 358 240', transform: 'translate(292 -50) rotate(24) scale(1.5)' },
+  card: { viewBox: '0 0 358 240', transform: 'translate(318 -50) rotate(24) scale(1.5)' },
   screen: { viewBox: '0 0 390 844', transform: 'translate(236 -62) rotate(24) scale(3.4)' },
 };
 

@@ -60,7 +60,8 @@ const useStyles = createStyles(({ colors }) => ({
   centerLine: { borderTopWidth: lineWidth, borderColor: colors.onCourt },
   net: {
     position: 'absolute',
-    alignSelf: 'center',
+    left: '50%',
+    marginLeft: -1.5,
     top: -5,
     bottom: -5,
     width: 3,

@@ -17,7 +17,7 @@ interface ScoreLinesProps {
   sideBName: string;
   sets: readonly SetScore[];
   /** Points of a match tiebreak, shown in brackets instead of the last set, which is 1–0. */
-  matchTiebreak?: SetScore | null;
+  tiebreak?: SetScore | null;
   winner: CourtSide | null;
   /** The side on the first line. */
   topSide?: CourtSide;
@@ -27,8 +27,8 @@ function getOpponent(side: CourtSide): CourtSide {
   return side === 'a' ? 'b' : 'a';
 }
 
-function getRegularSets({ sets, matchTiebreak }: ScoreLinesProps): readonly SetScore[] {
-  return matchTiebreak ? sets.slice(0, -1) : sets;
+function getRegularSets({ sets, tiebreak }: ScoreLinesProps): readonly SetScore[] {
+  return tiebreak ? sets.slice(0, -1) : sets;
 }
 
 function getEmphasis(hasWon: boolean): Pick<TextProps, 'weight' | 'color'> {
@@ -37,7 +37,7 @@ function getEmphasis(hasWon: boolean): Pick<TextProps, 'weight' | 'color'> {
 
 /** One sentence for screen readers, with scores from the winner's side. */
 function describeResult(props: ScoreLinesProps): string {
-  const { sideAName, sideBName, matchTiebreak, winner } = props;
+  const { sideAName, sideBName, tiebreak, winner } = props;
   const names = { a: sideAName, b: sideBName };
   const side = winner ?? 'a';
   const opponent = getOpponent(side);
@@ -45,12 +45,12 @@ function describeResult(props: ScoreLinesProps): string {
     `${names[side]} ${winner ? 'beat' : 'against'} ${names[opponent]}`,
     ...getRegularSets(props).map((set) => `${set[side]}–${set[opponent]}`),
   ];
-  if (matchTiebreak) parts.push(`match tiebreak ${matchTiebreak[side]}–${matchTiebreak[opponent]}`);
+  if (tiebreak) parts.push(`match tiebreak ${tiebreak[side]}–${tiebreak[opponent]}`);
   return parts.join(', ');
 }
 
 export function ScoreLines(props: ScoreLinesProps): ReactNode {
-  const { sideAName, sideBName, matchTiebreak, winner, topSide = 'a' } = props;
+  const { sideAName, sideBName, tiebreak, winner, topSide = 'a' } = props;
   const styles = useStyles();
   const columnScale = Math.min(useWindowDimensions().fontScale, maxFontScale.content);
 
@@ -72,14 +72,14 @@ export function ScoreLines(props: ScoreLinesProps): ReactNode {
               {set[side]}
             </Text>
           ))}
-          {matchTiebreak && (
+          {tiebreak && (
             <Text
               variant="bodySmall"
               tabular
               align="center"
               {...getEmphasis(side === winner)}
               style={{ width: tiebreakColumnWidth * columnScale }}
-            >{`[${matchTiebreak[side]}]`}</Text>
+            >{`[${tiebreak[side]}]`}</Text>
           )}
         </Row>
       ))}

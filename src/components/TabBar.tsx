@@ -49,7 +49,7 @@ export function TabBar({
           const badgeCount = Number(tabBarBadge);
           const icon = icons[route.name];
           const isSelected = index === state.index;
-          const color = isSelected ? 'accent' : 'onHeroVariant';
+          const color = isSelected ? 'accent' : 'onTabBar';
           return (
             <Touchable
               key={route.key}

@@ -5,7 +5,6 @@ const brandColors = {
   heroStart: '#014d24',
   heroEnd: '#008236',
   onHero: '#ffffff',
-  onHeroVariant: '#dcfce7',
   heroControl: '#ffffff',
   onHeroControl: '#016630',
   heroTranslucent: '#ffffff14',
@@ -13,12 +12,13 @@ const brandColors = {
   heroTrack: '#ffffff38',
   tabBarStart: '#00752f',
   tabBarEnd: '#016630',
+  onTabBar: '#dcfce7',
   padelCourt: '#1d5fb8',
   tennisCourt: '#2e7d4f',
   onCourt: '#ffffff',
   courtChip: '#ffffff',
   onCourtChip: '#0a0a0a',
-  courtOpenSpot: '#00000038',
+  courtOpenSpot: '#00000066',
   transparent: 'transparent',
 };
 

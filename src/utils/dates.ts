@@ -6,9 +6,9 @@ import { uses24HourClock, usesMonthFirstDates } from './deviceLocale';
 /** A `Date`, an ISO 8601 timestamp with an offset, or milliseconds since the epoch. */
 export type Instant = Date | string | number;
 
-/** "19:00" or "7:00 PM". */
+/** "19:00" or "7:00 PM", with a no-break space. */
 export function formatTime(instant: Instant): string {
-  return format(instant, uses24HourClock() ? 'HH:mm' : 'h:mm a');
+  return format(instant, uses24HourClock() ? 'HH:mm' : 'h:mm\u00a0a');
 }
 
 /** "12 Jan" or "Jan 12". */

@@ -1,0 +1,38 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+
+import { BottomSheet } from './BottomSheet';
+import { UiProvider } from './UiProvider';
+
+jest.useFakeTimers();
+afterEach(() => jest.restoreAllMocks());
+
+async function renderClosingSheet() {
+  await render(<BottomSheet visible title="Ana Ruiz" onClose={jest.fn()} />, {
+    wrapper: UiProvider,
+  });
+  await screen.rerender(<BottomSheet visible={false} title="" onClose={jest.fn()} />);
+}
+
+test('keeps its last content during the exit animation', async () => {
+  await renderClosingSheet();
+  expect(screen.getByText('Ana Ruiz', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('unmounts after the exit animation', async () => {
+  await renderClosingSheet();
+  await act(() => jest.advanceTimersByTime(500));
+  expect(screen.queryByText('Ana Ruiz', { includeHiddenElements: true })).toBeNull();
+});
+
+test('closes on the Android back button', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  const onClose = jest.fn();
+  await render(<BottomSheet visible title="Ana Ruiz" onClose={onClose} />, { wrapper: UiProvider });
+
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+  handleBackPress();
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
