@@ -16,8 +16,7 @@ const allowedImports = {
   widgets: ['hooks', 'store', 'api', 'components', 'services', 'theme', 'utils'],
 };
 
-const featuresDirectory = path.join(__dirname, 'src/features');
-const featureNames = fs.existsSync(featuresDirectory) ? fs.readdirSync(featuresDirectory) : [];
+const featureNames = fs.readdirSync(path.join(__dirname, 'src/features'));
 
 function createZone(directory, allowedDirectories) {
   const except = [directory, ...allowedDirectories];
@@ -61,6 +60,11 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  // Playwright requires a destructuring pattern as the first parameter of a fixture.
+  {
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {

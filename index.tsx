@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 
+import { createHttpClient } from '@/api';
 import { App } from '@/App';
 import type { Services } from '@/services';
 import { getConfiguredApiUrl } from '@/services/native/apiUrl';
@@ -8,7 +9,7 @@ import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { shareText } from '@/services/native/shareText';
 
 const services: Services = {
-  apiUrl: getConfiguredApiUrl(),
+  httpClient: createHttpClient(getConfiguredApiUrl()),
   crashReporter: createCrashReporter(),
   DateTimePicker,
   shareText,

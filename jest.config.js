@@ -21,8 +21,6 @@ function createProject(platform, testMatch) {
     roots: ['<rootDir>/src', '<rootDir>/dev'],
     testMatch,
     resolver: 'react-native-reanimated/jest/resolver',
-    // expo-font imports expo-asset without declaring it, and npm nests that package under expo.
-    modulePaths: ['<rootDir>/node_modules/expo/node_modules'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${transformedPackages.join('|')})`,

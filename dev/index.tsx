@@ -4,6 +4,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 
+import { createHttpClient } from '@/api';
 import { App } from '@/App';
 import type { Services } from '@/services';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
@@ -17,7 +18,7 @@ import { logSharedText } from './services/logSharedText';
 const isBrowser = Platform.OS === 'web';
 
 const services: Services = {
-  apiUrl: getDevApiUrl(),
+  httpClient: createHttpClient(getDevApiUrl()),
   crashReporter: consoleCrashReporter,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
   shareText: isBrowser ? logSharedText : shareText,

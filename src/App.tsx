@@ -1,11 +1,13 @@
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
-import { UiProvider } from '@/components';
-import { type Services, ServicesContext } from '@/services';
+import type { Services } from '@/services';
+import { type AppStore, createAppStore } from '@/store/createAppStore';
 import { fontAssets } from '@/theme';
+
+import { AppProviders } from './AppProviders';
 
 const routes = require.context('../app', true, /\.tsx$/);
 
@@ -16,9 +18,17 @@ interface AppProps {
 }
 
 export function App({ services }: AppProps): ReactNode {
+  const [store, setStore] = useState<AppStore | null>(null);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // After a font error the app starts with the system font.
-  const isReady = areFontsLoaded || fontError !== null;
+  const isReady = store !== null && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => {
+    const storePromise = createAppStore(services);
+    void storePromise.then(setStore);
+    // Android remounts the root when it recreates the activity, and two stores would both send.
+    return () => void storePromise.then(({ sagaTask }) => sagaTask.cancel());
+  }, [services]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -26,10 +36,8 @@ export function App({ services }: AppProps): ReactNode {
 
   if (!isReady) return null;
   return (
-    <ServicesContext value={services}>
-      <UiProvider>
-        <ExpoRoot context={routes} />
-      </UiProvider>
-    </ServicesContext>
+    <AppProviders services={services} store={store}>
+      <ExpoRoot context={routes} />
+    </AppProviders>
   );
 }

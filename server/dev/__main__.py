@@ -45,7 +45,7 @@ def main() -> None:
         host="127.0.0.1" if suffix else "0.0.0.0",
         port=get_port(),
         reload=not suffix,
-        access_log=False,
+        log_level="warning",
         timeout_graceful_shutdown=2,
     )
 

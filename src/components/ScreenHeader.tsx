@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, maxFontScale, minTouchTarget, spacing } from '@/theme';
+import { navigateBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -16,12 +16,6 @@ interface ScreenHeaderProps {
   left?: ReactNode;
   right?: ReactNode;
   onBack?: () => void;
-}
-
-/** A screen opened from a link or a notification has no history, so it falls back to the root. */
-function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
 }
 
 export function ScreenHeader({

@@ -1,13 +1,13 @@
+import type { AxiosInstance } from 'axios';
 import { type ComponentType, createContext, useContext } from 'react';
 
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { ShareText } from './shareText';
 
-/** Settings and device capabilities whose implementations an entry point chooses. */
+/** The server connection and the device capabilities, whose implementations an entry point chooses. */
 export interface Services {
-  /** The server's base URL, without a trailing slash. */
-  apiUrl: string;
+  httpClient: AxiosInstance;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   shareText: ShareText;

@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { StackLayout as default } from '@/features/navigation/StackLayout';

@@ -1,0 +1,1 @@
+export { TabHeader as default } from '@/widgets/TabHeader';

@@ -1,0 +1,4 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { StackLayout as default } from '@/features/navigation/StackLayout';
+
+export const unstable_settings = { anchor: 'welcome' };

@@ -1,0 +1,18 @@
+import { jest } from '@jest/globals';
+
+import { createHttpClient } from '@/api';
+import type { Services } from '@/services';
+import { DateTimePicker } from '@/services/native/DateTimePicker';
+
+import type { FakeServer } from './FakeServer';
+
+export function createTestServices(server: FakeServer): Services {
+  const httpClient = createHttpClient('http://localhost');
+  httpClient.defaults.adapter = (config) => server.handleRequest(config);
+  return {
+    httpClient,
+    crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
+    DateTimePicker,
+    shareText: jest.fn<Services['shareText']>(),
+  };
+}

@@ -1,0 +1,705 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+import { baseApi as api } from '@/api/baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    checkReadiness: build.query<CheckReadinessApiResponse, CheckReadinessApiArg>({
+      query: () => ({ url: `/health/ready` }),
+    }),
+    signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/signup`,
+        method: 'POST',
+        body: queryArg.signUpRequest,
+      }),
+    }),
+    confirmEmail: build.mutation<ConfirmEmailApiResponse, ConfirmEmailApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/confirm`,
+        method: 'POST',
+        body: queryArg.confirmEmailRequest,
+      }),
+    }),
+    signIn: build.mutation<SignInApiResponse, SignInApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/login`,
+        method: 'POST',
+        body: queryArg.signInRequest,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/logout`, method: 'POST' }),
+    }),
+    getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+      query: () => ({ url: `/me` }),
+    }),
+    listGroups: build.query<ListGroupsApiResponse, ListGroupsApiArg>({
+      query: () => ({ url: `/groups` }),
+    }),
+    createGroup: build.mutation<CreateGroupApiResponse, CreateGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups`,
+        method: 'POST',
+        body: queryArg.groupRequest,
+      }),
+    }),
+    joinGroup: build.mutation<JoinGroupApiResponse, JoinGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/join`,
+        method: 'POST',
+        body: queryArg.joinGroupRequest,
+      }),
+    }),
+    updateGroup: build.mutation<UpdateGroupApiResponse, UpdateGroupApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${queryArg.groupId}`,
+        method: 'PUT',
+        body: queryArg.groupRequest,
+      }),
+    }),
+    listVenues: build.query<ListVenuesApiResponse, ListVenuesApiArg>({
+      query: (queryArg) => ({ url: `/groups/${queryArg.groupId}/venues` }),
+    }),
+    createVenue: build.mutation<CreateVenueApiResponse, CreateVenueApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${queryArg.groupId}/venues`,
+        method: 'POST',
+        body: queryArg.venueRequest,
+      }),
+    }),
+    listSeries: build.query<ListSeriesApiResponse, ListSeriesApiArg>({
+      query: (queryArg) => ({ url: `/groups/${queryArg.groupId}/series` }),
+    }),
+    createSeries: build.mutation<CreateSeriesApiResponse, CreateSeriesApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${queryArg.groupId}/series`,
+        method: 'POST',
+        body: queryArg.createSeriesRequest,
+      }),
+    }),
+    listGroupEvents: build.query<ListGroupEventsApiResponse, ListGroupEventsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${queryArg.groupId}/events`,
+        params: {
+          period: queryArg.period,
+          cursor: queryArg.cursor,
+        },
+      }),
+    }),
+    listSeriesEvents: build.query<ListSeriesEventsApiResponse, ListSeriesEventsApiArg>({
+      query: (queryArg) => ({ url: `/series/${queryArg.seriesId}/events` }),
+    }),
+    getEvent: build.query<GetEventApiResponse, GetEventApiArg>({
+      query: (queryArg) => ({ url: `/events/${queryArg.eventId}` }),
+    }),
+    answerEvent: build.mutation<AnswerEventApiResponse, AnswerEventApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${queryArg.eventId}/rsvp`,
+        method: 'PUT',
+        body: queryArg.rsvpRequest,
+      }),
+    }),
+    answerInAdvance: build.mutation<AnswerInAdvanceApiResponse, AnswerInAdvanceApiArg>({
+      query: (queryArg) => ({
+        url: `/rsvps/advance`,
+        method: 'POST',
+        body: queryArg.advanceRsvpRequest,
+      }),
+    }),
+    getCourtDraft: build.query<GetCourtDraftApiResponse, GetCourtDraftApiArg>({
+      query: (queryArg) => ({ url: `/events/${queryArg.eventId}/courts` }),
+    }),
+    saveCourts: build.mutation<SaveCourtsApiResponse, SaveCourtsApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${queryArg.eventId}/courts`,
+        method: 'PUT',
+        body: queryArg.saveCourtsRequest,
+      }),
+    }),
+    proposeCourts: build.mutation<ProposeCourtsApiResponse, ProposeCourtsApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${queryArg.eventId}/assign`,
+        method: 'POST',
+      }),
+    }),
+    publishCourts: build.mutation<PublishCourtsApiResponse, PublishCourtsApiArg>({
+      query: (queryArg) => ({
+        url: `/events/${queryArg.eventId}/publish`,
+        method: 'POST',
+        body: queryArg.publishCourtsRequest,
+      }),
+    }),
+    listPendingResults: build.query<ListPendingResultsApiResponse, ListPendingResultsApiArg>({
+      query: (queryArg) => ({
+        url: `/groups/${queryArg.groupId}/pending-results`,
+      }),
+    }),
+    submitResult: build.mutation<SubmitResultApiResponse, SubmitResultApiArg>({
+      query: (queryArg) => ({
+        url: `/results`,
+        method: 'POST',
+        body: queryArg.submitResultRequest,
+      }),
+    }),
+    approveResult: build.mutation<ApproveResultApiResponse, ApproveResultApiArg>({
+      query: (queryArg) => ({
+        url: `/results/${queryArg.resultId}/approve`,
+        method: 'POST',
+      }),
+    }),
+    rejectResult: build.mutation<RejectResultApiResponse, RejectResultApiArg>({
+      query: (queryArg) => ({
+        url: `/results/${queryArg.resultId}/reject`,
+        method: 'POST',
+        body: queryArg.rejectResultRequest,
+      }),
+    }),
+    getStandings: build.query<GetStandingsApiResponse, GetStandingsApiArg>({
+      query: (queryArg) => ({ url: `/series/${queryArg.seriesId}/standings` }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as generatedApi };
+export type CheckReadinessApiResponse = /** status 200 Successful Response */ {
+  [key: string]: string;
+};
+export type CheckReadinessApiArg = void;
+export type SignUpApiResponse = /** status 201 Successful Response */ SessionResponse;
+export type SignUpApiArg = {
+  signUpRequest: SignUpRequest;
+};
+export type ConfirmEmailApiResponse = /** status 200 Successful Response */ UserResponse;
+export type ConfirmEmailApiArg = {
+  confirmEmailRequest: ConfirmEmailRequest;
+};
+export type SignInApiResponse = /** status 200 Successful Response */ SessionResponse;
+export type SignInApiArg = {
+  signInRequest: SignInRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetProfileApiResponse = /** status 200 Successful Response */ UserResponse;
+export type GetProfileApiArg = void;
+export type ListGroupsApiResponse = /** status 200 Successful Response */ GroupList;
+export type ListGroupsApiArg = void;
+export type CreateGroupApiResponse = /** status 201 Successful Response */ GroupResponse;
+export type CreateGroupApiArg = {
+  groupRequest: GroupRequest;
+};
+export type JoinGroupApiResponse = /** status 200 Successful Response */ GroupResponse;
+export type JoinGroupApiArg = {
+  joinGroupRequest: JoinGroupRequest;
+};
+export type UpdateGroupApiResponse = /** status 200 Successful Response */ GroupResponse;
+export type UpdateGroupApiArg = {
+  groupId: number;
+  groupRequest: GroupRequest;
+};
+export type ListVenuesApiResponse = /** status 200 Successful Response */ VenueList;
+export type ListVenuesApiArg = {
+  groupId: number;
+};
+export type CreateVenueApiResponse = /** status 201 Successful Response */ VenueResponse;
+export type CreateVenueApiArg = {
+  groupId: number;
+  venueRequest: VenueRequest;
+};
+export type ListSeriesApiResponse = /** status 200 Successful Response */ SeriesList;
+export type ListSeriesApiArg = {
+  groupId: number;
+};
+export type CreateSeriesApiResponse = /** status 201 Successful Response */ SeriesResponse;
+export type CreateSeriesApiArg = {
+  groupId: number;
+  createSeriesRequest: CreateSeriesRequest;
+};
+export type ListGroupEventsApiResponse = /** status 200 Successful Response */ EventPage;
+export type ListGroupEventsApiArg = {
+  groupId: number;
+  period?: EventPeriod;
+  cursor?: number | null;
+};
+export type ListSeriesEventsApiResponse = /** status 200 Successful Response */ EventList;
+export type ListSeriesEventsApiArg = {
+  seriesId: number;
+};
+export type GetEventApiResponse = /** status 200 Successful Response */ EventDetail;
+export type GetEventApiArg = {
+  eventId: number;
+};
+export type AnswerEventApiResponse = /** status 200 Successful Response */ RsvpStatus;
+export type AnswerEventApiArg = {
+  eventId: number;
+  rsvpRequest: RsvpRequest;
+};
+export type AnswerInAdvanceApiResponse = /** status 200 Successful Response */ AdvanceRsvpResponse;
+export type AnswerInAdvanceApiArg = {
+  advanceRsvpRequest: AdvanceRsvpRequest;
+};
+export type GetCourtDraftApiResponse = /** status 200 Successful Response */ CourtDraft;
+export type GetCourtDraftApiArg = {
+  eventId: number;
+};
+export type SaveCourtsApiResponse = /** status 200 Successful Response */ CourtDraft;
+export type SaveCourtsApiArg = {
+  eventId: number;
+  saveCourtsRequest: SaveCourtsRequest;
+};
+export type ProposeCourtsApiResponse = /** status 200 Successful Response */ CourtDraft;
+export type ProposeCourtsApiArg = {
+  eventId: number;
+};
+export type PublishCourtsApiResponse = /** status 200 Successful Response */ CourtDraft;
+export type PublishCourtsApiArg = {
+  eventId: number;
+  publishCourtsRequest: PublishCourtsRequest;
+};
+export type ListPendingResultsApiResponse = /** status 200 Successful Response */ PendingResultList;
+export type ListPendingResultsApiArg = {
+  groupId: number;
+};
+export type SubmitResultApiResponse = /** status 201 Successful Response */ ResultResponse;
+export type SubmitResultApiArg = {
+  submitResultRequest: SubmitResultRequest;
+};
+export type ApproveResultApiResponse = /** status 200 Successful Response */ ResultResponse;
+export type ApproveResultApiArg = {
+  resultId: number;
+};
+export type RejectResultApiResponse = /** status 200 Successful Response */ ResultResponse;
+export type RejectResultApiArg = {
+  resultId: number;
+  rejectResultRequest: RejectResultRequest;
+};
+export type GetStandingsApiResponse = /** status 200 Successful Response */ StandingsTable;
+export type GetStandingsApiArg = {
+  seriesId: number;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: {
+    [key: string]: string;
+  } | null;
+};
+export type UserResponse = {
+  id: number;
+  email: string;
+  displayName: string;
+  emailVerified: boolean;
+};
+export type SessionResponse = {
+  token: string;
+  user: UserResponse;
+};
+export type SignUpRequest = {
+  email: string;
+  password: string;
+  displayName: string;
+};
+export type ConfirmEmailRequest = {
+  code: string;
+};
+export type SignInRequest = {
+  email: string;
+  password: string;
+};
+export type Sport = 'tennis' | 'padel';
+export type Role = 'captain' | 'player';
+export type GroupListItem = {
+  id: number;
+  name: string;
+  sport: Sport;
+  description: string;
+  inviteCode: string;
+  myMemberId: number;
+  myRole: Role;
+  memberCount: number;
+  nextEventStartsAt: string | null;
+};
+export type GroupList = {
+  items: GroupListItem[];
+};
+export type GroupResponse = {
+  id: number;
+  name: string;
+  sport: Sport;
+  description: string;
+  inviteCode: string;
+  myMemberId: number;
+  myRole: Role;
+};
+export type GroupRequest = {
+  name: string;
+  sport: Sport;
+  description?: string;
+};
+export type JoinGroupRequest = {
+  code: string;
+};
+export type VenueResponse = {
+  id: number;
+  name: string;
+  addressText: string;
+  lat: number | null;
+  lng: number | null;
+  courtCount: number;
+};
+export type VenueList = {
+  items: VenueResponse[];
+};
+export type VenueRequest = {
+  name: string;
+  addressText: string;
+  lat?: number | null;
+  lng?: number | null;
+  courtCount: number;
+};
+export type SeriesFormat = 'roundRobin' | 'ladder' | 'progressive';
+export type PlayType = 'singles' | 'doubles';
+export type SeriesStatus = 'active' | 'finished';
+export type AssignRule = 'ranking' | 'rotation' | 'manual';
+export type WaitlistPolicy = 'earliestAnswer' | 'mostByesFirst';
+export type SeriesResponse = {
+  id: number;
+  groupId: number;
+  name: string;
+  format: SeriesFormat;
+  playType: PlayType;
+  weeks: number;
+  status: SeriesStatus;
+  venueId: number;
+  firstDate: string;
+  weekday: number;
+  startTime: string;
+  timeZone: string;
+  durationMinutes: number;
+  courts: number;
+  assignRule: AssignRule;
+  waitlistPolicy: WaitlistPolicy;
+  inviteHoursBefore: number;
+  reminderHoursBefore: number;
+  lastCallHoursBefore: number;
+  pointsWin: number;
+  pointsLoss: number;
+};
+export type SeriesList = {
+  items: SeriesResponse[];
+};
+export type CreateSeriesRequest = {
+  name: string;
+  format: SeriesFormat;
+  playType: PlayType;
+  venueId: number;
+  firstDate: string;
+  /** The weekday of firstDate; 0 is Sunday. */
+  weekday: number;
+  startTime: string;
+  durationMinutes?: number;
+  weeks: number;
+  courts: number;
+  assignRule: AssignRule;
+  waitlistPolicy?: WaitlistPolicy;
+  inviteHoursBefore?: number;
+  reminderHoursBefore?: number;
+  lastCallHoursBefore?: number;
+  pointsWin?: number;
+  pointsLoss?: number;
+  timeZone: string;
+};
+export type EventState = 'scheduled' | 'inviting' | 'assigned' | 'played' | 'cancelled';
+export type RsvpAnswer = 'in' | 'out' | 'none';
+export type RsvpStatus = {
+  answer: RsvpAnswer;
+  waitlistPosition: number | null;
+  isStandby: boolean;
+  courtNumber: number | null;
+};
+export type EventSummary = {
+  id: number;
+  groupId: number;
+  seriesId: number;
+  seriesName: string;
+  playType: PlayType;
+  weekNumber: number;
+  weekCount: number;
+  /** Carries the UTC offset of the series' time zone. */
+  startsAt: string;
+  endsAt: string;
+  state: EventState;
+  venue: VenueResponse;
+  courtCount: number;
+  capacity: number;
+  cancelReason: string | null;
+  myRsvp: RsvpStatus;
+};
+export type EventPage = {
+  items: EventSummary[];
+  nextCursor: number | null;
+};
+export type EventPeriod = 'upcoming' | 'past';
+export type EventList = {
+  items: EventSummary[];
+};
+export type Attendee = {
+  id: number;
+  displayName: string;
+  isSub: boolean;
+  rsvp: RsvpStatus;
+};
+export type CourtPlayer = {
+  id: number;
+  displayName: string;
+  isSub: boolean;
+  countsInStandings: boolean;
+};
+export type ScorePair = {
+  a: number;
+  b: number;
+};
+export type MatchOutcome = 'completed' | 'retired' | 'walkover';
+export type ResultState = 'pending' | 'approved' | 'rejected';
+export type MemberSummary = {
+  id: number;
+  displayName: string;
+};
+export type ResultResponse = {
+  id: number;
+  assignmentId: number;
+  sets: ScorePair[];
+  tiebreak: ScorePair | null;
+  outcome: MatchOutcome;
+  state: ResultState;
+  submittedBy: MemberSummary;
+  submittedAt: string;
+  rejectReason: string | null;
+};
+export type PublishedCourt = {
+  id: number;
+  courtNumber: number;
+  sideA: number[];
+  sideB: number[];
+  players: CourtPlayer[];
+  /** The latest result of these players. */
+  result: ResultResponse | null;
+};
+export type EventDetail = {
+  id: number;
+  groupId: number;
+  seriesId: number;
+  seriesName: string;
+  playType: PlayType;
+  weekNumber: number;
+  weekCount: number;
+  /** Carries the UTC offset of the series' time zone. */
+  startsAt: string;
+  endsAt: string;
+  state: EventState;
+  venue: VenueResponse;
+  courtCount: number;
+  capacity: number;
+  cancelReason: string | null;
+  myRsvp: RsvpStatus;
+  inCount: number;
+  outCount: number;
+  noAnswerCount: number;
+  /** In queue order, then the others by name. */
+  attendees: Attendee[];
+  courts: PublishedCourt[];
+};
+export type RsvpRequest = {
+  answer: 'in' | 'out';
+  /** The time since the tap. */
+  ageMs?: number;
+};
+export type AdvanceRsvpResponse = {
+  appliedEventIds: number[];
+  skippedEventIds: number[];
+};
+export type AdvanceRsvpRequest = {
+  answer: 'in' | 'out';
+  /** The time since the tap. */
+  ageMs?: number;
+  eventIds: number[];
+};
+export type EventHeader = {
+  id: number;
+  groupId: number;
+  seriesId: number;
+  seriesName: string;
+  playType: PlayType;
+  weekNumber: number;
+  weekCount: number;
+  /** Carries the UTC offset of the series' time zone. */
+  startsAt: string;
+  endsAt: string;
+  state: EventState;
+};
+export type DraftCourt = {
+  /** Null until a draft of the event is saved. */
+  id: number | null;
+  courtNumber: number;
+  sideA: number[];
+  sideB: number[];
+  /** The court has a pending or approved result. */
+  isLocked: boolean;
+};
+export type DraftPlayer = {
+  id: number;
+  displayName: string;
+  isSub: boolean;
+  isIn: boolean;
+  waitlistPosition: number | null;
+  earnedCourtNumber: number | null;
+  courtMovement: number;
+};
+export type CourtDraft = {
+  event: EventHeader;
+  version: number;
+  isPublished: boolean;
+  hasUnpublishedChanges: boolean;
+  courts: DraftCourt[];
+  /** Everyone who is or can be on a court. */
+  players: DraftPlayer[];
+  /** The partners of the previous event; in singles, the opponents. */
+  previousPairs: number[][];
+};
+export type CourtRequest = {
+  courtNumber: number;
+  sideA: number[];
+  sideB: number[];
+};
+export type SaveCourtsRequest = {
+  version: number;
+  courts: CourtRequest[];
+};
+export type PublishCourtsRequest = {
+  version: number;
+};
+export type MatchResponse = {
+  event: EventHeader;
+  courtNumber: number;
+  sideA: MemberSummary[];
+  sideB: MemberSummary[];
+  result: ResultResponse;
+};
+export type PendingResultList = {
+  items: MatchResponse[];
+};
+export type SubmitResultRequest = {
+  sets: ScorePair[];
+  tiebreak?: ScorePair | null;
+  outcome?: MatchOutcome;
+  clientId: string;
+  assignmentId: number;
+  sideA: number[];
+  sideB: number[];
+};
+export type RejectResultRequest = {
+  reason: string;
+};
+export type SeriesSummary = {
+  id: number;
+  groupId: number;
+  name: string;
+  format: SeriesFormat;
+  playType: PlayType;
+  weeks: number;
+  status: SeriesStatus;
+};
+export type StandingResponse = {
+  played: number;
+  won: number;
+  lost: number;
+  setsWon: number;
+  setsLost: number;
+  gamesWon: number;
+  gamesLost: number;
+  winPercentage: number | null;
+  memberId: number;
+  displayName: string;
+  rank: number;
+  points: number;
+  /** Ranks gained at the latest event. */
+  movement: number;
+  /** Courts gained at the latest event. */
+  courtMovement: number;
+  nextCourtNumber: number | null;
+};
+export type StandingsTable = {
+  series: SeriesSummary;
+  items: StandingResponse[];
+};
+export const {
+  useCheckReadinessQuery,
+  useSignUpMutation,
+  useConfirmEmailMutation,
+  useSignInMutation,
+  useSignOutMutation,
+  useGetProfileQuery,
+  useListGroupsQuery,
+  useCreateGroupMutation,
+  useJoinGroupMutation,
+  useUpdateGroupMutation,
+  useListVenuesQuery,
+  useCreateVenueMutation,
+  useListSeriesQuery,
+  useCreateSeriesMutation,
+  useListGroupEventsQuery,
+  useListSeriesEventsQuery,
+  useGetEventQuery,
+  useAnswerEventMutation,
+  useAnswerInAdvanceMutation,
+  useGetCourtDraftQuery,
+  useSaveCourtsMutation,
+  useProposeCourtsMutation,
+  usePublishCourtsMutation,
+  useListPendingResultsQuery,
+  useSubmitResultMutation,
+  useApproveResultMutation,
+  useRejectResultMutation,
+  useGetStandingsQuery,
+} = injectedRtkApi;
+
+export const constraints = {
+  AdvanceRsvpRequest: { ageMs: { maximum: 315360000000, minimum: 0, default: 0 } },
+  ConfirmEmailRequest: { code: { maxLength: 6, minLength: 6 } },
+  CourtRequest: { courtNumber: { maximum: 40, minimum: 1 } },
+  CreateSeriesRequest: {
+    name: { maxLength: 60, minLength: 1 },
+    venueId: { maximum: 9007199254740991, minimum: 1 },
+    weekday: { maximum: 6, minimum: 0 },
+    durationMinutes: { maximum: 720, minimum: 15, default: 90 },
+    weeks: { maximum: 52, minimum: 1 },
+    courts: { maximum: 40, minimum: 1 },
+    waitlistPolicy: { default: 'earliestAnswer' },
+    inviteHoursBefore: { maximum: 720, minimum: 1, default: 120 },
+    reminderHoursBefore: { maximum: 720, minimum: 1, default: 48 },
+    lastCallHoursBefore: { maximum: 720, minimum: 1, default: 24 },
+    pointsWin: { maximum: 100, minimum: 0, default: 2 },
+    pointsLoss: { maximum: 100, minimum: 0, default: 0 },
+  },
+  GroupRequest: {
+    name: { maxLength: 60, minLength: 1 },
+    description: { maxLength: 500, default: '' },
+  },
+  JoinGroupRequest: { code: { maxLength: 20, minLength: 1 } },
+  RejectResultRequest: { reason: { maxLength: 200, minLength: 1 } },
+  RsvpRequest: { ageMs: { maximum: 315360000000, minimum: 0, default: 0 } },
+  SignInRequest: { email: { maxLength: 254 }, password: { maxLength: 128, minLength: 1 } },
+  SignUpRequest: {
+    email: { maxLength: 254 },
+    password: { maxLength: 128, minLength: 8 },
+    displayName: { maxLength: 40, minLength: 1 },
+  },
+  SubmitResultRequest: {
+    outcome: { default: 'completed' },
+    clientId: { maxLength: 64, minLength: 1 },
+    assignmentId: { maximum: 9007199254740991, minimum: 1 },
+  },
+  VenueRequest: {
+    name: { maxLength: 60, minLength: 1 },
+    addressText: { maxLength: 200, minLength: 1 },
+    courtCount: { maximum: 40, minimum: 1 },
+  },
+} as const;

@@ -1,0 +1,12 @@
+import axios, { type AxiosInstance } from 'axios';
+
+const requestTimeoutMs = 15_000;
+
+export function createHttpClient(apiUrl: string): AxiosInstance {
+  return axios.create({
+    baseURL: apiUrl,
+    timeout: requestTimeoutMs,
+    // Gives timeouts the code ETIMEDOUT, which tells them from aborted requests.
+    transitional: { clarifyTimeoutError: true },
+  });
+}

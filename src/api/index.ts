@@ -1,0 +1,5 @@
+export type { RequestDependencies } from './baseApi';
+export { type ApiError, getErrorMessage, isApiError, isRefusal } from './errors';
+export * from './generated';
+export { generatedApi as api } from './generated';
+export { createHttpClient } from './httpClient';

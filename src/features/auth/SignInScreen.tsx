@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { useSignInMutation } from '@/api';
+import { Button, PasswordField } from '@/components';
+import { useApiForm } from '@/hooks/useApiForm';
+import { useAppDispatch } from '@/store/hooks';
+import { signedIn } from '@/store/session';
+import { emailSchema } from '@/utils/validation';
+import { EmailField } from '@/widgets/EmailField';
+import { FormField } from '@/widgets/FormField';
+import { SubmitButton } from '@/widgets/SubmitButton';
+
+import { AuthScreen } from './AuthScreen';
+
+const schema = z.object({
+  email: emailSchema,
+  password: z.string().min(1, 'Enter your password.'),
+});
+
+export function SignInScreen(): ReactNode {
+  const dispatch = useAppDispatch();
+  const [signIn] = useSignInMutation();
+  const form = useApiForm({
+    schema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: async (signInRequest) => {
+      dispatch(signedIn(await signIn({ signInRequest }).unwrap()));
+    },
+  });
+
+  return (
+    <AuthScreen
+      title="Welcome back"
+      subtitle="Sign in to see who’s playing this week."
+      links={
+        <Button
+          label="Create an account"
+          variant="text"
+          onPress={() => router.replace('/sign-up')}
+        />
+      }
+    >
+      <FormField form={form} name="email">
+        {(field) => (
+          <EmailField
+            {...field}
+            returnKeyType="next"
+            onSubmitEditing={() => form.setFocus('password')}
+          />
+        )}
+      </FormField>
+      <FormField form={form} name="password">
+        {(field) => (
+          <PasswordField
+            {...field}
+            label="Password"
+            autoComplete="current-password"
+            returnKeyType="go"
+            onSubmitEditing={form.submit}
+          />
+        )}
+      </FormField>
+      <SubmitButton form={form} label="Sign in" />
+    </AuthScreen>
+  );
+}

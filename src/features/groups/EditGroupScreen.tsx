@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+
+import { useUpdateGroupMutation } from '@/api';
+import { useGroup } from '@/hooks/useGroup';
+import { navigateBack } from '@/utils/navigation';
+
+import { GroupForm, type GroupValues } from './GroupForm';
+
+export function EditGroupScreen(): ReactNode {
+  const { id: groupId, name, sport, description } = useGroup();
+  const [updateGroup] = useUpdateGroupMutation();
+
+  async function saveGroup(groupRequest: GroupValues): Promise<void> {
+    await updateGroup({ groupId, groupRequest }).unwrap();
+    navigateBack();
+  }
+
+  return (
+    <GroupForm
+      title="Group details"
+      submitLabel="Save changes"
+      defaultValues={{ name, sport, description }}
+      onSubmit={saveGroup}
+    />
+  );
+}

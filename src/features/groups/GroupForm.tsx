@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { constraints } from '@/api';
+import { FormScreen, SelectField, TextField } from '@/components';
+import { useApiForm } from '@/hooks/useApiForm';
+import { sportLabels } from '@/utils/labels';
+import { createTextSchema } from '@/utils/validation';
+import { AppHeader } from '@/widgets/AppHeader';
+import { DiscardPrompt } from '@/widgets/DiscardPrompt';
+import { FormField } from '@/widgets/FormField';
+import { SubmitButton } from '@/widgets/SubmitButton';
+
+const schema = z.object({
+  name: createTextSchema(constraints.GroupRequest.name, 'Give your group a name.'),
+  sport: z.enum(['tennis', 'padel'], 'Choose a sport.'),
+  description: createTextSchema(constraints.GroupRequest.description),
+});
+
+const sportOptions = schema.shape.sport.options.map((value) => ({
+  value,
+  label: sportLabels[value],
+}));
+
+export type GroupValues = z.infer<typeof schema>;
+
+interface GroupFormProps {
+  title: string;
+  submitLabel: string;
+  defaultValues: Partial<GroupValues>;
+  onSubmit: (values: GroupValues) => Promise<void>;
+}
+
+export function GroupForm({
+  title,
+  submitLabel,
+  defaultValues,
+  onSubmit,
+}: GroupFormProps): ReactNode {
+  const form = useApiForm({ schema, defaultValues, onSubmit });
+  return (
+    <FormScreen
+      header={<AppHeader title={title} />}
+      footer={<SubmitButton form={form} label={submitLabel} />}
+    >
+      <FormField form={form} name="name">
+        {(field) => (
+          <TextField
+            {...field}
+            label="Group name"
+            placeholder="Tuesday Night Doubles"
+            autoCapitalize="words"
+            returnKeyType="done"
+          />
+        )}
+      </FormField>
+      <FormField form={form} name="sport">
+        {(field) => (
+          <SelectField
+            {...field}
+            label="Sport"
+            placeholder="Tennis or padel"
+            options={sportOptions}
+          />
+        )}
+      </FormField>
+      <FormField form={form} name="description">
+        {(field) => (
+          <TextField
+            {...field}
+            label="Description (optional)"
+            placeholder="Level, house rules, who brings the balls"
+            multiline
+          />
+        )}
+      </FormField>
+      <DiscardPrompt hasUnsavedChanges={form.hasUnsavedChanges} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { Portal } from 'react-native-paper';
+
+import { type GroupListItem, useListGroupsQuery } from '@/api';
+import { EmptyState, ListSkeleton, ScrollScreen } from '@/components';
+import { GroupContext } from '@/hooks/useGroup';
+import { useIdParam } from '@/hooks/useIdParam';
+import { selectIsRequestFresh } from '@/store/freshness';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { groupOpened } from '@/store/session';
+import { AppHeader } from '@/widgets/AppHeader';
+import { QueryScreen } from '@/widgets/QueryScreen';
+
+import { StackLayout } from './StackLayout';
+
+function GroupScreens({ group }: { group: GroupListItem }): ReactNode {
+  const dispatch = useAppDispatch();
+
+  useEffect(() => {
+    dispatch(groupOpened(group.id));
+  }, [dispatch, group.id]);
+
+  return (
+    <GroupContext value={group}>
+      {/* A host inside the context lets sheet content call useGroup. */}
+      <Portal.Host>
+        <StackLayout />
+      </Portal.Host>
+    </GroupContext>
+  );
+}
+
+function MembershipEndedScreen(): ReactNode {
+  return (
+    <ScrollScreen header={<AppHeader title="Upcourt" left={null} />}>
+      <EmptyState
+        icon="exit-outline"
+        iconTone="neutral"
+        title="You are no longer in this group"
+        message="If that’s a surprise, ask a captain to invite you again."
+        action={{ label: 'Go to your groups', onPress: () => router.replace('/groups') }}
+      />
+    </ScrollScreen>
+  );
+}
+
+/** Provides the group in the path to every screen below it. */
+export function GroupLayout(): ReactNode {
+  const groupId = useIdParam('groupId');
+  const query = useListGroupsQuery();
+  const group = query.currentData?.items.find(({ id }) => id === groupId);
+  const isFresh = useAppSelector((state) => selectIsRequestFresh(state, query.requestId ?? ''));
+  // A stale list also lacks a group that the user has just joined.
+  const hasMembershipEnded = !group && isFresh && query.isSuccess && !query.isFetching;
+
+  if (hasMembershipEnded) return <MembershipEndedScreen />;
+  return (
+    <QueryScreen
+      query={{ ...query, currentData: group }}
+      header={<AppHeader left={null} />}
+      skeleton={<ListSkeleton />}
+    >
+      {(loadedGroup) => <GroupScreens key={groupId} group={loadedGroup} />}
+    </QueryScreen>
+  );
+}

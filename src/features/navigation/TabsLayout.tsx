@@ -1,0 +1,27 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TabBar } from '@/components';
+
+const icons = {
+  index: 'home',
+  schedule: 'calendar',
+  standings: 'podium',
+  chat: 'chatbubbles',
+  me: 'person',
+} as const;
+
+export function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} icons={icons} />}
+    >
+      <Tabs.Screen name="index" options={{ title: 'Home' }} />
+      <Tabs.Screen name="schedule" options={{ title: 'Schedule' }} />
+      <Tabs.Screen name="standings" options={{ title: 'Standings' }} />
+      <Tabs.Screen name="chat" options={{ title: 'Chat' }} />
+      <Tabs.Screen name="me" options={{ title: 'Me' }} />
+    </Tabs>
+  );
+}

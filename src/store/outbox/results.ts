@@ -1,0 +1,34 @@
+import { api } from '@/api';
+
+import type { AppThunk, RootState } from '../types';
+import { selectOutboxItems } from './slice';
+import type { OutboxItem, ResultCommand } from './types';
+
+/** Returns the latest unsent or refused score for the court `assignmentId`. */
+export function selectResultItem(
+  state: RootState,
+  assignmentId: number,
+): OutboxItem<ResultCommand> | undefined {
+  return selectOutboxItems(state).findLast(
+    (item): item is OutboxItem<ResultCommand> =>
+      item.command.kind === 'result' && item.command.request.assignmentId === assignmentId,
+  );
+}
+
+export function sendResult(
+  { eventId, request }: ResultCommand,
+  clientId: string,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const submitResultRequest = { ...request, clientId };
+    const result = await dispatch(
+      api.endpoints.submitResult.initiate({ submitResultRequest }, { track: false }),
+    ).unwrap();
+    dispatch(
+      api.util.updateQueryData('getEvent', { eventId }, (event) => {
+        const court = event.courts.find(({ id }) => id === result.assignmentId);
+        if (court) court.result = result;
+      }),
+    );
+  };
+}

@@ -1,0 +1,70 @@
+import type { SagaIterator } from 'redux-saga';
+import { call, delay, put, race, select, take } from 'redux-saga/effects';
+
+import { isRefusal } from '@/api';
+import { computeBackoffMs } from '@/utils/backoff';
+
+import { appForegrounded, networkChanged, selectHasNetwork } from '../connectivity';
+import { serverDataChanged } from '../freshness';
+import { selectToken, signedIn } from '../session';
+import type { AppDispatch, RootState, SagaDependencies } from '../types';
+import { sendItem } from './sendItem';
+import {
+  attemptEnded,
+  type AttemptOutcome,
+  attemptStarted,
+  commandQueued,
+  itemDiscarded,
+  itemRetried,
+  selectNextItem,
+} from './slice';
+import type { OutboxItem } from './types';
+
+/** The actions after which an attempt is worth making at once. */
+const sendTriggers = [
+  commandQueued,
+  itemRetried,
+  itemDiscarded,
+  networkChanged,
+  appForegrounded,
+  signedIn,
+].map(({ type }) => type);
+
+function selectSendableItem(state: RootState): OutboxItem | undefined {
+  return selectToken(state) && selectHasNetwork(state) ? selectNextItem(state) : undefined;
+}
+
+async function attemptDelivery(dispatch: AppDispatch, item: OutboxItem): Promise<AttemptOutcome> {
+  try {
+    await dispatch(sendItem(item));
+    return { type: 'accepted' };
+  } catch (error) {
+    // After a 401 the item waits for the same user to sign in again.
+    if (isRefusal(error) && error.status !== 401)
+      return { type: 'refused', message: error.message };
+    return { type: 'retryable' };
+  }
+}
+
+/** Sends the queued items in order, one at a time, without a retry limit. */
+export function* drainOutbox({ dispatch, flushStorage }: SagaDependencies): SagaIterator {
+  let failureCount = 0;
+  while (true) {
+    const item: OutboxItem | undefined = yield select(selectSendableItem);
+    if (!item) {
+      yield take(sendTriggers);
+      continue;
+    }
+
+    yield put(attemptStarted(item.id));
+    yield call(flushStorage);
+    const startedAt = Date.now();
+    const outcome: AttemptOutcome = yield call(attemptDelivery, dispatch, item);
+    yield put(attemptEnded({ itemId: item.id, durationMs: Date.now() - startedAt, outcome }));
+
+    // A refusal usually means that the screen showed outdated data.
+    if (outcome.type === 'refused') yield put(serverDataChanged());
+    failureCount = outcome.type === 'retryable' ? failureCount + 1 : 0;
+    if (failureCount > 0) yield race([delay(computeBackoffMs(failureCount)), take(sendTriggers)]);
+  }
+}

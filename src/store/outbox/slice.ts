@@ -1,0 +1,99 @@
+import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+
+import { signedIn, signedOut } from '../session';
+import { isSupersededBy, listAnsweredEventIds } from './commands';
+import type { OutboxCommand, OutboxItem } from './types';
+
+interface OutboxState {
+  /** Items outlive a rejected token, and are sent only if the same user signs in again. */
+  ownerUserId: number | null;
+  items: OutboxItem[];
+}
+
+export type AttemptOutcome =
+  { type: 'accepted' } | { type: 'retryable' } | { type: 'refused'; message: string };
+
+interface Attempt {
+  itemId: string;
+  durationMs: number;
+  outcome: AttemptOutcome;
+}
+
+const initialState: OutboxState = { ownerUserId: null, items: [] };
+
+function removeItem(state: OutboxState, itemId: string): void {
+  state.items = state.items.filter((item) => item.id !== itemId);
+}
+
+/**
+ * The server dates an RSVP as receipt time minus `ageMs`, which is up to `durationMs` after its
+ * tap. A later answer that was tapped within that interval would be refused as the older one.
+ */
+function postdateLaterAnswers(state: OutboxState, sentItem: OutboxItem, durationMs: number): void {
+  const sentEventIds = listAnsweredEventIds(sentItem.command);
+  for (const item of state.items.slice(state.items.indexOf(sentItem) + 1)) {
+    if (listAnsweredEventIds(item.command).some((eventId) => sentEventIds.includes(eventId))) {
+      item.createdAt = Math.max(item.createdAt, sentItem.createdAt + durationMs + 1);
+    }
+  }
+}
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    commandQueued: {
+      prepare: (command: OutboxCommand) => ({
+        payload: { id: nanoid(), command, createdAt: Date.now() },
+      }),
+      reducer(state, { payload }: PayloadAction<Pick<OutboxItem, 'id' | 'command' | 'createdAt'>>) {
+        state.items = state.items.filter(
+          (item) => item.status === 'sending' || !isSupersededBy(item.command, payload.command),
+        );
+        state.items.push({ ...payload, status: 'queued', refusalMessage: null });
+      },
+    },
+    itemRetried: {
+      prepare: (item: OutboxItem) => ({ payload: { ...item, createdAt: Date.now() } }),
+      reducer(state, { payload }: PayloadAction<OutboxItem>) {
+        removeItem(state, payload.id);
+        state.items.push({ ...payload, status: 'queued', refusalMessage: null });
+      },
+    },
+    itemDiscarded(state, action: PayloadAction<string>) {
+      removeItem(state, action.payload);
+    },
+    attemptStarted(state, action: PayloadAction<string>) {
+      const item = state.items.find(({ id }) => id === action.payload);
+      if (item) item.status = 'sending';
+    },
+    attemptEnded(state, { payload: { itemId, durationMs, outcome } }: PayloadAction<Attempt>) {
+      const item = state.items.find(({ id }) => id === itemId);
+      if (!item) return;
+      postdateLaterAnswers(state, item, durationMs);
+      if (outcome.type === 'accepted') {
+        removeItem(state, itemId);
+      } else if (outcome.type === 'refused') {
+        item.status = 'refused';
+        item.refusalMessage = outcome.message;
+      } else {
+        item.status = 'queued';
+      }
+    },
+  },
+  extraReducers: (builder) => {
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(signedIn, (state, { payload: { user } }) =>
+        state.ownerUserId === user.id ? state : { ownerUserId: user.id, items: [] },
+      );
+  },
+  selectors: {
+    selectOutboxItems: (state) => state.items,
+    selectNextItem: (state) => state.items.find((item) => item.status !== 'refused'),
+  },
+});
+
+export const { commandQueued, itemRetried, itemDiscarded, attemptStarted, attemptEnded } =
+  outboxSlice.actions;
+export const { selectOutboxItems, selectNextItem } = outboxSlice.selectors;

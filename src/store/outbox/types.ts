@@ -1,0 +1,33 @@
+import type { RsvpRequest, SubmitResultRequest } from '@/api';
+
+export interface RsvpCommand {
+  kind: 'rsvp';
+  eventId: number;
+  answer: RsvpRequest['answer'];
+}
+
+export interface AdvanceRsvpCommand {
+  kind: 'advanceRsvp';
+  eventIds: number[];
+  answer: RsvpRequest['answer'];
+}
+
+export interface ResultCommand {
+  kind: 'result';
+  eventId: number;
+  request: Omit<SubmitResultRequest, 'clientId'>;
+}
+
+/** A write that works offline. Commands are stored on the phone: a new shape needs a migration. */
+export type OutboxCommand = RsvpCommand | AdvanceRsvpCommand | ResultCommand;
+
+export interface OutboxItem<Command extends OutboxCommand = OutboxCommand> {
+  /** Also the `clientId` with which the server recognizes a repeated request. */
+  id: string;
+  command: Command;
+  /** Milliseconds since the epoch. */
+  createdAt: number;
+  status: 'queued' | 'sending' | 'refused';
+  /** The server's reason, while `status` is `refused`. */
+  refusalMessage: string | null;
+}

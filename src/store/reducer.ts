@@ -1,0 +1,17 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { api } from '@/api';
+
+import { connectivitySlice } from './connectivity';
+import { freshnessSlice } from './freshness';
+import { outboxSlice } from './outbox/slice';
+import { cachePersistOptions, createPersistedReducer } from './persistence';
+import { sessionSlice } from './session';
+
+export const rootReducer = combineReducers({
+  [api.reducerPath]: createPersistedReducer('cache', api.reducer, cachePersistOptions),
+  session: createPersistedReducer('session', sessionSlice.reducer),
+  outbox: createPersistedReducer('outbox', outboxSlice.reducer),
+  connectivity: connectivitySlice.reducer,
+  freshness: freshnessSlice.reducer,
+});

@@ -1,0 +1,15 @@
+import type { SagaIterator } from 'redux-saga';
+import { all, fork } from 'redux-saga/effects';
+
+import { watchConnectivity } from './connectivitySaga';
+import { drainOutbox } from './outbox/saga';
+import { watchSession } from './sessionSaga';
+import type { SagaDependencies } from './types';
+
+export function* runSagas(dependencies: SagaDependencies): SagaIterator {
+  yield all([
+    fork(watchConnectivity),
+    fork(watchSession, dependencies),
+    fork(drainOutbox, dependencies),
+  ]);
+}

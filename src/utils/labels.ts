@@ -1,0 +1,11 @@
+export const sportLabels = { tennis: 'Tennis', padel: 'Padel' } as const;
+
+export const roleLabels = { captain: 'Captain', player: 'Player' } as const;
+
+export const formatLabels = {
+  roundRobin: 'Round robin',
+  ladder: 'Ladder',
+  progressive: 'Progressive',
+} as const;
+
+export const playTypeLabels = { singles: 'Singles', doubles: 'Doubles' } as const;

@@ -1,0 +1,13 @@
+import { router } from 'expo-router';
+
+/** A screen opened from a link or a notification has no history, so it falls back to the root. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Makes the Home of `groupId` the only screen in the history. */
+export function openGroup(groupId: number): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(`/groups/${groupId}`);
+}
