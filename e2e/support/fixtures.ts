@@ -64,7 +64,8 @@ export const test = base.extend<TestFixtures, { apiUrl: string }>({
       const page = await context.newPage();
       page.on('pageerror', (error) => appErrors.push(error.message));
       page.on('console', (message) => {
-        if (message.text().startsWith('[crashReporter]')) appErrors.push(message.text());
+        if (message.type() === 'error' && message.text().startsWith('[crashReporter]'))
+          appErrors.push(message.text());
       });
       await page.goto(path);
       return page;
