@@ -53,6 +53,16 @@ export const outboxSlice = createSlice({
         state.items.push({ ...payload, status: 'queued', refusalMessage: null });
       },
     },
+    /** Adds the parts that the server refused of a command that it otherwise accepted. */
+    commandsRefused: {
+      prepare: (refusals: Pick<OutboxItem, 'command' | 'refusalMessage'>[]) => ({
+        payload: refusals.map((refusal) => ({ ...refusal, id: nanoid(), createdAt: Date.now() })),
+      }),
+      reducer(state, { payload }: PayloadAction<Omit<OutboxItem, 'status'>[]>) {
+        // They precede the queued items, which hold newer answers.
+        for (const item of payload) state.items.unshift({ ...item, status: 'refused' });
+      },
+    },
     itemRetried: {
       prepare: (item: OutboxItem) => ({ payload: { ...item, createdAt: Date.now() } }),
       reducer(state, { payload }: PayloadAction<OutboxItem>) {
@@ -94,6 +104,12 @@ export const outboxSlice = createSlice({
   },
 });
 
-export const { commandQueued, itemRetried, itemDiscarded, attemptStarted, attemptEnded } =
-  outboxSlice.actions;
+export const {
+  commandQueued,
+  commandsRefused,
+  itemRetried,
+  itemDiscarded,
+  attemptStarted,
+  attemptEnded,
+} = outboxSlice.actions;
 export const { selectOutboxItems, selectNextItem } = outboxSlice.selectors;
