@@ -45,7 +45,12 @@ class Membership(GroupEntity):
     is_sub: Mapped[bool] = mapped_column(default=False)
     ranking_points: Mapped[int] = mapped_column(default=0)
     joined_at: Mapped[datetime]
+    # When the member left or was removed.
     removed_at: Mapped[datetime | None]
+    # The member left by choice, so the invite code readmits them.
+    has_left: Mapped[bool] = mapped_column(default=False)
+    # A captain removed the member, who has not dismissed the notice about it yet.
+    has_removal_notice: Mapped[bool] = mapped_column(default=False)
 
     @property
     def is_captain(self) -> bool:

@@ -1,3 +1,27 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
+from upcourt.api.authorization import GroupForMember, MembershipForCaptain, MembershipForMember
+from upcourt.api.dependencies import RequestContext
+from upcourt.schemas.members import MemberResponse, Roster, UpdateMemberRequest
+from upcourt.services.groups import roster
+
 router = APIRouter(tags=["members"])
+
+
+@router.get("/groups/{group_id}/members")
+async def list_members(access: GroupForMember, context: RequestContext) -> Roster:
+    return await roster.list_members(context, access.member)
+
+
+@router.patch("/members/{member_id}")
+async def update_member(
+    body: UpdateMemberRequest, access: MembershipForCaptain, context: RequestContext
+) -> MemberResponse:
+    return await roster.update_member(context, access.resource, access.member, body)
+
+
+@router.delete("/members/{member_id}", status_code=HTTPStatus.NO_CONTENT)
+async def remove_member(access: MembershipForMember, context: RequestContext) -> None:
+    await roster.remove_member(context, access.resource, access.member)

@@ -95,6 +95,8 @@ def upgrade() -> None:
         sa.Column("ranking_points", sa.Integer(), nullable=False),
         sa.Column("joined_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("removed_at", mysql.DATETIME(fsp=6), nullable=True),
+        sa.Column("has_left", sa.Boolean(), nullable=False),
+        sa.Column("has_removal_notice", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["group_id"],
             ["league_group.id"],
@@ -125,6 +127,31 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_table(
+        "invitation",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("group_id", sa.BigInteger(), nullable=False),
+        sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("invited_by_id", sa.BigInteger(), nullable=False),
+        sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["league_group.id"],
+            name=op.f("fk_invitation_group_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["invited_by_id"],
+            ["membership.id"],
+            name=op.f("fk_invitation_invited_by_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("group_id", "email", name=op.f("uq_invitation_group_id_email")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(op.f("ix_invitation_email"), "invitation", ["email"], unique=False)
     op.create_table(
         "series",
         sa.Column("id", sa.BigInteger(), nullable=False),

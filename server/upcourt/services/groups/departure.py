@@ -1,0 +1,58 @@
+"""Ends a membership. Removal, leaving and account deletion share this code."""
+
+from sqlalchemy import delete, select
+from sqlalchemy.orm import joinedload
+
+from upcourt.domain.enums import EventState, RsvpAnswer
+from upcourt.models.courts import CourtAssignment, DraftSlot
+from upcourt.models.events import Event, Rsvp
+from upcourt.models.groups import Membership
+from upcourt.services.context import Context
+from upcourt.services.courts.spots import offer_open_slots, release_spot
+from upcourt.services.locks import lock_event, lock_group
+from upcourt.services.results.standings_cache import rebuild_group_standings
+
+
+async def end_membership(context: Context, member: Membership) -> None:
+    """Withdraw the active `member` from future events and revoke access. Results stay."""
+    await lock_group(context, member.group_id)
+    await _withdraw_from_future_events(context, member)
+    await _delete_future_draft_slots(context, member)
+    member.removed_at = context.get_current_time()
+    await rebuild_group_standings(context, member.group_id)
+    if member.user_id is not None:
+        context.mark_access_changed(member.user_id)
+    context.mark_group_changed(member.group_id)
+
+
+async def _withdraw_from_future_events(context: Context, member: Membership) -> None:
+    answered_events = await context.db.scalars(
+        select(Event)
+        .join(Rsvp)
+        .where(Rsvp.member_id == member.id, Event.starts_at > context.get_current_time())
+        .order_by(Event.id)
+        .options(joinedload(Event.series))
+    )
+    for event in answered_events.all():
+        await lock_event(context, event)
+        rsvp = await context.db.get_one(Rsvp, (event.id, member.id))
+        was_in = rsvp.answer is RsvpAnswer.IN and event.state is not EventState.CANCELLED
+        if was_in:
+            await release_spot(context, event, member.id)
+        await context.db.delete(rsvp)
+        if was_in:
+            await offer_open_slots(context, event)
+
+
+async def _delete_future_draft_slots(context: Context, member: Membership) -> None:
+    future_assignment_ids = (
+        select(CourtAssignment.id)
+        .join(CourtAssignment.event)
+        .where(Event.group_id == member.group_id, Event.starts_at > context.get_current_time())
+    )
+    await context.db.execute(
+        delete(DraftSlot).where(
+            DraftSlot.member_id == member.id, DraftSlot.assignment_id.in_(future_assignment_ids)
+        ),
+        execution_options={"synchronize_session": False},
+    )

@@ -1,0 +1,89 @@
+"""Listing, editing and removing the members of a group."""
+
+from sqlalchemy import select
+
+from upcourt.domain.enums import Role
+from upcourt.domain.names import normalize_name
+from upcourt.errors import ConflictError, MembershipRemovedError, NotFoundError
+from upcourt.models.accounts import User
+from upcourt.models.groups import Membership
+from upcourt.models.invitations import Invitation
+from upcourt.schemas.invitations import SentInvitation
+from upcourt.schemas.members import MemberResponse, Roster, RosterMember, UpdateMemberRequest
+from upcourt.services.access import require_captain
+from upcourt.services.context import Context
+from upcourt.services.groups.departure import end_membership
+from upcourt.services.groups.members import is_active_member_of, load_captain_ids
+from upcourt.services.locks import lock_group
+from upcourt.services.results.standings_cache import rebuild_group_standings
+
+
+async def list_members(context: Context, caller: Membership) -> Roster:
+    rows = await context.db.execute(
+        select(Membership, User.email).outerjoin(User).where(is_active_member_of(caller.group_id))
+    )
+    members = [
+        RosterMember(
+            **dict(MemberResponse.model_validate(member)),
+            email=email if caller.is_captain else None,
+        )
+        for member, email in rows
+    ]
+    members.sort(key=lambda member: (normalize_name(member.display_name), member.id))
+    invitations = await _load_invitations(context, caller.group_id) if caller.is_captain else []
+    return Roster(items=members, invitations=invitations)
+
+
+async def update_member(
+    context: Context, member: Membership, caller: Membership, request: UpdateMemberRequest
+) -> MemberResponse:
+    await _lock_roster(context, member, caller)
+    require_captain(caller)
+    if request.role is Role.PLAYER:
+        await _check_not_last_captain(context, member)
+    if request.role is not None:
+        member.role = request.role
+    if request.ranking_points is not None:
+        member.ranking_points = request.ranking_points
+    if request.is_sub is not None:
+        member.is_sub = request.is_sub
+        await rebuild_group_standings(context, member.group_id)
+    context.mark_group_changed(member.group_id)
+    return MemberResponse.model_validate(member)
+
+
+async def remove_member(context: Context, member: Membership, caller: Membership) -> None:
+    """A captain can remove anyone. A member who removes themselves leaves the group."""
+    await _lock_roster(context, member, caller)
+    is_leaving = member.id == caller.id
+    if not is_leaving:
+        require_captain(caller)
+    await _check_not_last_captain(context, member)
+    await end_membership(context, member)
+    member.role = Role.PLAYER
+    member.has_left = is_leaving
+    member.has_removal_notice = not is_leaving
+
+
+async def _lock_roster(context: Context, member: Membership, caller: Membership) -> None:
+    """Reload both memberships, which the previous holder of the lock may have changed."""
+    await lock_group(context, member.group_id)
+    await context.db.refresh(caller)
+    await context.db.refresh(member)
+    if caller.removed_at is not None:
+        raise MembershipRemovedError
+    if member.removed_at is not None:
+        raise NotFoundError(f"{member.display_name} is no longer in this group.")
+
+
+async def _check_not_last_captain(context: Context, member: Membership) -> None:
+    if await load_captain_ids(context, member.group_id) == {member.id}:
+        message = "A group needs a captain. Make someone else a captain first."
+        raise ConflictError("last_captain", message)
+
+
+async def _load_invitations(context: Context, group_id: int) -> list[SentInvitation]:
+    invitations = await context.db.scalars(
+        select(Invitation).where(Invitation.group_id == group_id).order_by(Invitation.email)
+    )
+    return [SentInvitation.model_validate(invitation) for invitation in invitations]
