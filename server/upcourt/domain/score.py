@@ -7,6 +7,7 @@ from upcourt.domain.enums import CourtSide
 
 MAX_SET_COUNT = 5
 MAX_GAMES_PER_SET = 7
+MAX_TIEBREAK_POINTS = 99
 
 
 @dataclass(frozen=True, slots=True)
@@ -60,8 +61,22 @@ class TiedMatchError(ScoreError):
     message = "Sets are level. Add a deciding set or tiebreak."
 
 
-def validate_score(sets: Sequence[SetScore]) -> None:
-    """Raise the `ScoreError` of the first rule that `sets` violates."""
+class TiedTiebreakError(ScoreError):
+    message = "A tiebreak cannot be tied."
+
+
+class TiebreakPointsError(ScoreError):
+    message = f"Tiebreak points must be between 0 and {MAX_TIEBREAK_POINTS}."
+
+
+class TiebreakMismatchError(ScoreError):
+    message = "A match tiebreak counts as a last set of 1–0 for its winner."
+
+
+def validate_score(sets: Sequence[SetScore], tiebreak: SetScore | None = None) -> None:
+    """Raise the `ScoreError` of the first violated rule. `tiebreak` holds points, not games."""
+    if tiebreak is not None:
+        _validate_tiebreak(sets, tiebreak)
     if any(set_score.a == set_score.b for set_score in sets):
         raise TiedSetError
     if not sets:
@@ -74,6 +89,24 @@ def validate_score(sets: Sequence[SetScore]) -> None:
     side_score = compute_side_score(sets, CourtSide.A)
     if side_score.sets_won == side_score.sets_lost:
         raise TiedMatchError
+
+
+def _validate_tiebreak(sets: Sequence[SetScore], tiebreak: SetScore) -> None:
+    if tiebreak.a == tiebreak.b:
+        raise TiedTiebreakError
+    if min(tiebreak.a, tiebreak.b) < 0 or max(tiebreak.a, tiebreak.b) > MAX_TIEBREAK_POINTS:
+        raise TiebreakPointsError
+    expected_last_set = SetScore(1, 0) if tiebreak.a > tiebreak.b else SetScore(0, 1)
+    if not sets or sets[-1] != expected_last_set:
+        raise TiebreakMismatchError
+
+
+def format_score(sets: Sequence[SetScore], tiebreak: SetScore | None) -> str:
+    """Return text such as "6–4 3–6 [10–8]", with side A first."""
+    parts = [f"{set_score.a}–{set_score.b}" for set_score in sets]
+    if tiebreak is not None:
+        parts[-1] = f"[{tiebreak.a}–{tiebreak.b}]"
+    return " ".join(parts)
 
 
 def compute_side_score(sets: Sequence[SetScore], side: CourtSide) -> SideScore:

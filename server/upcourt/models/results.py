@@ -4,6 +4,7 @@ from sqlalchemy import JSON, ForeignKey, Index, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from upcourt.domain.enums import MatchOutcome, ResultState
+from upcourt.domain.score import SetScore
 from upcourt.domain.totals import compute_win_percentage
 from upcourt.models.base import Base
 from upcourt.models.courts import CourtAssignment
@@ -40,6 +41,32 @@ class Result(GroupEntity):
 
     assignment: Mapped[CourtAssignment] = relationship(lazy="raise", innerjoin=True)
     submitted_by: Mapped[Membership] = relationship(lazy="raise", foreign_keys=submitted_by_id)
+
+    @property
+    def set_scores(self) -> list[SetScore]:
+        return [SetScore(**games) for games in self.sets]
+
+    @property
+    def tiebreak_points(self) -> SetScore | None:
+        return SetScore(**self.tiebreak) if self.tiebreak else None
+
+    def has_same_score(self, other: "Result") -> bool:
+        return (
+            self.sets == other.sets
+            and self.tiebreak == other.tiebreak
+            and self.outcome is other.outcome
+        )
+
+    def mark_approved(self, member: Membership, current_time: datetime) -> None:
+        self.state = ResultState.APPROVED
+        self.decided_by_id = member.id
+        self.decided_at = current_time
+
+    def mark_rejected(self, member: Membership, current_time: datetime, reason: str) -> None:
+        self.state = ResultState.REJECTED
+        self.reject_reason = reason
+        self.decided_by_id = member.id
+        self.decided_at = current_time
 
 
 class Standing(Base):

@@ -31,6 +31,19 @@ class RejectResultRequest(Schema):
     reason: Reason
 
 
+class ApproveResultsRequest(Schema):
+    result_ids: list[RowId] = Field(min_length=1)
+
+
+class ApproveResultsResponse(Schema):
+    approved_count: int
+    skipped_count: int = Field(description="Results that were rejected, replaced or cancelled.")
+
+
+class UpdateSlotRequest(Schema):
+    counts_in_standings: bool
+
+
 class ResultResponse(Schema):
     id: int
     assignment_id: int

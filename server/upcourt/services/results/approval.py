@@ -1,55 +1,142 @@
-"""A captain's decision on a pending result."""
+"""A captain's decision on a result: approval, rejection or correction."""
 
-from upcourt.domain.enums import ResultState
-from upcourt.errors import ConflictError
+from collections.abc import Sequence
+from operator import attrgetter
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import joinedload
+
+from upcourt.domain.enums import EventState, ResultState
+from upcourt.errors import ConflictError, NotFoundError
+from upcourt.models.courts import CourtAssignment
+from upcourt.models.events import Event
 from upcourt.models.groups import Membership
 from upcourt.models.notifications import NotificationKind
 from upcourt.models.results import Result
-from upcourt.schemas.results import ResultResponse
+from upcourt.schemas.results import ApproveResultsResponse, ResultResponse, ScoreRequest
 from upcourt.services.context import Context
 from upcourt.services.courts.assignments import update_event_state
-from upcourt.services.locks import lock_series_and_event
+from upcourt.services.locks import lock_event, lock_series, lock_series_and_event
 from upcourt.services.notifications.queue import notify_members
+from upcourt.services.results.matches import select_matches
 from upcourt.services.results.standings_cache import rebuild_standings
-from upcourt.services.results.submission import load_court
+from upcourt.services.results.submission import (
+    build_pending_result,
+    load_court,
+    load_court_results,
+)
+from upcourt.services.schedule.event_checks import check_not_cancelled
 from upcourt.services.schedule.series_status import update_series_status
 
 
 async def approve_result(context: Context, result: Result, captain: Membership) -> ResultResponse:
-    if await _record_decision(context, result, captain, ResultState.APPROVED):
-        event = result.assignment.event
-        await update_event_state(context, event)
-        await rebuild_standings(context, event.series)
-        await _notify_players(context, NotificationKind.RESULT_APPROVED, result, captain)
+    await _lock_result(context, result)
+    if result.state is not ResultState.APPROVED:
+        _check_pending(result)
+        check_not_cancelled(result.assignment.event)
+        await _apply_approvals(context, [result], captain)
     return ResultResponse.model_validate(result)
+
+
+async def approve_results(
+    context: Context, result_ids: set[int], captain: Membership
+) -> ApproveResultsResponse:
+    """Approve those of `result_ids` that are still pending, and skip the others."""
+    is_requested = Result.id.in_(result_ids) & (Result.group_id == captain.group_id)
+    await _lock_result_events(context, is_requested)
+    results = (await context.db.scalars(select_matches().where(is_requested))).unique().all()
+    if len(results) < len(result_ids):
+        raise NotFoundError
+    pending_results = [
+        result
+        for result in results
+        if result.state is ResultState.PENDING
+        and result.assignment.event.state is not EventState.CANCELLED
+    ]
+    await _apply_approvals(context, pending_results, captain)
+    approved_count = sum(result.state is ResultState.APPROVED for result in results)
+    return ApproveResultsResponse(
+        approved_count=approved_count, skipped_count=len(results) - approved_count
+    )
 
 
 async def reject_result(
     context: Context, result: Result, captain: Membership, reason: str
 ) -> ResultResponse:
-    if await _record_decision(context, result, captain, ResultState.REJECTED):
-        result.reject_reason = reason
+    await _lock_result(context, result)
+    is_repeated_request = result.reject_reason == reason
+    if not is_repeated_request:
+        _check_pending(result)
+        result.mark_rejected(captain, context.get_current_time(), reason)
+        await update_series_status(context, result.assignment.event.series)
         await _notify_players(context, NotificationKind.RESULT_REJECTED, result, captain)
+        context.mark_group_changed(result.group_id)
     return ResultResponse.model_validate(result)
 
 
-async def _record_decision(
-    context: Context, result: Result, captain: Membership, state: ResultState
-) -> bool:
-    """Move `result` from pending to `state`. Return False if it is in `state` already."""
-    event = result.assignment.event
-    await lock_series_and_event(context, event)
+async def correct_result(
+    context: Context, result: Result, captain: Membership, request: ScoreRequest
+) -> ResultResponse:
+    """Replace the pending or approved `result` with an approved one that has the new score."""
+    await _lock_result(context, result)
+    for stored in await load_court_results(context, result.assignment_id):
+        if stored.client_id == request.client_id:
+            return ResultResponse.model_validate(stored)
+    if result.state is ResultState.REJECTED:
+        raise ConflictError("result_replaced", "This score has changed since you opened it.")
+    check_not_cancelled(result.assignment.event)
+
+    correction = build_pending_result(context, result.assignment, captain, request)
+    if correction.has_same_score(result):
+        return await approve_result(context, result, captain)
+    result.mark_rejected(captain, context.get_current_time(), "Corrected by a captain.")
+    context.db.add(correction)
+    await context.db.flush()
+    await _apply_approvals(context, [correction], captain)
+    return ResultResponse.model_validate(correction)
+
+
+async def _lock_result(context: Context, result: Result) -> None:
+    await lock_series_and_event(context, result.assignment.event)
     await context.db.refresh(result, ["state", "reject_reason"])
-    if result.state is state:
-        return False
+
+
+async def _lock_result_events(context: Context, result_filter: ColumnElement[bool]) -> None:
+    """Lock the series, then the events, of the results that match `result_filter`."""
+    events = set(
+        await context.db.scalars(
+            select(Event)
+            .join(CourtAssignment, CourtAssignment.event_id == Event.id)
+            .join(Result, Result.assignment_id == CourtAssignment.id)
+            .where(result_filter)
+            .options(joinedload(Event.series))
+        )
+    )
+    for series in sorted({event.series for event in events}, key=attrgetter("id")):
+        await lock_series(context, series)
+    for event in sorted(events, key=attrgetter("id")):
+        await lock_event(context, event)
+
+
+async def _apply_approvals(
+    context: Context, results: Sequence[Result], captain: Membership
+) -> None:
+    """The caller holds the locks of the series and events of `results`."""
+    for result in results:
+        result.mark_approved(captain, context.get_current_time())
+        await _notify_players(context, NotificationKind.RESULT_APPROVED, result, captain)
+    events = {result.assignment.event for result in results}
+    for event in events:
+        await update_event_state(context, event)
+    for series in {event.series for event in events}:
+        await update_series_status(context, series)
+        await rebuild_standings(context, series)
+    context.mark_group_changed(captain.group_id)
+
+
+def _check_pending(result: Result) -> None:
     if result.state is not ResultState.PENDING:
         raise ConflictError("result_decided", "This score is no longer waiting for approval.")
-    result.state = state
-    result.decided_by_id = captain.id
-    result.decided_at = context.get_current_time()
-    await update_series_status(context, event.series)
-    context.mark_group_changed(event.group_id)
-    return True
 
 
 async def _notify_players(

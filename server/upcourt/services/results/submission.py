@@ -5,7 +5,7 @@ from sqlalchemy.orm import joinedload
 
 from upcourt.domain.courts import Court
 from upcourt.domain.enums import ResultState
-from upcourt.domain.score import ScoreError, SetScore, validate_score
+from upcourt.domain.score import ScoreError, format_score, validate_score
 from upcourt.errors import ConflictError, ForbiddenError, InvalidFieldError
 from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event
@@ -31,7 +31,7 @@ async def submit_result(
     assignment, member, event = access.resource, access.member, access.resource.event
     await lock_series_and_event(context, event)
 
-    stored_results = await _load_results(context, assignment.id)
+    stored_results = await load_court_results(context, assignment.id)
     for stored in stored_results:
         if stored.client_id == request.client_id:
             return ResultResponse.model_validate(stored)
@@ -42,7 +42,7 @@ async def submit_result(
     for stored in stored_results:
         if stored.state is ResultState.REJECTED:
             continue
-        if _has_same_score(stored, result):
+        if stored.has_same_score(result):
             return ResultResponse.model_validate(stored)
         _replace_result(context, stored, member)
 
@@ -62,13 +62,9 @@ async def submit_result(
 def build_pending_result(
     context: Context, assignment: CourtAssignment, member: Membership, request: ScoreRequest
 ) -> Result:
-    try:
-        validate_score([SetScore(games.a, games.b) for games in request.sets])
-    except ScoreError as error:
-        raise InvalidFieldError("sets", str(error)) from error
-    return Result(
+    result = Result(
         group_id=assignment.group_id,
-        assignment_id=assignment.id,
+        assignment=assignment,
         sets=[games.model_dump() for games in request.sets],
         tiebreak=request.tiebreak.model_dump() if request.tiebreak else None,
         outcome=request.outcome,
@@ -77,6 +73,11 @@ def build_pending_result(
         submitted_by=member,
         submitted_at=context.get_current_time(),
     )
+    try:
+        validate_score(result.set_scores, result.tiebreak_points)
+    except ScoreError as error:
+        raise InvalidFieldError("sets", str(error)) from error
+    return result
 
 
 async def load_court(context: Context, assignment_id: int) -> Court:
@@ -85,7 +86,7 @@ async def load_court(context: Context, assignment_id: int) -> Court:
     )
 
 
-async def _load_results(context: Context, assignment_id: int) -> list[Result]:
+async def load_court_results(context: Context, assignment_id: int) -> list[Result]:
     return list(
         await context.db.scalars(
             select(Result)
@@ -110,21 +111,13 @@ def _check_court(
         )
 
 
-def _has_same_score(first: Result, second: Result) -> bool:
-    return (
-        first.sets == second.sets
-        and first.tiebreak == second.tiebreak
-        and first.outcome is second.outcome
-    )
-
-
 def _replace_result(context: Context, stored: Result, member: Membership) -> None:
     """Reject `stored` in favor of a new score, which only its submitter may do while pending."""
-    if stored.state is ResultState.APPROVED or stored.submitted_by_id != member.id:
-        score = " ".join(f"{games['a']}–{games['b']}" for games in stored.sets)
+    score = format_score(stored.set_scores, stored.tiebreak_points)
+    if stored.state is ResultState.APPROVED:
+        message = f"{score} is already approved for this court. A captain can correct it."
+        raise ConflictError("result_exists", message)
+    if stored.submitted_by_id != member.id:
         message = f"{stored.submitted_by.display_name} already entered {score} for this court."
         raise ConflictError("result_exists", message)
-    stored.state = ResultState.REJECTED
-    stored.reject_reason = "Replaced with a new score."
-    stored.decided_by_id = member.id
-    stored.decided_at = context.get_current_time()
+    stored.mark_rejected(member, context.get_current_time(), "Replaced with a new score.")
