@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import FastAPI
 
+from upcourt.api.body_limit import BodyLimitMiddleware
 from upcourt.api.error_handlers import register_error_handlers
 from upcourt.api.router import router
 from upcourt.jobs.scheduler import run_scheduler
@@ -23,6 +24,7 @@ def create_app(runtime: Runtime) -> FastAPI:
         title=API_TITLE, version=API_VERSION, lifespan=lifespan, docs_url=None, redoc_url=None
     )
     app.state.runtime = runtime
+    app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
     app.include_router(router)
     return app

@@ -1,14 +1,15 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import ForeignKey, String, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy import ForeignKey, Index, String, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
 
 from upcourt.models.base import Base, Entity
 
 
 class User(Entity):
     __tablename__ = "user"
+    __table_args__ = (Index(None, "email_verified", "created_at"),)
 
     email: Mapped[str] = mapped_column(String(254), unique=True)
     password_hash: Mapped[str] = mapped_column(String(60))
@@ -29,6 +30,8 @@ class AuthToken(Base):
 
 class CodePurpose(StrEnum):
     CONFIRM_EMAIL = "confirmEmail"
+    RESET_PASSWORD = "resetPassword"
+    DELETE_ACCOUNT = "deleteAccount"
 
 
 class EmailCode(Entity):
@@ -41,8 +44,6 @@ class EmailCode(Entity):
     purpose: Mapped[CodePurpose]
     code_hash: Mapped[str | None] = mapped_column(String(64))
     expires_at: Mapped[datetime | None]
-
-    user: Mapped[User] = relationship(lazy="raise")
 
 
 class RateLimitCounter(Base):

@@ -24,6 +24,38 @@ class ConfirmEmailRequest(Schema):
     code: EmailedCode
 
 
+class EmailRequest(Schema):
+    email: EmailAddress
+
+
+class ResetPasswordRequest(Schema):
+    email: EmailAddress
+    code: EmailedCode
+    password: NewPassword
+
+
+class ChangePasswordRequest(Schema):
+    current_password: CurrentPassword
+    new_password: NewPassword
+
+
+class ProfileRequest(Schema):
+    display_name: DisplayName
+
+
+class DeleteAccountRequest(Schema):
+    erase_messages: bool = False
+
+
+class GroupToDelete(Schema):
+    id: int
+    name: str
+
+
+class AccountDeletionPreview(Schema):
+    groups_to_delete: list[GroupToDelete]
+
+
 class UserResponse(Schema):
     id: int
     email: str

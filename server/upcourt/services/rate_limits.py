@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, select, update
+from sqlalchemy import case, delete, select, update
 from sqlalchemy.dialects.mysql import insert
 
 from upcourt.errors import RateLimitError
@@ -66,6 +66,13 @@ async def limit_failures(context: Context, limit: RateLimit, key: str) -> AsyncI
             .where(RateLimitCounter.key_hash == _hash_key(context, limit, key))
             .values(attempt_count=RateLimitCounter.attempt_count - 1)
         )
+
+
+async def reset_attempts(context: Context, limit: RateLimit, key: str) -> None:
+    """Delete the counter of `key`, if and when the transaction of `context` commits."""
+    await context.db.execute(
+        delete(RateLimitCounter).where(RateLimitCounter.key_hash == _hash_key(context, limit, key))
+    )
 
 
 def _hash_key(context: Context, limit: RateLimit, key: str) -> str:

@@ -1,8 +1,10 @@
+from http import HTTPStatus
+
 from fastapi import APIRouter
 
-from upcourt.api.dependencies import RequestContext, SignedInCaller
-from upcourt.schemas.auth import UserResponse
-from upcourt.services.accounts import profile
+from upcourt.api.dependencies import ConfirmedCaller, RequestContext, SignedInCaller
+from upcourt.schemas.auth import ChangePasswordRequest, ProfileRequest, UserResponse
+from upcourt.services.accounts import password_changes, profile
 
 router = APIRouter(tags=["me"])
 
@@ -10,3 +12,17 @@ router = APIRouter(tags=["me"])
 @router.get("/me")
 async def get_profile(caller: SignedInCaller, context: RequestContext) -> UserResponse:
     return await profile.get_profile(context, caller.user_id)
+
+
+@router.patch("/me")
+async def update_profile(
+    body: ProfileRequest, caller: ConfirmedCaller, context: RequestContext
+) -> UserResponse:
+    return await profile.update_profile(context, caller.user_id, body)
+
+
+@router.put("/me/password", status_code=HTTPStatus.NO_CONTENT)
+async def change_password(
+    body: ChangePasswordRequest, caller: ConfirmedCaller, context: RequestContext
+) -> None:
+    await password_changes.change_password(context, caller, body)

@@ -34,6 +34,12 @@ def upgrade() -> None:
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
+    op.create_index(
+        op.f("ix_user_email_verified_created_at"),
+        "user",
+        ["email_verified", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "auth_token",
         sa.Column("id", sa.String(length=32), nullable=False),

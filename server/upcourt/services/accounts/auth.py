@@ -2,15 +2,16 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 
-from upcourt.errors import InvalidFieldError, InvalidInputError
+from upcourt.errors import ConflictError, InvalidFieldError, InvalidInputError
 from upcourt.models.accounts import CodePurpose, User
 from upcourt.schemas.auth import SessionResponse, SignInRequest, SignUpRequest, UserResponse
-from upcourt.services.accounts.codes import redeem_code, request_code
+from upcourt.services.accounts.codes import redeem_code, request_code, revoke_user_codes
 from upcourt.services.accounts.passwords import hash_password, verify_password
 from upcourt.services.accounts.tokens import issue_token
+from upcourt.services.accounts.users import delete_user, lock_user, lock_user_by_email
 from upcourt.services.context import Context
 from upcourt.services.rate_limits import RateLimit, consume_attempts, limit_failures
 
@@ -31,35 +32,45 @@ FAILED_SIGN_INS_LIMIT = RateLimit(
 async def sign_up(context: Context, request: SignUpRequest, ip_address: str) -> SessionResponse:
     await consume_attempts(context, SIGN_UPS_LIMIT, ip_address)
     password_hash = await hash_password(request.password, context.settings.password_hash_rounds)
-    # An unconfirmed account does not reserve its address.
-    await context.db.execute(delete(User).where(User.email == request.email, ~User.email_verified))
     user = User(
-        email=request.email,
         password_hash=password_hash,
         display_name=request.display_name,
         created_at=context.get_current_time(),
     )
-    context.db.add(user)
-    try:
-        await context.db.flush()
-    except IntegrityError as error:
-        message = "This email already has an account. Sign in instead."
-        raise InvalidFieldError("email", message) from error
-    await request_code(context, user, CodePurpose.CONFIRM_EMAIL)
+    await _assign_email(context, user, request.email)
+    await request_code(context, user.email, CodePurpose.CONFIRM_EMAIL)
     return start_session(context, user)
 
 
 async def confirm_email(context: Context, user_id: int, code: str) -> UserResponse:
-    user = await context.db.get_one(User, user_id)
+    user = await lock_user(context, user_id)
     if not user.email_verified:
         await redeem_code(context, user.email, CodePurpose.CONFIRM_EMAIL, code)
         user.email_verified = True
     return UserResponse.model_validate(user)
 
 
+async def resend_confirmation(context: Context, user_id: int) -> None:
+    user = await _lock_unconfirmed_user(context, user_id)
+    await request_code(context, user.email, CodePurpose.CONFIRM_EMAIL)
+
+
+async def correct_email(context: Context, user_id: int, email: str) -> UserResponse:
+    user = await _lock_unconfirmed_user(context, user_id)
+    if email != user.email:
+        # A code that went to the previous address proves nothing about the new one.
+        await revoke_user_codes(context, user.id)
+        await _assign_email(context, user, email)
+    await request_code(context, email, CodePurpose.CONFIRM_EMAIL)
+    return UserResponse.model_validate(user)
+
+
 async def sign_in(context: Context, request: SignInRequest, ip_address: str) -> SessionResponse:
     async with limit_failures(context, FAILED_SIGN_INS_LIMIT, f"{request.email} {ip_address}"):
-        user = await context.db.scalar(select(User).where(User.email == request.email))
+        # The shared lock makes a simultaneous password reset wait, and revoke this token too.
+        user = await context.db.scalar(
+            select(User).where(User.email == request.email).with_for_update(read=True)
+        )
         if user is None:
             # Takes as long as a verification, so that timing does not reveal unknown addresses.
             await hash_password(request.password, context.settings.password_hash_rounds)
@@ -71,3 +82,24 @@ async def sign_in(context: Context, request: SignInRequest, ip_address: str) -> 
 def start_session(context: Context, user: User) -> SessionResponse:
     token = issue_token(context, user.id)
     return SessionResponse(token=token, user=UserResponse.model_validate(user))
+
+
+async def _lock_unconfirmed_user(context: Context, user_id: int) -> User:
+    user = await lock_user(context, user_id)
+    if user.email_verified:
+        raise ConflictError("email_already_confirmed", "Your email is already confirmed.")
+    return user
+
+
+async def _assign_email(context: Context, user: User, email: str) -> None:
+    """Store `user` under `email`, deleting any unconfirmed account that has that address."""
+    holder = await lock_user_by_email(context, email)
+    if holder is not None and not holder.email_verified:
+        await delete_user(context, holder.id)
+    user.email = email
+    context.db.add(user)
+    try:
+        await context.db.flush()
+    except IntegrityError as error:
+        message = "This email already has an account. Sign in instead."
+        raise InvalidFieldError("email", message) from error

@@ -1,7 +1,27 @@
 from upcourt.models.accounts import User
-from upcourt.schemas.auth import UserResponse
+from upcourt.models.groups import Membership
+from upcourt.schemas.auth import ProfileRequest, UserResponse
+from upcourt.services.accounts.memberships import lock_user_memberships
+from upcourt.services.accounts.users import lock_user
 from upcourt.services.context import Context
+from upcourt.services.results.standings_cache import rebuild_group_standings
 
 
 async def get_profile(context: Context, user_id: int) -> UserResponse:
     return UserResponse.model_validate(await context.db.get_one(User, user_id))
+
+
+async def update_profile(context: Context, user_id: int, request: ProfileRequest) -> UserResponse:
+    user = await lock_user(context, user_id)
+    user.display_name = request.display_name
+    for member in await lock_user_memberships(context, user_id):
+        await rename_member(context, member, request.display_name)
+    return UserResponse.model_validate(user)
+
+
+async def rename_member(context: Context, member: Membership, display_name: str) -> None:
+    """The caller holds the lock of the group of `member`."""
+    member.display_name = display_name
+    # Names break ties in the standings.
+    await rebuild_group_standings(context, member.group_id)
+    context.mark_group_changed(member.group_id)

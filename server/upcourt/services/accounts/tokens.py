@@ -56,6 +56,17 @@ async def revoke_token(context: Context, caller: Caller) -> None:
     context.mark_access_changed(caller.user_id)
 
 
+async def revoke_user_tokens(
+    context: Context, user_id: int, *, except_token_id: str | None = None
+) -> None:
+    await context.db.execute(
+        delete(AuthToken).where(
+            AuthToken.user_id == user_id, AuthToken.id.is_distinct_from(except_token_id)
+        )
+    )
+    context.mark_access_changed(user_id)
+
+
 def _decode_token_id(context: Context, token: str) -> str:
     secret_key = context.settings.secret_key.get_secret_value()
     try:

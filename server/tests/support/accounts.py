@@ -1,0 +1,43 @@
+"""Steps of the account flows that several test modules share."""
+
+import re
+
+from tests.support.api import PASSWORD, ApiUser
+from upcourt.schemas.broadcasts import AccessChanged
+from upcourt.services.notifications.deliveries import send_due_deliveries
+
+WRONG_CODE = "000000"
+
+
+async def deliver_emails(api, recipient):
+    """Run the delivery job, and return every email that `recipient` has received."""
+    await send_due_deliveries(api.runtime)
+    return [
+        email for email in api.runtime.gateways.mail.sent_emails if email.recipient == recipient
+    ]
+
+
+async def receive_code(api, recipient):
+    emails = await deliver_emails(api, recipient)
+    return re.search(r"\d{6}", emails[-1].text)[0]
+
+
+async def post_sign_in(api, email, password=PASSWORD, expected_status=None):
+    body = {"email": email, "password": password}
+    return await api.anonymous.post("/auth/login", body, expected_status=expected_status)
+
+
+async def sign_in_on_second_device(api, user):
+    return ApiUser(api.client, (await post_sign_in(api, user.email))["token"])
+
+
+def record_access_changes(api, user):
+    """Return a list that collects the AccessChanged broadcasts of `user` from now on."""
+    payloads = []
+
+    async def record_payload(payload):
+        if payload == AccessChanged(user_id=user.user_id).model_dump_json():
+            payloads.append(payload)
+
+    api.runtime.gateways.broker.subscribe(record_payload)
+    return payloads

@@ -1,0 +1,20 @@
+from collections.abc import Sequence
+
+from sqlalchemy import select
+
+from upcourt.models.groups import Membership
+from upcourt.services.context import Context
+from upcourt.services.locks import lock_group
+
+
+async def lock_user_memberships(context: Context, user_id: int) -> Sequence[Membership]:
+    """Return the memberships of `user_id`, ended ones included, with their groups locked."""
+    group_ids = await context.db.scalars(
+        select(Membership.group_id)
+        .where(Membership.user_id == user_id)
+        .order_by(Membership.group_id)
+    )
+    for group_id in group_ids:
+        await lock_group(context, group_id)
+    members = await context.db.scalars(select(Membership).where(Membership.user_id == user_id))
+    return members.all()
