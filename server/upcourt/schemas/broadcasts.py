@@ -3,6 +3,7 @@
 from typing import Literal
 
 from upcourt.schemas.base import Schema
+from upcourt.schemas.frames import ThreadFrame
 
 
 class GroupChanged(Schema):
@@ -19,4 +20,12 @@ class AccessChanged(Schema):
     user_id: int
 
 
-Broadcast = GroupChanged | AccessChanged
+class ThreadChanged(Schema):
+    """`frame` goes to the sockets of `user_ids`, whom the transaction has already authorized."""
+
+    type: Literal["thread:changed"] = "thread:changed"
+    user_ids: list[int]
+    frame: ThreadFrame
+
+
+Broadcast = GroupChanged | AccessChanged | ThreadChanged

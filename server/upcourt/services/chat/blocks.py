@@ -1,0 +1,69 @@
+"""Blocks between users."""
+
+from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, or_, select
+from sqlalchemy.dialects.mysql import insert
+
+from upcourt.errors import ConflictError, ForbiddenError
+from upcourt.models.accounts import User
+from upcourt.models.chat import UserBlock
+from upcourt.models.groups import Membership
+from upcourt.schemas.moderation import BlockedUser, BlockedUserList
+from upcourt.services.context import Context
+
+UserIdOperand = SQLColumnExpression[int | None] | int | None
+
+
+def has_blocked(blocker_id: UserIdOperand, blocked_id: UserIdOperand) -> ColumnElement[bool]:
+    return exists().where(UserBlock.blocker_id == blocker_id, UserBlock.blocked_id == blocked_id)
+
+
+async def block_member(context: Context, blocker: Membership, member: Membership) -> None:
+    if member.id == blocker.id:
+        raise ConflictError("cannot_block", "You can’t block yourself.")
+    if member.user_id is None:
+        raise ConflictError("cannot_block", "This member has no account, so can’t message you.")
+    await context.db.execute(
+        insert(UserBlock)
+        .values(blocker_id=blocker.user_id, blocked_id=member.user_id)
+        .on_duplicate_key_update(blocked_id=member.user_id)
+    )
+
+
+async def unblock_user(context: Context, blocker_id: int, blocked_id: int) -> None:
+    await context.db.execute(
+        delete(UserBlock).filter_by(blocker_id=blocker_id, blocked_id=blocked_id)
+    )
+
+
+async def list_blocked_users(context: Context, blocker_id: int) -> BlockedUserList:
+    rows = await context.db.execute(
+        select(User.id, User.display_name)
+        .join(UserBlock, UserBlock.blocked_id == User.id)
+        .where(UserBlock.blocker_id == blocker_id)
+        .order_by(User.display_name)
+    )
+    return BlockedUserList(items=[BlockedUser.model_validate(row) for row in rows])
+
+
+async def load_blocked_member_ids(context: Context, blocker: Membership) -> list[int]:
+    member_ids = await context.db.scalars(
+        select(Membership.id).where(
+            Membership.group_id == blocker.group_id,
+            has_blocked(blocker.user_id, Membership.user_id),
+        )
+    )
+    return list(member_ids)
+
+
+async def require_reachable(context: Context, sender: Membership, recipient: Membership) -> None:
+    """Refuse a direct message. Every cause has the same reply, which keeps a block private."""
+    is_blocked = or_(
+        has_blocked(sender.user_id, recipient.user_id),
+        has_blocked(recipient.user_id, sender.user_id),
+    )
+    if (
+        recipient.user_id in (None, sender.user_id)
+        or recipient.removed_at is not None
+        or await context.db.scalar(select(is_blocked))
+    ):
+        raise ForbiddenError("member_unreachable", "You can’t message this member.")
