@@ -11,6 +11,7 @@ function getAssetPath(fileName: string): string {
 
 const iosFirebaseFile = process.env.UPCOURT_GOOGLE_SERVICES_PLIST;
 const androidFirebaseFile = process.env.UPCOURT_GOOGLE_SERVICES_JSON;
+const androidMapsKey = process.env.UPCOURT_ANDROID_MAPS_API_KEY;
 
 // Prebuild fails when the Firebase plugins are listed without their configuration files.
 const firebasePlugins =
@@ -65,9 +66,10 @@ const config: ExpoConfig = {
     ],
     // React Native Firebase links its iOS SDK through Swift Package Manager.
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     ...firebasePlugins,
   ],
-  extra: { apiUrl: process.env.UPCOURT_API_URL },
+  extra: { apiUrl: process.env.UPCOURT_API_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },
 };
 
 export default config;

@@ -6,12 +6,14 @@ import type { Services } from '@/services';
 import { getConfiguredApiUrl } from '@/services/native/apiUrl';
 import { createCrashReporter } from '@/services/native/crashReporter';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { getMapView } from '@/services/native/MapView';
 import { shareText } from '@/services/native/shareText';
 
 const services: Services = {
   httpClient: createHttpClient(getConfiguredApiUrl()),
   crashReporter: createCrashReporter(),
   DateTimePicker,
+  MapView: getMapView(),
   shareText,
 };
 

@@ -12,7 +12,9 @@ import { shareText } from '@/services/native/shareText';
 
 import { getDevApiUrl } from './services/apiUrl';
 import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
+import { BrowserMapView } from './services/BrowserMapView';
 import { consoleCrashReporter } from './services/consoleCrashReporter';
+import { DeviceMapView } from './services/DeviceMapView';
 import { logSharedText } from './services/logSharedText';
 
 const isBrowser = Platform.OS === 'web';
@@ -21,6 +23,7 @@ const services: Services = {
   httpClient: createHttpClient(getDevApiUrl()),
   crashReporter: consoleCrashReporter,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
+  MapView: isBrowser ? BrowserMapView : DeviceMapView,
   shareText: isBrowser ? logSharedText : shareText,
 };
 

@@ -13,6 +13,7 @@ export function createTestServices(server: FakeServer): Services {
     httpClient,
     crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
     DateTimePicker,
+    MapView: () => null,
     shareText: jest.fn<Services['shareText']>(),
   };
 }

@@ -3,6 +3,7 @@ import { type ComponentType, createContext, useContext } from 'react';
 
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { MapViewProps } from './map';
 import type { ShareText } from './shareText';
 
 /** The server connection and the device capabilities, whose implementations an entry point chooses. */
@@ -10,6 +11,8 @@ export interface Services {
   httpClient: AxiosInstance;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** Null when this build cannot show a map. */
+  MapView: ComponentType<MapViewProps> | null;
   shareText: ShareText;
 }
 

@@ -1,4 +1,4 @@
-from datetime import date, time
+from datetime import date, datetime, time
 from typing import Annotated
 from zoneinfo import available_timezones
 
@@ -42,7 +42,7 @@ HoursBefore = Annotated[int, Field(ge=1, le=720, validate_default=True)]
 Points = Annotated[int, Field(ge=0, le=100)]
 
 
-class SeriesSettings(Schema):
+class SeriesRequest(Schema):
     """The fields that a captain sets, and can change later."""
 
     name: Name
@@ -85,7 +85,7 @@ class SeriesSettings(Schema):
         return hours
 
 
-class CreateSeriesRequest(SeriesSettings):
+class CreateSeriesRequest(SeriesRequest):
     time_zone: Annotated[str, AfterValidator(check_time_zone)]
 
 
@@ -116,5 +116,24 @@ class SeriesResponse(SeriesSummary):
     points_loss: int
 
 
+class SeriesDetail(SeriesResponse):
+    has_published_courts: bool = Field(description="When true, playType cannot change.")
+
+
+class NextSeriesEvent(Schema):
+    week_number: int
+    starts_at: datetime = Field(description="Carries the UTC offset of the series' time zone.")
+
+
+class SeriesListItem(SeriesResponse):
+    venue_name: str
+    next_event: NextSeriesEvent | None
+
+
 class SeriesList(Schema):
-    items: list[SeriesResponse]
+    items: list[SeriesListItem]
+
+
+class SeriesUpdateResponse(SeriesResponse):
+    changed_event_count: int = Field(description="Events updated, added, restored or cancelled.")
+    unchanged_event_count: int = Field(description="The other events that are not cancelled.")

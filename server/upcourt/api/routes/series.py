@@ -2,10 +2,22 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from upcourt.api.authorization import GroupForCaptain, GroupForMember
+from upcourt.api.authorization import (
+    GroupForCaptain,
+    GroupForMember,
+    SeriesForCaptain,
+    SeriesForMember,
+)
 from upcourt.api.dependencies import RequestContext
-from upcourt.schemas.series import CreateSeriesRequest, SeriesList, SeriesResponse
-from upcourt.services.schedule import series
+from upcourt.schemas.series import (
+    CreateSeriesRequest,
+    SeriesDetail,
+    SeriesList,
+    SeriesRequest,
+    SeriesResponse,
+    SeriesUpdateResponse,
+)
+from upcourt.services.schedule import series, series_editing
 
 router = APIRouter(tags=["series"])
 
@@ -20,3 +32,20 @@ async def create_series(
     body: CreateSeriesRequest, access: GroupForCaptain, context: RequestContext
 ) -> SeriesResponse:
     return await series.create_series(context, access.resource.id, body)
+
+
+@router.get("/series/{series_id}")
+async def get_series(access: SeriesForMember, context: RequestContext) -> SeriesDetail:
+    return await series.get_series_detail(context, access.resource)
+
+
+@router.put("/series/{series_id}")
+async def update_series(
+    body: SeriesRequest, access: SeriesForCaptain, context: RequestContext
+) -> SeriesUpdateResponse:
+    return await series_editing.update_series(context, access.resource, body)
+
+
+@router.post("/series/{series_id}/finish")
+async def finish_series(access: SeriesForCaptain, context: RequestContext) -> SeriesResponse:
+    return await series_editing.finish_series(context, access.resource)

@@ -2,7 +2,7 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from upcourt.api.authorization import GroupForCaptain, GroupForMember
+from upcourt.api.authorization import GroupForCaptain, GroupForMember, VenueForCaptain
 from upcourt.api.dependencies import RequestContext
 from upcourt.schemas.venues import VenueList, VenueRequest, VenueResponse
 from upcourt.services.groups import venues
@@ -20,3 +20,15 @@ async def create_venue(
     body: VenueRequest, access: GroupForCaptain, context: RequestContext
 ) -> VenueResponse:
     return await venues.create_venue(context, access.resource.id, body)
+
+
+@router.put("/venues/{venue_id}")
+async def update_venue(
+    body: VenueRequest, access: VenueForCaptain, context: RequestContext
+) -> VenueResponse:
+    return await venues.update_venue(context, access.resource.id, body)
+
+
+@router.delete("/venues/{venue_id}", status_code=HTTPStatus.NO_CONTENT)
+async def delete_venue(access: VenueForCaptain, context: RequestContext) -> None:
+    await venues.delete_venue(context, access.resource.id)

@@ -2,7 +2,7 @@
 
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import ColumnElement, and_, exists, or_, select
 
 from upcourt.domain.enums import EventState, ResultState, SeriesStatus
 from upcourt.models.courts import CourtAssignment
@@ -36,12 +36,13 @@ async def finish_ended_series(runtime: Runtime) -> None:
                 context.mark_group_changed(series.group_id)
 
 
+def is_upcoming_event(current_time: datetime) -> ColumnElement[bool]:
+    """Match the events that are not cancelled and have not ended."""
+    return and_(Event.state != EventState.CANCELLED, Event.ends_at > current_time)
+
+
 def _has_open_items(current_time: datetime) -> ColumnElement[bool]:
-    has_future_event = exists().where(
-        Event.series_id == Series.id,
-        Event.state != EventState.CANCELLED,
-        Event.ends_at > current_time,
-    )
+    has_future_event = exists().where(Event.series_id == Series.id, is_upcoming_event(current_time))
     has_pending_result = (
         select(Result.id)
         .join(Result.assignment)
