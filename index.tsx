@@ -7,6 +7,7 @@ import { getConfiguredApiUrl } from '@/services/native/apiUrl';
 import { createCrashReporter } from '@/services/native/crashReporter';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { getMapView } from '@/services/native/MapView';
+import { createPushClient } from '@/services/native/pushClient';
 import { shareText } from '@/services/native/shareText';
 
 const services: Services = {
@@ -14,6 +15,7 @@ const services: Services = {
   crashReporter: createCrashReporter(),
   DateTimePicker,
   MapView: getMapView(),
+  pushClient: createPushClient(),
   shareText,
 };
 

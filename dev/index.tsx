@@ -16,6 +16,7 @@ import { BrowserMapView } from './services/BrowserMapView';
 import { consoleCrashReporter } from './services/consoleCrashReporter';
 import { DeviceMapView } from './services/DeviceMapView';
 import { logSharedText } from './services/logSharedText';
+import { createDevPushClient } from './services/pushClient';
 
 const isBrowser = Platform.OS === 'web';
 
@@ -24,6 +25,7 @@ const services: Services = {
   crashReporter: consoleCrashReporter,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
   MapView: isBrowser ? BrowserMapView : DeviceMapView,
+  pushClient: createDevPushClient(),
   shareText: isBrowser ? logSharedText : shareText,
 };
 

@@ -4,6 +4,7 @@ import { createHttpClient } from '@/api';
 import type { Services } from '@/services';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
 
+import { FakePushClient } from '../services/FakePushClient';
 import type { FakeServer } from './FakeServer';
 
 export function createTestServices(server: FakeServer): Services {
@@ -14,6 +15,7 @@ export function createTestServices(server: FakeServer): Services {
     crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
     DateTimePicker,
     MapView: () => null,
+    pushClient: new FakePushClient(),
     shareText: jest.fn<Services['shareText']>(),
   };
 }

@@ -9,12 +9,13 @@ from upcourt.app import create_app
 from upcourt.gateways.broker import InProcessBroker
 from upcourt.gateways.clock import SystemClock
 from upcourt.gateways.code_generator import RandomCodeGenerator
+from upcourt.gateways.push_setup import PushSettings, create_push_gateway
 from upcourt.gateways.smtp import SmtpMailGateway, SmtpSettings
 from upcourt.services.runtime import Gateways, Runtime
 from upcourt.settings import Settings
 
 
-class ProductionSettings(Settings, SmtpSettings):
+class ProductionSettings(Settings, SmtpSettings, PushSettings):
     pass
 
 
@@ -30,10 +31,12 @@ def load_settings() -> ProductionSettings:
 
 def create_production_app() -> FastAPI:
     settings = load_settings()
+    clock = SystemClock()
     gateways = Gateways(
-        clock=SystemClock(),
+        clock=clock,
         code_generator=RandomCodeGenerator(),
         mail=SmtpMailGateway(settings),
+        push=create_push_gateway(settings, clock),
         broker=InProcessBroker(),
     )
     return create_app(Runtime(settings, gateways))

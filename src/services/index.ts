@@ -4,6 +4,7 @@ import { type ComponentType, createContext, useContext } from 'react';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { MapViewProps } from './map';
+import type { PushClient } from './pushClient';
 import type { ShareText } from './shareText';
 
 /** The server connection and the device capabilities, whose implementations an entry point chooses. */
@@ -13,6 +14,7 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null when this build cannot show a map. */
   MapView: ComponentType<MapViewProps> | null;
+  pushClient: PushClient;
   shareText: ShareText;
 }
 

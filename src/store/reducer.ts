@@ -6,12 +6,14 @@ import { connectivitySlice } from './connectivity';
 import { freshnessSlice } from './freshness';
 import { outboxSlice } from './outbox/slice';
 import { cachePersistOptions, createPersistedReducer } from './persistence';
+import { pushPersistOptions, pushSlice } from './push';
 import { sessionSlice } from './session';
 
 export const rootReducer = combineReducers({
   [api.reducerPath]: createPersistedReducer('cache', api.reducer, cachePersistOptions),
   session: createPersistedReducer('session', sessionSlice.reducer),
   outbox: createPersistedReducer('outbox', outboxSlice.reducer),
+  push: createPersistedReducer('push', pushSlice.reducer, pushPersistOptions),
   connectivity: connectivitySlice.reducer,
   freshness: freshnessSlice.reducer,
 });

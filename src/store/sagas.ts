@@ -3,6 +3,7 @@ import { all, fork } from 'redux-saga/effects';
 
 import { watchConnectivity } from './connectivitySaga';
 import { drainOutbox } from './outbox/saga';
+import { watchPushRegistration } from './pushSaga';
 import { watchSession } from './sessionSaga';
 import type { SagaDependencies } from './types';
 
@@ -11,5 +12,6 @@ export function* runSagas(dependencies: SagaDependencies): SagaIterator {
     fork(watchConnectivity),
     fork(watchSession, dependencies),
     fork(drainOutbox, dependencies),
+    fork(watchPushRegistration, dependencies),
   ]);
 }

@@ -1,41 +1,95 @@
 import asyncio
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, suppress
+from email import policy
 from email.message import EmailMessage
+from email.utils import formatdate, make_msgid, parseaddr
+from typing import Literal
 
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings
 
+from upcourt.gateways.errors import PermanentSendError, TemporarySendError
 from upcourt.gateways.mail import Email
 
-TIMEOUT_SECONDS = 20
+MAX_CONNECTIONS = 8
+# The default line length folds a long List-Unsubscribe URL into encoded words, which breaks it.
+MESSAGE_POLICY = policy.SMTP.clone(max_line_length=998)
 
 
 class SmtpSettings(BaseSettings):
     smtp_host: str
     smtp_port: int = 587
+    # "tls" is implicit TLS, usually on port 465. "none" is for a relay on the same host.
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str = ""
     smtp_password: SecretStr = SecretStr("")
+    smtp_timeout_seconds: float = 20
     mail_from: str
 
 
 class SmtpMailGateway:
     def __init__(self, settings: SmtpSettings) -> None:
         self._settings = settings
+        # smtplib's own default verifies neither the certificate nor the host name.
+        self._tls_context = ssl.create_default_context()
+        # A stalled server must not occupy the default executor, in which requests hash passwords.
+        self._executor = ThreadPoolExecutor(MAX_CONNECTIONS, thread_name_prefix="smtp")
 
     async def send(self, email: Email) -> None:
-        message = EmailMessage()
-        message["From"] = self._settings.mail_from
-        message["To"] = email.recipient
-        message["Subject"] = email.subject
-        message.set_content(email.text)
-        message.add_alternative(email.html, subtype="html")
-        await asyncio.to_thread(self._transmit_message, message)
+        loop = asyncio.get_running_loop()
+        try:
+            await loop.run_in_executor(self._executor, self._transmit_email, email)
+        except smtplib.SMTPRecipientsRefused as error:
+            [(reply_code, _)] = error.recipients.values()
+            raise _classify_refusal(reply_code) from error
+        except smtplib.SMTPDataError as error:
+            raise _classify_refusal(error.smtp_code) from error
+        except OSError as error:
+            # Includes a refused login or sender: the mail waits until the settings are corrected.
+            raise TemporarySendError(f"SMTP session failed: {error!r}") from error
 
-    def _transmit_message(self, message: EmailMessage) -> None:
+    def _transmit_email(self, email: Email) -> None:
         settings = self._settings
-        with smtplib.SMTP(settings.smtp_host, settings.smtp_port, timeout=TIMEOUT_SECONDS) as smtp:
-            smtp.starttls(context=ssl.create_default_context())
+        with closing(self._open_connection()) as smtp:
+            if settings.smtp_security == "starttls":
+                smtp.starttls(context=self._tls_context)
             if settings.smtp_username:
                 smtp.login(settings.smtp_username, settings.smtp_password.get_secret_value())
-            smtp.send_message(message)
+            smtp.send_message(_build_message(email, settings.mail_from))
+            # The message is accepted by now, and a retry would duplicate it.
+            with suppress(OSError):
+                smtp.quit()
+
+    def _open_connection(self) -> smtplib.SMTP:
+        host, port = self._settings.smtp_host, self._settings.smtp_port
+        timeout = self._settings.smtp_timeout_seconds
+        if self._settings.smtp_security == "tls":
+            return smtplib.SMTP_SSL(host, port, timeout=timeout, context=self._tls_context)
+        return smtplib.SMTP(host, port, timeout=timeout)
+
+
+def _build_message(email: Email, sender: str) -> EmailMessage:
+    message = EmailMessage(policy.SMTP)
+    message.set_content(email.text, cte="quoted-printable")
+    message.add_alternative(email.html, subtype="html", cte="quoted-printable")
+    # Set after the bodies, whose encoded lines must stay within the default length.
+    message.policy = MESSAGE_POLICY
+    message["From"] = sender
+    message["To"] = email.recipient
+    message["Subject"] = email.subject
+    message["Date"] = formatdate(usegmt=True)
+    message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
+    message["Auto-Submitted"] = "auto-generated"
+    if email.unsubscribe_url:
+        message["List-Unsubscribe"] = f"<{email.unsubscribe_url}>"
+        message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
+    return message
+
+
+def _classify_refusal(reply_code: int) -> Exception:
+    # The reply's text is left out, because it often repeats the recipient's address.
+    description = f"SMTP server refused the message with reply code {reply_code}"
+    return PermanentSendError(description) if reply_code >= 500 else TemporarySendError(description)

@@ -9,6 +9,7 @@ from upcourt.gateways.broker import MessageBroker
 from upcourt.gateways.clock import Clock
 from upcourt.gateways.code_generator import CodeGenerator
 from upcourt.gateways.mail import MailGateway
+from upcourt.gateways.push import PushGateway
 from upcourt.settings import Settings
 
 
@@ -19,6 +20,7 @@ class Gateways:
     clock: Clock
     code_generator: CodeGenerator
     mail: MailGateway
+    push: PushGateway
     broker: MessageBroker
 
 

@@ -22,6 +22,13 @@ def upgrade() -> None:
         op.f("ix_rate_limit_counter_expires_at"), "rate_limit_counter", ["expires_at"], unique=False
     )
     op.create_table(
+        "unsubscribed_address",
+        sa.Column("address_hash", sa.String(length=64), nullable=False),
+        sa.PrimaryKeyConstraint("address_hash"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "user",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("email", sa.String(length=254), nullable=False),
@@ -91,6 +98,17 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_table(
+        "muted_category",
+        sa.Column("user_id", sa.BigInteger(), nullable=False),
+        sa.Column("category", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user.id"], name=op.f("fk_muted_category_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "category"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "socket_presence",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=False),
@@ -113,6 +131,22 @@ def upgrade() -> None:
             ["blocker_id"], ["user.id"], name=op.f("fk_user_block_blocker_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("blocker_id", "blocked_id"),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
+        "device",
+        sa.Column("auth_token_id", sa.String(length=32), nullable=False),
+        sa.Column("platform", sa.String(length=32), nullable=False),
+        sa.Column("token", sa.String(length=512), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_token_id"],
+            ["auth_token.id"],
+            name=op.f("fk_device_auth_token_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("auth_token_id"),
+        sa.UniqueConstraint("token", name=op.f("uq_device_token")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )
@@ -531,6 +565,9 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("member_id", sa.BigInteger(), nullable=True),
         sa.Column("email_code_id", sa.BigInteger(), nullable=True),
+        sa.Column("invitation_id", sa.BigInteger(), nullable=True),
+        sa.Column("message_id", sa.BigInteger(), nullable=True),
+        sa.Column("queue", sa.String(length=32), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("kind", sa.String(length=32), nullable=False),
@@ -548,7 +585,16 @@ def upgrade() -> None:
             ["event_id"], ["event.id"], name=op.f("fk_delivery_event_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
+            ["invitation_id"],
+            ["invitation.id"],
+            name=op.f("fk_delivery_invitation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
             ["member_id"], ["membership.id"], name=op.f("fk_delivery_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["message.id"], name=op.f("fk_delivery_message_id"), ondelete="CASCADE"
         ),
         sa.ForeignKeyConstraint(
             ["result_id"], ["result.id"], name=op.f("fk_delivery_result_id"), ondelete="CASCADE"
@@ -564,7 +610,10 @@ def upgrade() -> None:
         mysql_collate="utf8mb4_bin",
     )
     op.create_index(
-        op.f("ix_delivery_next_attempt_at"), "delivery", ["next_attempt_at"], unique=False
+        op.f("ix_delivery_queue_next_attempt_at"),
+        "delivery",
+        ["queue", "next_attempt_at"],
+        unique=False,
     )
     op.create_table(
         "notification",
@@ -597,4 +646,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
+    )
+    op.create_index(
+        op.f("ix_notification_created_at"), "notification", ["created_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_notification_member_id_read_at"),
+        "notification",
+        ["member_id", "read_at"],
+        unique=False,
     )

@@ -1,10 +1,10 @@
 """Writes notifications and their deliveries in the transaction that causes them."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping, Sequence
 
 from sqlalchemy import insert
 
-from upcourt.models.notifications import Delivery, Notification, NotificationKind
+from upcourt.models.notifications import Delivery, DeliveryQueue, Notification, NotificationKind
 from upcourt.services.context import Context
 
 
@@ -25,13 +25,28 @@ async def notify_members(
             "event_id": event_id,
             "result_id": result_id,
             "subject_member_id": subject_member_id,
-            "created_at": current_time,
         }
         for member_id in member_ids
     ]
     if rows:
-        await context.db.execute(insert(Notification), rows)
-        await context.db.execute(insert(Delivery).values(next_attempt_at=current_time), rows)
+        await context.db.execute(insert(Notification).values(created_at=current_time), rows)
+    await _insert_deliveries(context, DeliveryQueue.PUSH, rows)
+
+
+async def queue_chat_pushes(context: Context, message_id: int, member_ids: Iterable[int]) -> None:
+    rows = [
+        {"kind": NotificationKind.CHAT_MESSAGE, "member_id": member_id, "message_id": message_id}
+        for member_id in member_ids
+    ]
+    await _insert_deliveries(context, DeliveryQueue.PUSH, rows)
+
+
+async def queue_invitation_emails(context: Context, invitation_ids: Iterable[int]) -> None:
+    rows = [
+        {"kind": NotificationKind.GROUP_INVITATION, "invitation_id": invitation_id}
+        for invitation_id in invitation_ids
+    ]
+    await _insert_deliveries(context, DeliveryQueue.EMAIL, rows)
 
 
 def queue_code_email(context: Context, email_code_id: int) -> None:
@@ -40,7 +55,19 @@ def queue_code_email(context: Context, email_code_id: int) -> None:
         Delivery(
             kind=NotificationKind.EMAIL_CODE,
             email_code_id=email_code_id,
+            queue=DeliveryQueue.CODE_EMAIL,
             created_at=current_time,
             next_attempt_at=current_time,
         )
     )
+
+
+async def _insert_deliveries(
+    context: Context, queue: DeliveryQueue, rows: Sequence[Mapping[str, object]]
+) -> None:
+    if rows:
+        current_time = context.get_current_time()
+        statement = insert(Delivery).values(
+            queue=queue, created_at=current_time, next_attempt_at=current_time
+        )
+        await context.db.execute(statement, rows)
