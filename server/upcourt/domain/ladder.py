@@ -23,6 +23,10 @@ class LadderPosition:
     played_latest_event: bool = False
     won_latest_event: bool = False
 
+    @property
+    def previous_court_number(self) -> int | None:
+        return self.next_court_number + self.court_movement if self.played_latest_event else None
+
 
 def compute_next_court_number(court_number: int, court_count: int, score: SideScore | None) -> int:
     """Return the court earned on `court_number`. `score` is None without an approved result."""

@@ -1,5 +1,6 @@
 from pydantic import Field
 
+from upcourt.domain.enums import AssignRule
 from upcourt.schemas.base import CourtCount, MemberSummary, RowId, Schema
 from upcourt.schemas.event_header import EventHeader
 
@@ -32,7 +33,9 @@ class DraftPlayer(MemberSummary):
     is_in: bool
     waitlist_position: int | None
     earned_court_number: int | None
-    court_movement: int
+    previous_court_number: int | None = Field(
+        description="In a ladder, the court at the latest event with an approved result."
+    )
 
 
 class CourtDraft(Schema):
@@ -40,9 +43,12 @@ class CourtDraft(Schema):
 
     event: EventHeader
     version: int
-    is_published: bool
-    has_unpublished_changes: bool
+    assign_rule: AssignRule
+    has_started: bool = Field(
+        description="From the start, any member can be on a court and open slots stay open."
+    )
     courts: list[DraftCourt]
+    published_courts: list[DraftCourt] | None
     players: list[DraftPlayer] = Field(description="Everyone who is or can be on a court.")
     previous_pairs: list[list[int]] = Field(
         description="The partners of the previous event; in singles, the opponents."

@@ -1,7 +1,7 @@
 from pydantic import Field
 
+from upcourt.domain.enums import PlayType, SeriesFormat, SeriesStatus
 from upcourt.schemas.base import Schema
-from upcourt.schemas.series import SeriesSummary
 
 
 class TotalsResponse(Schema):
@@ -26,5 +26,19 @@ class StandingResponse(TotalsResponse):
 
 
 class StandingsTable(Schema):
-    series: SeriesSummary
     items: list[StandingResponse]
+
+
+class StandingsSeries(Schema):
+    id: int
+    name: str
+    format: SeriesFormat
+    play_type: PlayType
+    status: SeriesStatus
+    latest_week_number: int | None = Field(description="The last week with an approved result.")
+
+
+class GroupStandings(StandingsTable):
+    series: list[StandingsSeries] = Field(
+        description="Every series of the group. Without `seriesId`, `items` belongs to the first."
+    )

@@ -14,8 +14,10 @@ async def get_court_draft(access: EventForCaptain, context: RequestContext) -> C
 
 
 @router.post("/events/{event_id}/assign")
-async def propose_courts(access: EventForCaptain, context: RequestContext) -> CourtDraft:
-    return await drafts.propose_draft(context, access.resource)
+async def propose_courts(
+    access: EventForCaptain, context: RequestContext, version: int | None = None
+) -> CourtDraft:
+    return await drafts.propose_draft(context, access.resource, version)
 
 
 @router.put("/events/{event_id}/courts")

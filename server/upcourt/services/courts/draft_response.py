@@ -13,8 +13,9 @@ def build_court_draft(context: Context, planning: PlanningData, layout: CourtLay
     event, history = planning.event, planning.history
     in_member_ids = planning.lineup.playing + planning.lineup.waitlisted
     member_ids = in_member_ids + list_member_ids(layout)
+    has_started = context.get_current_time() >= event.starts_at
     # RSVPs close at the start, so from then on a captain can record anyone who played.
-    if context.get_current_time() >= event.starts_at:
+    if has_started:
         active_members = [member for member in planning.members.values() if not member.removed_at]
         active_members.sort(key=lambda member: normalize_name(member.display_name))
         member_ids += [member.id for member in active_members]
@@ -23,18 +24,27 @@ def build_court_draft(context: Context, planning: PlanningData, layout: CourtLay
     return CourtDraft(
         event=build_event_header(event),
         version=event.courts_version,
-        is_published=event.published_at is not None,
-        has_unpublished_changes=event.has_draft or event.published_at is None,
-        courts=[
-            _build_draft_court(planning, layout, court_number)
-            for court_number in range(1, event.court_count + 1)
-        ],
+        assign_rule=event.series.assign_rule,
+        has_started=has_started,
+        courts=_build_draft_courts(planning, layout),
+        published_courts=(
+            _build_draft_courts(planning, planning.get_published_layout())
+            if event.published_at
+            else None
+        ),
         players=[
             _build_draft_player(planning, member_id, is_in=member_id in in_member_ids)
             for member_id in dict.fromkeys(member_ids)
         ],
         previous_pairs=[list(pair) for pair in sorted(previous_pairs)],
     )
+
+
+def _build_draft_courts(planning: PlanningData, layout: CourtLayout) -> list[DraftCourt]:
+    return [
+        _build_draft_court(planning, layout, court_number)
+        for court_number in range(1, planning.event.court_count + 1)
+    ]
 
 
 def _build_draft_court(
@@ -61,5 +71,5 @@ def _build_draft_player(planning: PlanningData, member_id: int, *, is_in: bool) 
         is_in=is_in,
         waitlist_position=planning.lineup.get_waitlist_position(member_id),
         earned_court_number=position.next_court_number if position else None,
-        court_movement=position.court_movement if position else 0,
+        previous_court_number=position.previous_court_number if position else None,
     )

@@ -32,16 +32,15 @@ async def get_draft(context: Context, event: Event) -> CourtDraft:
     elif event.published_at:
         layout = planning.get_published_layout()
     else:
-        layout = propose_layout(planning)
+        layout = await propose_layout(planning)
     return build_court_draft(context, planning, layout)
 
 
-async def propose_draft(context: Context, event: Event) -> CourtDraft:
+async def propose_draft(context: Context, event: Event, version: int | None = None) -> CourtDraft:
     """Replace the draft with the proposal of the series' rule."""
-    await lock_series_and_event(context, event)
-    check_not_cancelled(event)
+    await lock_courts(context, event, version)
     planning = await load_planning_data(context, event)
-    layout = propose_layout(planning)
+    layout = await propose_layout(planning)
     await _store_draft(context, planning, layout)
     return build_court_draft(context, planning, layout)
 
@@ -60,10 +59,11 @@ async def save_draft(context: Context, event: Event, request: SaveCourtsRequest)
     return build_court_draft(context, planning, layout)
 
 
-async def lock_courts(context: Context, event: Event, expected_version: int) -> None:
+async def lock_courts(context: Context, event: Event, expected_version: int | None) -> None:
+    """An `expected_version` of None accepts any version."""
     await lock_series_and_event(context, event)
     check_not_cancelled(event)
-    if event.courts_version != expected_version:
+    if expected_version not in (None, event.courts_version):
         raise ConflictError("courts_outdated", "These courts have changed since you opened them.")
 
 
@@ -75,6 +75,7 @@ async def load_draft_layout(context: Context, planning: PlanningData) -> CourtLa
         .join(DraftSlot)
         .where(
             CourtAssignment.event_id == planning.event.id,
+            CourtAssignment.court_number <= planning.event.court_count,
             DraftSlot.member_id.not_in(locked_member_ids),
         )
         .order_by(DraftSlot.id)

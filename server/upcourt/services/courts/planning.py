@@ -1,5 +1,6 @@
 """Loads what the assignment rules need to know about an event, and applies them."""
 
+import asyncio
 from dataclasses import dataclass
 
 from sqlalchemy import and_, select
@@ -87,22 +88,25 @@ async def load_planning_data(context: Context, event: Event) -> PlanningData:
     )
 
 
-def propose_layout(planning: PlanningData) -> CourtLayout:
+async def propose_layout(planning: PlanningData) -> CourtLayout:
     """Apply the series' rule to the courts and the players that no result has locked."""
     event, locked_courts = planning.event, planning.locked_courts
     locked_member_ids = set(list_member_ids(locked_courts))
     court_numbers = [
         number for number in range(1, event.court_count + 1) if number not in locked_courts
     ]
-    courts = propose_courts(
+    queue = [
+        planning.players[member_id]
+        for member_id in planning.lineup.playing + planning.lineup.waitlisted
+        if member_id not in locked_member_ids
+    ]
+    # The rotation search is CPU-bound and would block the event loop.
+    courts = await asyncio.to_thread(
+        propose_courts,
         series_format=event.series.format,
         play_type=event.series.play_type,
         assign_rule=event.series.assign_rule,
-        players=[
-            planning.players[member_id]
-            for member_id in planning.lineup.playing
-            if member_id not in locked_member_ids
-        ],
+        players=queue[: len(court_numbers) * event.series.play_type.court_size],
         history=planning.history,
         court_count=len(court_numbers),
         week_count=event.series.weeks,

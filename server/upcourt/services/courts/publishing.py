@@ -4,6 +4,7 @@ from sqlalchemy.dialects.mysql import insert
 
 from upcourt.domain.enums import CourtSide, RsvpAnswer
 from upcourt.errors import ConflictError
+from upcourt.models.courts import CourtSlot
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.notifications import NotificationKind
 from upcourt.schemas.courts import CourtDraft
@@ -39,11 +40,13 @@ async def publish_draft(context: Context, event: Event, version: int) -> CourtDr
         await _record_attendance(context, planning, member_ids)
 
     previous_layout = planning.get_published_layout()
+    previous_slots = _map_slots(planning)
     await _replace_slots(context, planning, layout)
     await delete_draft(context, event)
     event.published_at = current_time
     event.subs_opened_at = event.subs_opened_at or current_time
     await fill_open_slots(context, event)
+    _restore_sub_flags(planning, previous_slots)
     await update_event_state(context, event)
     if planning.locked_courts:
         await rebuild_standings(context, event.series)
@@ -96,9 +99,6 @@ async def _replace_slots(context: Context, planning: PlanningData, layout: Court
         for court_number, assignment in planning.assignments.items()
         if build_court(assignment.slots) != layout.get(court_number)
     ]
-    previous_slots = {
-        slot.member_id: slot for assignment in changed_assignments for slot in assignment.slots
-    }
     for assignment in changed_assignments:
         assignment.slots = []
         assignment.published_at = context.get_current_time()
@@ -110,10 +110,20 @@ async def _replace_slots(context: Context, planning: PlanningData, layout: Court
         for side in CourtSide:
             for member_id in court.get_side(side) if court else ():
                 slot = build_slot(planning.event, side, planning.members[member_id])
-                if previous_slot := previous_slots.get(member_id):
-                    slot.is_sub = previous_slot.is_sub
-                    slot.counts_in_standings = previous_slot.counts_in_standings
                 assignment.slots.append(slot)
+
+
+def _map_slots(planning: PlanningData) -> dict[int, CourtSlot]:
+    assignments = planning.assignments.values()
+    return {slot.member_id: slot for assignment in assignments for slot in assignment.slots}
+
+
+def _restore_sub_flags(planning: PlanningData, previous_slots: dict[int, CourtSlot]) -> None:
+    """A member who changes slot keeps the flags that their previous slot stored."""
+    for member_id, slot in _map_slots(planning).items():
+        if previous_slot := previous_slots.get(member_id):
+            slot.is_sub = previous_slot.is_sub
+            slot.counts_in_standings = previous_slot.counts_in_standings
 
 
 async def _notify_affected_members(
@@ -126,7 +136,7 @@ async def _notify_affected_members(
         for member_id in matchups
         if matchups[member_id] != previous_matchups.get(member_id)
     ]
-    dropped_ids = previous_matchups.keys() - matchups.keys()
+    dropped_ids = set(planning.lineup.playing) - matchups.keys()
     event_id = planning.event.id
     await notify_members(context, NotificationKind.COURTS_PUBLISHED, changed_ids, event_id=event_id)
     await notify_members(context, NotificationKind.SPOT_LOST, dropped_ids, event_id=event_id)
