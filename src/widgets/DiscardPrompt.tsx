@@ -1,22 +1,29 @@
 import { usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { ConfirmSheet } from '@/components';
+import { Button, ConfirmSheet } from '@/components';
 
 interface DiscardPromptProps {
   hasUnsavedChanges: boolean;
+  /** Adds "Save draft". The screen closes only if this resolves to true. */
+  onSaveDraft?: () => Promise<boolean>;
 }
 
 /** Asks before any navigation closes a screen with unsaved changes. */
-export function DiscardPrompt({ hasUnsavedChanges }: DiscardPromptProps): ReactNode {
+export function DiscardPrompt({ hasUnsavedChanges, onSaveDraft }: DiscardPromptProps): ReactNode {
   const [blockedNavigation, setBlockedNavigation] = useState<{ repeat: () => void } | null>(null);
-  const [isDiscarded, setIsDiscarded] = useState(false);
-  usePreventRemove(hasUnsavedChanges && !isDiscarded, setBlockedNavigation);
+  const [isLeaving, setIsLeaving] = useState(false);
+  usePreventRemove(hasUnsavedChanges && !isLeaving, setBlockedNavigation);
 
-  function discardChanges(): void {
-    setIsDiscarded(true);
+  function resumeNavigation(): void {
+    setIsLeaving(true);
     setBlockedNavigation(null);
     blockedNavigation?.repeat();
+  }
+
+  async function saveDraft(): Promise<void> {
+    setBlockedNavigation(null);
+    if (await onSaveDraft?.()) resumeNavigation();
   }
 
   return (
@@ -27,8 +34,10 @@ export function DiscardPrompt({ hasUnsavedChanges }: DiscardPromptProps): ReactN
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       destructive
-      onConfirm={discardChanges}
+      onConfirm={resumeNavigation}
       onClose={() => setBlockedNavigation(null)}
-    />
+    >
+      {onSaveDraft && <Button label="Save draft" onPress={saveDraft} />}
+    </ConfirmSheet>
   );
 }

@@ -58,7 +58,9 @@ async def test_series_id_selects_table(club):
 async def test_series_of_another_group_is_not_found(api, club):
     other_event = await (await create_club(api)).create_event()
 
-    error = await get_group_standings(club, f"?seriesId={other_event['seriesId']}", expected_status=404)
+    error = await get_group_standings(
+        club, f"?seriesId={other_event['seriesId']}", expected_status=404
+    )
 
     assert error["code"] == "not_found"
 

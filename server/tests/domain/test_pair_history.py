@@ -1,6 +1,6 @@
 from upcourt.domain.courts import Court
 from upcourt.domain.enums import PlayType
-from upcourt.domain.pair_history import build_pair_history, find_repeated_pairs
+from upcourt.domain.pair_history import build_pair_history
 
 
 def test_build_pair_history_counts_pairs_in_any_slot_order():
@@ -18,20 +18,20 @@ def test_build_pair_history_ignores_partial_court():
     assert history.partner_counts == history.opponent_counts == {}
 
 
-def test_find_repeated_pairs_returns_doubles_partners():
+def test_get_previous_pairs_returns_doubles_partners():
     history = build_pair_history([[Court((1, 2), (3, 4))]], PlayType.DOUBLES)
 
-    assert find_repeated_pairs(Court((3, 5), (2, 1)), history, PlayType.DOUBLES) == [(1, 2)]
+    assert history.get_previous_pairs(PlayType.DOUBLES) == {(1, 2), (3, 4)}
 
 
-def test_find_repeated_pairs_returns_singles_opponents():
+def test_get_previous_pairs_returns_singles_opponents():
     history = build_pair_history([[Court((1,), (2,))]], PlayType.SINGLES)
 
-    assert find_repeated_pairs(Court((2,), (1,)), history, PlayType.SINGLES) == [(1, 2)]
+    assert history.get_previous_pairs(PlayType.SINGLES) == {(1, 2)}
 
 
-def test_find_repeated_pairs_ignores_events_before_previous_event():
+def test_get_previous_pairs_ignores_events_before_previous_event():
     events = [[Court((1, 2), (3, 4))], [Court((1, 3), (2, 4))]]
     history = build_pair_history(events, PlayType.DOUBLES)
 
-    assert find_repeated_pairs(Court((1, 2), (3, 4)), history, PlayType.DOUBLES) == []
+    assert history.get_previous_pairs(PlayType.DOUBLES) == {(1, 3), (2, 4)}

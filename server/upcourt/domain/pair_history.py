@@ -22,6 +22,10 @@ class PairHistory:
     previous_partners: frozenset[Pair]
     previous_opponents: frozenset[Pair]
 
+    def get_previous_pairs(self, play_type: PlayType) -> frozenset[Pair]:
+        """Return the pairs not to repeat: partners in doubles and opponents in singles."""
+        return self.previous_opponents if play_type is PlayType.SINGLES else self.previous_partners
+
 
 def make_pair(first: MemberId, second: MemberId) -> Pair:
     return (first, second) if first < second else (second, first)
@@ -57,13 +61,3 @@ def build_pair_history(
         previous_partners=frozenset(list_partner_pairs(previous_courts)),
         previous_opponents=frozenset(list_opponent_pairs(previous_courts)),
     )
-
-
-def find_repeated_pairs(court: Court, history: PairHistory, play_type: PlayType) -> list[Pair]:
-    """Return the pairs that `court` repeats from the previous event.
-
-    A pair is two partners in doubles and two opponents in singles.
-    """
-    if play_type is PlayType.SINGLES:
-        return sorted(history.previous_opponents.intersection(list_opponent_pairs([court])))
-    return sorted(history.previous_partners.intersection(list_partner_pairs([court])))

@@ -1,7 +1,6 @@
 """Builds the reply that the Court Assignment screen edits."""
 
 from upcourt.domain.courts import Court
-from upcourt.domain.enums import PlayType
 from upcourt.domain.names import normalize_name
 from upcourt.schemas.courts import CourtDraft, DraftCourt, DraftPlayer
 from upcourt.services.context import Context
@@ -10,7 +9,7 @@ from upcourt.services.schedule.event_summaries import build_event_header
 
 
 def build_court_draft(context: Context, planning: PlanningData, layout: CourtLayout) -> CourtDraft:
-    event, history = planning.event, planning.history
+    event = planning.event
     in_member_ids = planning.lineup.playing + planning.lineup.waitlisted
     member_ids = in_member_ids + list_member_ids(layout)
     has_started = context.get_current_time() >= event.starts_at
@@ -19,8 +18,7 @@ def build_court_draft(context: Context, planning: PlanningData, layout: CourtLay
         active_members = [member for member in planning.members.values() if not member.removed_at]
         active_members.sort(key=lambda member: normalize_name(member.display_name))
         member_ids += [member.id for member in active_members]
-    is_singles = event.series.play_type is PlayType.SINGLES
-    previous_pairs = history.previous_opponents if is_singles else history.previous_partners
+    previous_pairs = planning.history.get_previous_pairs(event.series.play_type)
     return CourtDraft(
         event=build_event_header(event),
         version=event.courts_version,

@@ -1,0 +1,98 @@
+import { addHours } from 'date-fns';
+
+import { findText, pressButton } from '../support/actions';
+import { findChip, findCourt, movePointerTo, startDrag } from '../support/courts';
+import { expect, test } from '../support/fixtures';
+import { captureDataStates, captureScreen } from '../support/screenshots';
+
+const longName = 'Maximiliana Featherstonehaugh-Villalobos';
+const names = [
+  'Ben Carter',
+  'Elena Vidal',
+  'Hugo Duarte',
+  'Jonas Keller',
+  longName,
+  'Mei Lin',
+  'Tom Walsh',
+];
+
+test('ladder proposal', async ({ club, openApp }) => {
+  const players = [club.captain, ...(await club.addPlayers(names))];
+  const [firstEvent, event] = await club.createEvents({ format: 'ladder', courts: 2 });
+  for (const court of await club.publishCourts(firstEvent, players)) await club.recordResult(court);
+  await club.answerEvent(event, players.slice(0, 7));
+  const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
+
+  await startDrag(page, 'Elena Vidal');
+  await movePointerTo(page, findChip(page, 'Ben Carter'));
+  await page.screenshot({ path: 'screenshots/courts-dragging.390.light.png' });
+  await page.mouse.up();
+
+  await findChip(page, 'Jonas Keller').click();
+  await captureScreen(page, 'courts-selected');
+  await pressButton(page, 'Take off court');
+  await pressButton(page, 'Publish to 7 players');
+  await captureScreen(page, 'courts-fill-prompt');
+  await pressButton(page, 'Fill and publish');
+  await expect(findText(page, 'Players can see these courts')).toBeVisible();
+  await captureDataStates(page, 'courts', `/events/${event.id}/courts`);
+});
+
+test('manual ladder', async ({ club, openApp }) => {
+  const players = await club.addPlayers(names.slice(0, 5));
+  const [firstEvent, event] = await club.createEvents({
+    format: 'ladder',
+    playType: 'singles',
+    assignRule: 'manual',
+    courts: 2,
+  });
+  await club.answerEvent(firstEvent, players);
+  const firstCourt = { courtNumber: 1, sideA: [players[0].memberId], sideB: [] };
+  const { version } = await club.captain.put(`/events/${firstEvent.id}/courts`, {
+    version: 0,
+    courts: [firstCourt],
+  });
+  const { courts } = await club.captain.post(`/events/${firstEvent.id}/publish`, { version });
+  for (const court of courts) await club.recordResult(court);
+  await club.answerEvent(event, players);
+  const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
+
+  await findChip(page, 'Elena Vidal').click();
+  await findChip(findCourt(page, 1), 'Open spot').first().click();
+  await captureScreen(page, 'courts-manual');
+
+  await club.captain.post(`/events/${event.id}/assign`);
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'courts-leave-prompt');
+  await pressButton(page, 'Save draft');
+  await expect(findText(page, 'Use mine')).toBeVisible();
+  await captureScreen(page, 'courts-conflict');
+});
+
+test('player no longer In', async ({ club, openApp }) => {
+  const players = await club.addPlayers(names.slice(2));
+  const [event] = await club.createEvents();
+  await club.answerEvent(event, players);
+  await club.captain.post(`/events/${event.id}/assign`);
+  await club.answerEvent(event, [players[2]], 'out');
+  const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
+  await expect(findCourt(page, 1)).toContainText('no longer In');
+  await captureScreen(page, 'courts-withdrawn');
+});
+
+test('locked court', async ({ server, club, openApp }) => {
+  const [event] = await club.createEvents({ playType: 'singles', courts: 2 });
+  const [court] = await club.publishCourts(event, await club.addPlayers(names.slice(0, 4)));
+  await server.setClock(addHours(event.startsAt, 1));
+  await club.submitResult(court);
+  const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
+  await expect(findText(page, 'Score entered')).toBeVisible();
+  await captureScreen(page, 'courts-locked');
+});
+
+test('nobody In', async ({ club, openApp }) => {
+  const [event] = await club.createEvents();
+  const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
+  await expect(findText(page, 'Nobody is In yet')).toBeVisible();
+  await captureScreen(page, 'courts-empty');
+});

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Banner, Row, Text, TextLink } from '@/components';
+import { useEventMessages } from '@/hooks/useEventMessages';
+import { createStyles, spacing } from '@/theme';
+import { formatEventDateTime } from '@/utils/eventTimes';
+
+import { describePartialCourts } from './boardLabels';
+import { useEditor } from './EditorContext';
+import {
+  countAutoFilledSlots,
+  getPublishedBoard,
+  isBoardPublished,
+  listPartialCourts,
+} from './editorSelectors';
+
+function PublicationBanner(): ReactNode {
+  const { state, dispatch } = useEditor();
+  const board = getPublishedBoard(state);
+  if (!board) return null;
+  if (isBoardPublished(state))
+    return <Banner tone="success" message="Players can see these courts" />;
+  return (
+    <Banner
+      icon="eye-off-outline"
+      message="Changes not published"
+      action={{ label: 'Revert', onPress: () => dispatch({ type: 'boardReplaced', board }) }}
+    />
+  );
+}
+
+function PartialCourtBanner(): ReactNode {
+  const { state } = useEditor();
+  const { event, hasStarted } = state.draft;
+  const { callSubs, isCallingSubs } = useEventMessages(event.id);
+  const partialCourts = listPartialCourts(state);
+  // While the tray still has players for the open spots, the captain is not done placing them.
+  if (partialCourts.length === 0 || countAutoFilledSlots(state) > 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={describePartialCourts(partialCourts)}
+      action={hasStarted || isCallingSubs ? undefined : { label: 'Call subs', onPress: callSubs }}
+    />
+  );
+}
+
+/** The event and the notices above the courts. */
+export function BoardSummary({ onPropose }: { onPropose: () => void }): ReactNode {
+  const styles = useStyles();
+  const { event, assignRule, hasStarted, publishedCourts } = useEditor().state.draft;
+  return (
+    <View style={styles.summary}>
+      <Row wrap justify="space-between">
+        <View style={styles.event}>
+          <Text variant="bodySmall" weight="semibold" numberOfLines={1}>
+            {event.seriesName}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant">
+            {formatEventDateTime(event.startsAt)}
+          </Text>
+        </View>
+        <TextLink
+          icon="refresh"
+          label={assignRule === 'manual' ? 'Clear courts' : 'Propose again'}
+          onPress={onPropose}
+        />
+      </Row>
+      {hasStarted && !publishedCourts && (
+        <Banner message="This event has started, so you can put anyone who played on a court." />
+      )}
+      <PublicationBanner />
+      <PartialCourtBanner />
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  summary: { gap: spacing.sm },
+  event: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+}));

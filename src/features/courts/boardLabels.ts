@@ -1,0 +1,82 @@
+import type { DraftPlayer, PlayType } from '@/api';
+import { formatCount } from '@/utils/numbers';
+
+import { type BoardCourt, type BoardLocation, countOpenSlots, sideSizes } from './board';
+
+/** [1, 2, 3] → "1, 2 and 3". */
+function formatList(items: (string | number)[]): string {
+  if (items.length < 2) return items.join('');
+  return `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** "2 stay · 2 moved up", or null if none of `players` took part in the latest ladder event. */
+export function describeMovement(courtNumber: number, players: DraftPlayer[]): string | null {
+  const previousNumbers = players.flatMap((player) => player.previousCourtNumber ?? []);
+  if (previousNumbers.length === 0) return null;
+
+  const parts = [
+    {
+      count: previousNumbers.filter((number) => number === courtNumber).length,
+      one: 'stays',
+      other: 'stay',
+    },
+    { count: previousNumbers.filter((number) => number > courtNumber).length, one: 'moved up' },
+    { count: previousNumbers.filter((number) => number < courtNumber).length, one: 'moved down' },
+    { count: players.length - previousNumbers.length, one: 'joins', other: 'join' },
+  ];
+  return parts
+    .filter(({ count }) => count > 0)
+    .map(({ count, one, other = one }) => formatCount(count, one, other))
+    .join(' · ');
+}
+
+export function describePartialCourts(courts: BoardCourt[]): string {
+  const openCount = countOpenSlots(courts);
+  const shortfall = openCount === 1 ? 'one player' : `${openCount} players`;
+  const courtNumbers = formatList(courts.map((court) => court.courtNumber));
+  return courts.length === 1
+    ? `Court ${courtNumbers} is ${shortfall} short`
+    : `Courts ${courtNumbers} are ${shortfall} short`;
+}
+
+export function describeWithdrawals(players: DraftPlayer[]): string {
+  const names = formatList(players.map((player) => player.displayName));
+  return `${names} ${players.length === 1 ? 'is' : 'are'} no longer In`;
+}
+
+export function describeAutoFill(slotCount: number): string {
+  return slotCount === 1
+    ? 'Publishing gives one open spot to the player off court who is first in line.'
+    : `Publishing gives ${slotCount} open spots to the players off court, in waitlist order.`;
+}
+
+/** "Ana Ruiz, court 1, side A", for screen readers. */
+export function describeChip(
+  player: DraftPlayer | null,
+  location: BoardLocation,
+  playType: PlayType,
+): string {
+  const name = player?.displayName ?? 'Open spot';
+  if (location.type === 'tray') return `${name}, off court`;
+  const side = location.slotIndex < sideSizes[playType] ? 'A' : 'B';
+  return `${name}, court ${location.courtNumber}, side ${side}`;
+}
+
+export function describeTrayPlayer(player: DraftPlayer): string {
+  const details = [
+    !player.isIn && 'Not In',
+    player.waitlistPosition !== null && `Waitlist ${player.waitlistPosition}`,
+    player.isSub && 'Sub',
+    player.earnedCourtNumber !== null && `Earned court ${player.earnedCourtNumber}`,
+  ].filter(Boolean);
+  return details.length > 0 ? details.join(' · ') : 'In';
+}
+
+/** "Ana Ruiz earned court 1", for each of `players` who is on another court than they earned. */
+export function listEarnedCourtHints(courtNumber: number, players: DraftPlayer[]): string[] {
+  return players
+    .filter(
+      ({ earnedCourtNumber }) => earnedCourtNumber !== null && earnedCourtNumber !== courtNumber,
+    )
+    .map((player) => `${player.displayName} earned court ${player.earnedCourtNumber}`);
+}
