@@ -5,3 +5,4 @@ export * from './generated';
 export { generatedApi as api } from './generated';
 export { createHttpClient } from './httpClient';
 export { type Cursor, cursorPagingOptions, type Page } from './paging';
+export * from './recordPages';

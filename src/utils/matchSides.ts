@@ -21,6 +21,10 @@ export function getCourtSides(court: {
   };
 }
 
+export function getSidePlayers(sides: MatchSides, side: 'a' | 'b'): Player[] {
+  return side === 'a' ? sides.sideA : sides.sideB;
+}
+
 /** Returns the side of `memberId`, or side A for a member who is not on the court. */
 export function getMemberSide({ sideB }: MatchSides, memberId: number): 'a' | 'b' {
   return sideB.some(({ id }) => id === memberId) ? 'b' : 'a';

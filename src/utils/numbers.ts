@@ -16,3 +16,8 @@ export function pluralizeNoun(count: number, singular: string, plural = `${singu
 export function formatCount(count: number, singular: string, plural?: string): string {
   return `${count} ${pluralizeNoun(count, singular, plural)}`;
 }
+
+/** 64.3 → "64.3%". `percentage` is null for a player without a match. */
+export function formatWinPercentage(percentage: number | null): string {
+  return percentage === null ? '—' : `${percentage.toFixed(1)}%`;
+}

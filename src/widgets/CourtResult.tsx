@@ -6,7 +6,7 @@ import type { EventHeader, PublishedCourt, ResultResponse } from '@/api';
 import { Banner, Button, Pill, Row, Text, TextLink } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useAppSelector } from '@/store/hooks';
-import { selectResultItem } from '@/store/outbox/results';
+import { selectResultItem, selectVisibleResult } from '@/store/outbox/results';
 import { spacing } from '@/theme';
 import { getCourtSides } from '@/utils/matchSides';
 
@@ -30,8 +30,7 @@ export function CourtResult({ event, court }: CourtResultProps): ReactNode {
   const group = useGroup();
   const item = useAppSelector((state) => selectResultItem(state, court.id));
   const action = getScoreAction(event, court, group);
-  // A queued score supersedes the stored one. A refused score is shown together with it.
-  const result = item && item.status !== 'refused' ? null : court.result;
+  const result = useAppSelector((state) => selectVisibleResult(state, court));
   if (!result && !item && !action) return null;
 
   function openEntry(): void {

@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { ScoreRequest } from '@/api';
 import { type CourtSide, ScoreLines } from '@/components';
-import { getMemberSide, listPlayerNames, type MatchSides } from '@/utils/matchSides';
+import {
+  getMemberSide,
+  getSidePlayers,
+  listPlayerNames,
+  type MatchSides,
+} from '@/utils/matchSides';
 import { getWinningSide } from '@/utils/scores';
 
 const winnerSuffixes = { completed: '', retired: '', walkover: ' (walkover)' };
@@ -25,7 +30,7 @@ export function MatchScore({
   const winner = getWinningSide(sets);
 
   function formatSideName(side: CourtSide): string {
-    const names = listPlayerNames(side === 'a' ? sides.sideA : sides.sideB, myMemberId);
+    const names = listPlayerNames(getSidePlayers(sides, side), myMemberId);
     return names.join(' & ') + (side === winner ? winnerSuffixes : loserSuffixes)[outcome];
   }
 

@@ -1,4 +1,4 @@
-import { api } from '@/api';
+import { api, type PublishedCourt, type ResultResponse } from '@/api';
 
 import type { AppThunk, RootState } from '../types';
 import { selectOutboxItems } from './slice';
@@ -13,6 +13,15 @@ export function selectResultItem(
     (item): item is OutboxItem<ResultCommand> =>
       item.command.kind === 'result' && item.command.request.assignmentId === assignmentId,
   );
+}
+
+/** Returns the stored result of `court`, unless a score that is waiting to be sent supersedes it. */
+export function selectVisibleResult(
+  state: RootState,
+  court: PublishedCourt,
+): ResultResponse | null {
+  const item = selectResultItem(state, court.id);
+  return item && item.status !== 'refused' ? null : court.result;
 }
 
 export function sendResult(

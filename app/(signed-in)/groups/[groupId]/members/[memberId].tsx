@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { PlayerRecordScreen as default } from '@/features/record/PlayerRecordScreen';

@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { ResultApprovalScreen as default } from '@/features/results/approval/ResultApprovalScreen';

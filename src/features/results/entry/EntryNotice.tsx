@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+
+import type { ResultResponse } from '@/api';
+import { Banner, type CourtSide } from '@/components';
+
+import { formatScore } from './scoreText';
+
+interface EntryNoticeProps {
+  refusalMessage?: string | null;
+  result: ResultResponse | null;
+  topSide: CourtSide;
+}
+
+/** Says what happened to the previous score of the court, or which score the new one replaces. */
+export function EntryNotice({ refusalMessage, result, topSide }: EntryNoticeProps): ReactNode {
+  if (refusalMessage) return <Banner tone="error" title="Not sent" message={refusalMessage} />;
+  if (!result) return null;
+  const score = formatScore(result, topSide);
+  if (result.rejectReason) {
+    return <Banner tone="warning" title={`${score} was rejected`} message={result.rejectReason} />;
+  }
+  return <Banner message={`Replaces ${score}, entered by ${result.submittedBy.displayName}.`} />;
+}

@@ -1,0 +1,25 @@
+import type { ScorePair } from '@/api';
+import type { CourtSide } from '@/components';
+import { getSidePlayers, listPlayerNames, type MatchSides } from '@/utils/matchSides';
+import { getFirstName } from '@/utils/names';
+import { countSetsWon, getOpposingSide, getWinningSide } from '@/utils/scores';
+
+import type { Score } from './entryReducer';
+
+/** "6–4 3–6 [10–8]", with the games of `side` first. */
+export function formatScore({ sets, tiebreak }: Score, side: CourtSide): string {
+  function formatPair(pair: ScorePair): string {
+    return `${pair[side]}–${pair[getOpposingSide(side)]}`;
+  }
+  const parts = sets.map(formatPair);
+  return (tiebreak ? [...parts.slice(0, -1), `[${formatPair(tiebreak)}]`] : parts).join(' ');
+}
+
+/** "You and Jonas win 2–1". `sets` must be a valid score. */
+export function describeWinner(sets: ScorePair[], sides: MatchSides, myMemberId: number): string {
+  const winner = getWinningSide(sets) ?? 'a';
+  const players = getSidePlayers(sides, winner);
+  const names = listPlayerNames(players, myMemberId, getFirstName).join(' and ');
+  const verb = players.length === 1 && players[0]?.id !== myMemberId ? 'wins' : 'win';
+  return `${names} ${verb} ${countSetsWon(sets, winner)}–${countSetsWon(sets, getOpposingSide(winner))}`;
+}
