@@ -1,0 +1,67 @@
+"""Edits series and events as a captain, and reads what members see afterwards."""
+
+from datetime import datetime
+
+from sqlalchemy import select
+
+from upcourt.models.notifications import Notification
+from upcourt.services.context import open_transaction
+
+
+async def edit_series(club, event, *, expected_status=None, **changes):
+    """Save the series of `event` with the camelCase `changes`."""
+    path = f"/series/{event['seriesId']}"
+    body = await club.captain.get(path) | changes
+    return await club.captain.put(path, body, expected_status=expected_status)
+
+
+async def finish_series(club, event):
+    return await club.captain.post(f"/series/{event['seriesId']}/finish")
+
+
+async def change_event(club, event, *, expected_status=None, **changes):
+    """Save `event` with the camelCase `changes`."""
+    detail = await get_event(club, event)
+    starts_at = datetime.fromisoformat(detail["startsAt"])
+    body = {
+        "date": f"{starts_at:%Y-%m-%d}",
+        "startTime": f"{starts_at:%H:%M}",
+        "venueId": detail["venue"]["id"],
+        "courtCount": detail["courtCount"],
+        **changes,
+    }
+    return await club.captain.put(f"/events/{event['id']}", body, expected_status=expected_status)
+
+
+async def cancel_event(club, event, *, expected_status=None, **body):
+    path = f"/events/{event['id']}/cancel"
+    return await club.captain.post(path, body, expected_status=expected_status)
+
+
+async def create_venue(club, *, expected_status=None, **overrides):
+    body = {"name": "North Park", "addressText": "2 Park Road", "courtCount": 2, **overrides}
+    path = f"/groups/{club.group_id}/venues"
+    return await club.captain.post(path, body, expected_status=expected_status)
+
+
+async def get_event(club, event):
+    return await club.captain.get(f"/events/{event['id']}")
+
+
+async def get_series_status(club, event):
+    return (await club.captain.get(f"/series/{event['seriesId']}"))["status"]
+
+
+async def list_event_values(club, event, field_name):
+    """Return `field_name` of each event in the series of `event`, in date order."""
+    events = await club.captain.get(f"/series/{event['seriesId']}/events")
+    return [item[field_name] for item in events["items"]]
+
+
+async def list_notified(club, kind):
+    """Return (member id, event id) for each notification of `kind`."""
+    async with open_transaction(club.api.runtime) as context:
+        rows = await context.db.execute(
+            select(Notification.member_id, Notification.event_id).where(Notification.kind == kind)
+        )
+        return sorted(map(tuple, rows))
