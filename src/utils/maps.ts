@@ -1,6 +1,6 @@
 import { Linking, Platform } from 'react-native';
 
-interface MapLocation {
+export interface MapLocation {
   name: string;
   addressText: string;
   lat: number | null;

@@ -1,11 +1,10 @@
 import { Component, type PropsWithChildren, type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import type { VenueResponse } from '@/api';
 import { Touchable } from '@/components';
 import { useServices } from '@/services';
 import { createStyles } from '@/theme';
-import { openInMaps } from '@/utils/maps';
+import { type MapLocation, openInMaps } from '@/utils/maps';
 
 class MapErrorBoundary extends Component<PropsWithChildren<{ onError: (error: Error) => void }>> {
   state = { hasError: false };
@@ -23,11 +22,16 @@ class MapErrorBoundary extends Component<PropsWithChildren<{ onError: (error: Er
   }
 }
 
+interface VenueMapProps {
+  venue: MapLocation;
+  style?: StyleProp<ViewStyle>;
+}
+
 /**
  * A map that opens the maps app when pressed. It renders nothing without coordinates or a working
  * map, so the caller always shows the address as well.
  */
-export function VenueMap({ venue }: { venue: VenueResponse }): ReactNode {
+export function VenueMap({ venue, style }: VenueMapProps): ReactNode {
   const styles = useStyles();
   const { MapView, crashReporter } = useServices();
   const [hasFailed, setHasFailed] = useState(false);
@@ -39,6 +43,7 @@ export function VenueMap({ venue }: { venue: VenueResponse }): ReactNode {
         aria-label={`Map of ${venue.name}`}
         accessibilityHint="Opens your maps app"
         onPress={() => openInMaps(venue)}
+        style={style}
       >
         <View aria-hidden style={styles.map}>
           <MapView latitude={venue.lat} longitude={venue.lng} onError={() => setHasFailed(true)} />

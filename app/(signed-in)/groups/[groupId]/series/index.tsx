@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { SeriesListScreen as default } from '@/features/series/SeriesListScreen';

@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { CreateVenueScreen as default } from '@/features/venues/CreateVenueScreen';

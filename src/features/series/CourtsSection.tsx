@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+
+import type { VenueResponse } from '@/api';
+import { SelectField } from '@/components';
+import { FormField } from '@/widgets/FormField';
+
+import { CourtCountField } from './CourtCountField';
+import { FormSection } from './FormSection';
+import { assignRuleOptions, waitlistPolicyOptions } from './seriesOptions';
+import type { SeriesSectionProps } from './seriesValues';
+
+export function CourtsSection({
+  form,
+  values,
+  venue,
+}: SeriesSectionProps & { venue?: VenueResponse }): ReactNode {
+  return (
+    <FormSection title="Courts" icon="grid-outline">
+      <FormField form={form} name="courts">
+        {(field) => <CourtCountField {...field} venue={venue} playType={values.playType} />}
+      </FormField>
+      <FormField form={form} name="assignRule">
+        {(field) => <SelectField {...field} label="Assignment rule" options={assignRuleOptions} />}
+      </FormField>
+      <FormField form={form} name="waitlistPolicy">
+        {(field) => (
+          <SelectField {...field} label="When too many are In" options={waitlistPolicyOptions} />
+        )}
+      </FormField>
+    </FormSection>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { type SeriesRequest, useCreateSeriesMutation, useListVenuesQuery } from '@/api';
+import { CardSkeleton, EmptyState, ScrollScreen, useToast } from '@/components';
+import { useGroup } from '@/hooks/useGroup';
+import { formatCount } from '@/utils/numbers';
+import { AppHeader } from '@/widgets/AppHeader';
+import { QueryScreen } from '@/widgets/QueryScreen';
+
+import { SeriesForm } from './SeriesForm';
+import { buildDefaultValues, getDeviceTimeZone } from './seriesValues';
+
+const title = 'New series';
+
+function MissingVenueScreen({ groupId }: { groupId: number }): ReactNode {
+  return (
+    <ScrollScreen header={<AppHeader title={title} />}>
+      <EmptyState
+        icon="location-outline"
+        title="First, where do you play?"
+        message="A series needs a venue. Add one and we’ll bring you straight back."
+        action={{
+          label: 'Add a venue',
+          onPress: () => router.push(`/groups/${groupId}/venues/new`),
+        }}
+      />
+    </ScrollScreen>
+  );
+}
+
+export function CreateSeriesScreen(): ReactNode {
+  const { id: groupId } = useGroup();
+  const venuesQuery = useListVenuesQuery({ groupId });
+  const [createSeries] = useCreateSeriesMutation();
+  const showToast = useToast();
+
+  async function saveSeries(request: SeriesRequest): Promise<void> {
+    const createSeriesRequest = { ...request, timeZone: getDeviceTimeZone() };
+    const series = await createSeries({ groupId, createSeriesRequest }).unwrap();
+    showToast(`${formatCount(series.weeks, 'event')} scheduled`);
+    router.dismissTo(`/groups/${groupId}/schedule`);
+  }
+
+  return (
+    <QueryScreen
+      query={venuesQuery}
+      header={<AppHeader title={title} />}
+      skeleton={<CardSkeleton bodyHeight={240} />}
+    >
+      {({ items: venues }) =>
+        venues[0] ? (
+          <SeriesForm
+            title={title}
+            submitLabel="Create series"
+            venues={venues}
+            defaultValues={buildDefaultValues(venues[0])}
+            onSubmit={saveSeries}
+          />
+        ) : (
+          <MissingVenueScreen groupId={groupId} />
+        )
+      }
+    </QueryScreen>
+  );
+}

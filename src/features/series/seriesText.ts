@@ -1,0 +1,29 @@
+import type { EventDetail, PlayType, SeriesUpdateResponse } from '@/api';
+import { formatCount } from '@/utils/numbers';
+
+export function countSpots(courtCount: number, playType: PlayType): number {
+  return courtCount * (playType === 'singles' ? 2 : 4);
+}
+
+export function describeSeriesUpdate({
+  changedEventCount,
+  unchangedEventCount,
+}: SeriesUpdateResponse): string {
+  if (changedEventCount === 0) return 'Series saved. No events changed.';
+  const changedText = `Series saved. ${formatCount(changedEventCount, 'event')} changed`;
+  return unchangedEventCount === 0
+    ? `${changedText}.`
+    : `${changedText}, ${unchangedEventCount} didn’t.`;
+}
+
+/** Says what giving a future `event` `courtCount` courts means for its players, if anything. */
+export function describeCourtCountChange(event: EventDetail, courtCount: number): string | null {
+  const queue = event.attendees.filter(({ rsvp }) => rsvp.answer === 'in' && !rsvp.isStandby);
+  const playingCount = queue.filter(({ rsvp }) => rsvp.waitlistPosition === null).length;
+  const difference = Math.min(queue.length, countSpots(courtCount, event.playType)) - playingCount;
+  if (difference === 0) return null;
+  const players = formatCount(Math.abs(difference), 'player');
+  return difference > 0
+    ? `${players} on the waitlist will get a spot.`
+    : `${players} will move to the waitlist.`;
+}
