@@ -1,24 +1,15 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { getErrorMessage, type SeriesListItem, useFinishSeriesMutation } from '@/api';
-import { Button, ConfirmSheet, useToast } from '@/components';
+import { type SeriesListItem, useFinishSeriesMutation } from '@/api';
+import { Button, ConfirmSheet } from '@/components';
+import { useConfirmation } from '@/hooks/useConfirmation';
 
 export function FinishSeriesButton({ series }: { series: SeriesListItem }): ReactNode {
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [finishSeries, { isLoading, error, reset }] = useFinishSeriesMutation();
-  const showToast = useToast();
-
-  function closeSheet(): void {
-    setIsConfirming(false);
-    reset();
-  }
-
-  async function confirmFinish(): Promise<void> {
-    const reply = await finishSeries({ seriesId: series.id });
-    if (reply.error) return;
-    closeSheet();
-    showToast('Series finished');
-  }
+  const [finishSeries] = useFinishSeriesMutation();
+  const { openSheet, sheetProps } = useConfirmation(
+    () => finishSeries({ seriesId: series.id }).unwrap(),
+    'Series finished',
+  );
 
   return (
     <>
@@ -28,19 +19,15 @@ export function FinishSeriesButton({ series }: { series: SeriesListItem }): Reac
         icon="flag-outline"
         variant="neutral"
         compact
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
       <ConfirmSheet
-        visible={isConfirming}
+        {...sheetProps}
         title={`Finish ${series.name}?`}
         message="We’ll cancel the weeks still to come and tell the players. Results and standings are kept. This can’t be undone."
         confirmLabel="Finish series"
         cancelLabel="Keep playing"
         destructive
-        loading={isLoading}
-        error={error && getErrorMessage(error)}
-        onConfirm={confirmFinish}
-        onClose={closeSheet}
       />
     </>
   );

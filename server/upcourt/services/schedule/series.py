@@ -68,7 +68,7 @@ async def list_series(context: Context, group_id: int) -> SeriesList:
         select(Series, Venue.name, NextEvent)
         .select_from(Series)
         .join(Venue, Venue.id == Series.venue_id)
-        .outerjoin(NextEvent, NextEvent.id == next_event_id)
+        .outerjoin(NextEvent, (NextEvent.series_id == Series.id) & (NextEvent.id == next_event_id))
         .where(Series.group_id == group_id)
         .order_by(Series.status == SeriesStatus.FINISHED, Series.id.desc())
     )
