@@ -15,6 +15,8 @@ import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 interface ApiFormOptions<Values extends FieldValues> {
   schema: ZodType<Values, Values>;
   defaultValues: DefaultValues<NoInfer<Values>>;
+  /** The stored values. When a refetch changes them, the fields that were not edited follow. */
+  serverValues?: NoInfer<Values>;
   /** Sends `values`, and rejects with the ApiError of a failed request. */
   onSubmit: (values: Values) => Promise<void>;
 }
@@ -32,10 +34,16 @@ export interface ApiForm<Values extends FieldValues> extends UseFormReturn<Value
 export function useApiForm<Values extends FieldValues>({
   schema,
   defaultValues,
+  serverValues,
   onSubmit,
 }: ApiFormOptions<Values>): ApiForm<Values> {
   const { crashReporter } = useServices();
-  const form = useForm<Values>({ resolver: zodResolver(schema), defaultValues });
+  const form = useForm<Values>({
+    resolver: zodResolver(schema),
+    defaultValues,
+    values: serverValues,
+    resetOptions: serverValues && { keepDirty: true, keepDirtyValues: true },
+  });
   const { isDirty, isSubmitting, isSubmitSuccessful } = form.formState;
 
   function showError(error: unknown): void {

@@ -49,7 +49,7 @@ export function ChangeEventForm({ title, event, venues }: ChangeEventFormProps):
   const form = useApiForm({
     schema,
     defaultValues: values,
-    values,
+    serverValues: values,
     onSubmit: async (changeEventRequest) => {
       await changeEvent({ eventId: event.id, changeEventRequest }).unwrap();
       showToast('Event saved');

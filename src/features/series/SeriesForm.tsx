@@ -47,7 +47,7 @@ export function SeriesForm({
   const form = useApiForm({
     schema: seriesSchema,
     defaultValues,
-    values: series,
+    serverValues: series,
     onSubmit: (submittedValues) => onSubmit(buildSeriesRequest(submittedValues)),
   });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };

@@ -51,7 +51,7 @@ export function VenueForm({ title, submitLabel, venue, onSubmit }: VenueFormProp
   const form = useApiForm({
     schema,
     defaultValues: values,
-    values,
+    serverValues: values,
     onSubmit: async ({ coordinatesText, ...fields }) => {
       await onSubmit({ ...fields, ...parseCoordinates(coordinatesText) });
       navigateBack();
