@@ -10,24 +10,33 @@ import {
   Icon,
   ListCard,
   ListRow,
+  SectionLabel,
+  Text,
 } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { roleLabels, sportLabels } from '@/utils/labels';
 import { openGroup } from '@/utils/navigation';
+import { formatCount } from '@/utils/numbers';
+
+import { LeaveGroupSheet } from './LeaveGroupSheet';
 
 export function GroupSwitcher(): ReactNode {
   const currentGroup = useGroup();
   const groups = useListGroupsQuery().data?.items ?? [];
-  const [isOpen, setIsOpen] = useState(false);
+  const [openSheet, setOpenSheet] = useState<'switch' | 'leave' | null>(null);
+
+  function closeSheet(): void {
+ setOpenSheet(null);
+ }
 
   function selectGroup(groupId: number): void {
-    setIsOpen(false);
+    closeSheet();
     if (groupId !== currentGroup.id) openGroup(groupId);
   }
 
-  function showAllGroups(): void {
-    setIsOpen(false);
-    router.push('/groups');
+  function openScreen(path: string): void {
+    closeSheet();
+    router.push(path);
   }
 
   return (
@@ -35,13 +44,13 @@ export function GroupSwitcher(): ReactNode {
       <HeaderPill
         label={currentGroup.name}
         aria-label={`${currentGroup.name}, switch group`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => setOpenSheet('switch')}
       />
       <BottomSheet
-        visible={isOpen}
+        visible={openSheet === 'switch'}
         title="Switch group"
-        onClose={() => setIsOpen(false)}
-        footer={<Button label="All groups" variant="tonal" onPress={showAllGroups} />}
+        onClose={closeSheet}
+        footer={<Button label="All groups" variant="tonal" onPress={() => openScreen('/groups')} />}
       >
         <ListCard>
           {groups.map((group) => (
@@ -60,7 +69,14 @@ export function GroupSwitcher(): ReactNode {
             />
           ))}
         </ListCard>
+        <SectionLabel>This group</SectionLabel>
+        {currentGroup.description !== '' && <Text variant="bodySmall">{currentGroup.description}</Text>}
+        <ListCard>
+          <ListRow icon="people-outline" title="Roster" subtitle={formatCount(currentGroup.memberCount, 'member')} onPress={() => openScreen(`/groups/${currentGroup.id}/roster`)} />
+          <ListRow icon="exit-outline" title="Leave group" destructive onPress={() => setOpenSheet('leave')} />
+        </ListCard>
       </BottomSheet>
+      <LeaveGroupSheet visible={openSheet === 'leave'} onClose={closeSheet} />
     </>
   );
 }

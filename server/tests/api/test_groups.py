@@ -1,5 +1,7 @@
 import re
 
+from tests.support.roster import insert_members, invite_emails, remove_member
+
 
 async def test_create_group_makes_creator_captain(api):
     user = await api.create_user()
@@ -70,3 +72,43 @@ async def test_join_group_is_refused_after_ten_wrong_codes(api, club):
     error = await user.post("/groups/join", {"code": club.invite_code}, expected_status=429)
 
     assert error["message"] == "That’s 10 wrong codes. Please wait 15 minutes and try again."
+
+
+async def test_join_group_is_refused_at_500_members(api, club):
+    await insert_members(club, 498)
+    await club.add_player()
+    user = await api.create_user()
+
+    error = await user.post("/groups/join", {"code": club.invite_code}, expected_status=409)
+
+    assert error["message"] == "A group can have up to 500 members."
+
+
+async def test_regenerated_invite_code_replaces_previous_code(api, club):
+    user = await api.create_user()
+
+    group = await club.captain.post(f"/groups/{club.group_id}/invite-code")
+
+    await user.post("/groups/join", {"code": club.invite_code}, expected_status=404)
+    assert (await user.post("/groups/join", {"code": group["inviteCode"]}))["id"] == club.group_id
+
+
+async def test_overview_counts_what_a_captain_manages(club):
+    players = await club.add_players("AB")
+    await club.add_player(is_sub=True)
+    await remove_member(club, await club.add_player())
+    await invite_emails(club, ["mia@example.com"])
+    [court] = await club.publish_courts(await club.create_event(playType="singles"), players)
+    await club.submit_result(court)
+
+    overview = await club.captain.get(f"/groups/{club.group_id}/overview")
+
+    assert overview == {
+        "pendingResultCount": 1,
+        "activeSeriesCount": 1,
+        "finishedSeriesCount": 0,
+        "regularCount": 3,
+        "subCount": 1,
+        "invitationCount": 1,
+        "venueNames": ["Riverside Club"],
+    }

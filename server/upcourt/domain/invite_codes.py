@@ -13,3 +13,7 @@ def generate_invite_code() -> str:
 
 def normalize_invite_code(typed_code: str) -> str:
     return "".join(typed_code.split()).upper()
+
+
+def has_invite_code_format(code: str) -> bool:
+    return len(code) == CODE_LENGTH and set(code) <= set(ALPHABET)

@@ -5,6 +5,7 @@ from pydantic import Field, StringConstraints
 
 from upcourt.domain.enums import Role, Sport
 from upcourt.schemas.base import Name, Schema
+from upcourt.schemas.invitations import ReceivedInvitation
 
 
 class GroupRequest(Schema):
@@ -23,6 +24,7 @@ class GroupResponse(Schema):
     sport: Sport
     description: str
     invite_code: str
+    invite_url: str
     my_member_id: int
     my_role: Role
 
@@ -32,5 +34,25 @@ class GroupListItem(GroupResponse):
     next_event_starts_at: datetime | None
 
 
+class RemovalNotice(Schema):
+    group_id: int
+    group_name: str
+
+
 class GroupList(Schema):
     items: list[GroupListItem]
+    invitations: list[ReceivedInvitation]
+    removal_notices: list[RemovalNotice]
+    unread_notification_count: int
+
+
+class GroupOverview(Schema):
+    """The figures of the Manage group screen."""
+
+    pending_result_count: int
+    active_series_count: int
+    finished_series_count: int
+    regular_count: int
+    sub_count: int
+    invitation_count: int
+    venue_names: list[str]

@@ -1,24 +1,48 @@
 import type { ReactNode } from 'react';
 
 import type { GroupListItem } from '@/api';
-import { Card, CourtThumbnail, ListRow } from '@/components';
+import { Card, Divider, Icon, Pill, Row, Text } from '@/components';
+import { createStyles, spacing } from '@/theme';
 import { formatEventDateTime } from '@/utils/eventTimes';
-import { roleLabels } from '@/utils/labels';
+import { roleLabels, sportLabels } from '@/utils/labels';
 import { openGroup } from '@/utils/navigation';
 import { formatCount } from '@/utils/numbers';
 
+import { GroupHeading } from './GroupHeading';
+
 export function GroupCard({ group }: { group: GroupListItem }): ReactNode {
-  const nextEvent = group.nextEventStartsAt
-    ? `Next: ${formatEventDateTime(group.nextEventStartsAt)}`
-    : 'Nothing scheduled';
+  const styles = useStyles();
+  const startsAt = group.nextEventStartsAt;
   return (
-    <Card padded={false}>
-      <ListRow
-        title={group.name}
-        subtitle={`${roleLabels[group.myRole]} · ${formatCount(group.memberCount, 'member')}\n${nextEvent}`}
-        leading={<CourtThumbnail sport={group.sport} />}
-        onPress={() => openGroup(group.id)}
-      />
+    <Card onPress={() => openGroup(group.id)} style={styles.card}>
+      <GroupHeading
+        name={group.name}
+        sport={group.sport}
+        subtitle={`${sportLabels[group.sport]} · ${formatCount(group.memberCount, 'member')}`}
+      >
+        <Icon name="chevron-forward" size={18} />
+      </GroupHeading>
+      <Divider />
+      <Row>
+        <Icon name="calendar-outline" size={18} color={startsAt ? 'primary' : 'onSurfaceVariant'} />
+        <Text
+          variant="bodySmall"
+          weight={startsAt ? 'semibold' : 'regular'}
+          color={startsAt ? 'onSurface' : 'onSurfaceVariant'}
+          style={styles.nextEvent}
+        >
+          {startsAt ? formatEventDateTime(startsAt) : 'Nothing scheduled'}
+        </Text>
+        <Pill
+          label={roleLabels[group.myRole]}
+          tone={group.myRole === 'captain' ? 'success' : 'neutral'}
+        />
+      </Row>
     </Card>
   );
 }
+
+const useStyles = createStyles(() => ({
+  card: { gap: spacing.md },
+  nextEvent: { flex: 1 },
+}));

@@ -1,25 +1,31 @@
 import { router, useCanGoBack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { type GroupListItem, useListGroupsQuery } from '@/api';
+import { type GroupList, useListGroupsQuery } from '@/api';
 import {
   Button,
+  CardSkeleton,
   CourtIllustration,
   EmptyState,
   IconButton,
-  ListSkeleton,
   ScrollScreen,
+  SectionLabel,
 } from '@/components';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryContent } from '@/widgets/QueryContent';
 
 import { GroupCard } from './GroupCard';
+import { InvitationCard } from './InvitationCard';
 
 const joinAction = { label: 'Join with code', onPress: () => router.push('/groups/join') };
 const createAction = { label: 'Create a group', onPress: () => router.push('/groups/new') };
 
-function GroupList({ groups }: { groups: GroupListItem[] }): ReactNode {
-  if (groups.length === 0) {
+const skeleton = (<><CardSkeleton bodyHeight={44} /><CardSkeleton bodyHeight={44} /></>);
+
+function GroupCards({ list }: { list: GroupList }): ReactNode {
+  const { items: groups, invitations } = list;
+  const hasInvitations = invitations.length > 0;
+  if (groups.length === 0 && !hasInvitations) {
     return (
       <EmptyState
         illustration={<CourtIllustration />}
@@ -32,6 +38,11 @@ function GroupList({ groups }: { groups: GroupListItem[] }): ReactNode {
   }
   return (
     <>
+      {hasInvitations && <SectionLabel>Invitations</SectionLabel>}
+      {invitations.map((invitation) => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+      {hasInvitations && groups.length > 0 && <SectionLabel>Groups</SectionLabel>}
       {groups.map((group) => (
         <GroupCard key={group.id} group={group} />
       ))}
@@ -59,8 +70,8 @@ export function GroupsScreen(): ReactNode {
   );
   return (
     <ScrollScreen header={header} onRefresh={query.refetch}>
-      <QueryContent query={query} skeleton={<ListSkeleton rowCount={2} />}>
-        {({ items }) => <GroupList groups={items} />}
+      <QueryContent query={query} skeleton={skeleton}>
+        {(list) => <GroupCards list={list} />}
       </QueryContent>
     </ScrollScreen>
   );

@@ -1,3 +1,23 @@
-from fastapi import APIRouter
+from http import HTTPStatus
 
-router = APIRouter(tags=["pages"])
+from fastapi import APIRouter
+from fastapi.responses import HTMLResponse
+
+from upcourt.api.pages.rendering import render_page
+from upcourt.domain.invite_codes import has_invite_code_format, normalize_invite_code
+
+router = APIRouter(tags=["pages"], include_in_schema=False)
+
+
+@router.get("/join/{typed_code}")
+async def show_invite_page(typed_code: str) -> HTMLResponse:
+    # Looking up the group would let anonymous callers test codes past the limit on wrong codes.
+    code = normalize_invite_code(typed_code)
+    if not has_invite_code_format(code):
+        return render_page(
+            "message",
+            HTTPStatus.NOT_FOUND,
+            heading="This link isn’t complete",
+            message="Ask your captain to send the invite link again.",
+        )
+    return render_page("invite", code=code)

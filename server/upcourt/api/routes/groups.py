@@ -4,15 +4,22 @@ from fastapi import APIRouter
 
 from upcourt.api.authorization import GroupForCaptain
 from upcourt.api.dependencies import ConfirmedCaller, RequestContext
-from upcourt.schemas.groups import GroupList, GroupRequest, GroupResponse, JoinGroupRequest
-from upcourt.services.groups import groups, joining
+from upcourt.schemas.base import RowId
+from upcourt.schemas.groups import (
+    GroupList,
+    GroupOverview,
+    GroupRequest,
+    GroupResponse,
+    JoinGroupRequest,
+)
+from upcourt.services.groups import group_list, groups, joining, overview
 
 router = APIRouter(tags=["groups"])
 
 
 @router.get("/groups")
 async def list_groups(caller: ConfirmedCaller, context: RequestContext) -> GroupList:
-    return await groups.list_groups(context, caller.user_id)
+    return await group_list.list_groups(context, caller.user_id)
 
 
 @router.post("/groups", status_code=HTTPStatus.CREATED)
@@ -34,3 +41,20 @@ async def update_group(
     body: GroupRequest, access: GroupForCaptain, context: RequestContext
 ) -> GroupResponse:
     return groups.update_group(context, access.resource, access.member, body)
+
+
+@router.get("/groups/{group_id}/overview")
+async def get_group_overview(access: GroupForCaptain, context: RequestContext) -> GroupOverview:
+    return await overview.get_group_overview(context, access.member)
+
+
+@router.post("/groups/{group_id}/invite-code")
+async def regenerate_invite_code(access: GroupForCaptain, context: RequestContext) -> GroupResponse:
+    return await groups.regenerate_invite_code(context, access.resource, access.member)
+
+
+@router.delete("/me/removal-notices/{group_id}", status_code=HTTPStatus.NO_CONTENT)
+async def dismiss_removal_notice(
+    group_id: RowId, caller: ConfirmedCaller, context: RequestContext
+) -> None:
+    await group_list.dismiss_removal_notice(context, caller.user_id, group_id)

@@ -1,21 +1,14 @@
-"""Creating, editing and listing groups."""
+"""Creating and editing groups."""
 
-from datetime import datetime
-from zoneinfo import ZoneInfo
 
-from sqlalchemy import exists, func, select
-from sqlalchemy.orm import aliased
+from sqlalchemy import exists, select
 
-from upcourt.domain.enums import EventState, Role
+from upcourt.domain.enums import Role
 from upcourt.domain.invite_codes import generate_invite_code
 from upcourt.models.accounts import User
-from upcourt.models.events import Event
 from upcourt.models.groups import Group, Membership
-from upcourt.models.series import Series
-from upcourt.schemas.groups import GroupList, GroupListItem, GroupRequest, GroupResponse
+from upcourt.schemas.groups import GroupRequest, GroupResponse
 from upcourt.services.context import Context
-
-FellowMembership = aliased(Membership)
 
 
 async def create_group(context: Context, user_id: int, request: GroupRequest) -> GroupResponse:
@@ -40,7 +33,7 @@ async def create_group(context: Context, user_id: int, request: GroupRequest) ->
     context.db.add(captain)
     await context.db.flush()
     context.mark_access_changed(user.id)
-    return build_group_response(group, captain)
+    return build_group_response(context, group, captain)
 
 
 def update_group(
@@ -50,33 +43,15 @@ def update_group(
     group.sport = request.sport
     group.description = request.description
     context.mark_group_changed(group.id)
-    return build_group_response(group, member)
+    return build_group_response(context, group, member)
 
 
-async def list_groups(context: Context, user_id: int) -> GroupList:
-    member_count = (
-        select(func.count())
-        .where(FellowMembership.group_id == Group.id, FellowMembership.removed_at.is_(None))
-        .scalar_subquery()
-    )
-    result = await context.db.execute(
-        select(Group, Membership, member_count)
-        .join(Membership, Membership.group_id == Group.id)
-        .where(Membership.user_id == user_id, Membership.removed_at.is_(None))
-        .order_by(Membership.id)
-    )
-    rows = result.all()
-    start_times = await _load_next_start_times(context, [group.id for group, _, _ in rows])
-    return GroupList(
-        items=[
-            GroupListItem(
-                **dict(build_group_response(group, member)),
-                member_count=count,
-                next_event_starts_at=start_times.get(group.id),
-            )
-            for group, member, count in rows
-        ]
-    )
+async def regenerate_invite_code(
+    context: Context, group: Group, member: Membership
+) -> GroupResponse:
+    group.invite_code = await generate_unused_invite_code(context)
+    context.mark_group_changed(group.id)
+    return build_group_response(context, group, member)
 
 
 async def generate_unused_invite_code(context: Context) -> str:
@@ -86,33 +61,18 @@ async def generate_unused_invite_code(context: Context) -> str:
             return invite_code
 
 
-def build_group_response(group: Group, member: Membership) -> GroupResponse:
+def build_group_response(context: Context, group: Group, member: Membership) -> GroupResponse:
     return GroupResponse(
         id=group.id,
         name=group.name,
         sport=group.sport,
         description=group.description,
         invite_code=group.invite_code,
+        invite_url=build_invite_url(context, group),
         my_member_id=member.id,
         my_role=member.role,
     )
 
 
-async def _load_next_start_times(context: Context, group_ids: list[int]) -> dict[int, datetime]:
-    """Map each group that has a future event to its start, in the time zone of its series."""
-    next_start = func.min(Event.starts_at)
-    rows = await context.db.execute(
-        select(Event.group_id, Series.time_zone, next_start)
-        .join(Event.series)
-        .where(
-            Event.group_id.in_(group_ids),
-            Event.starts_at > context.get_current_time(),
-            Event.state != EventState.CANCELLED,
-        )
-        .group_by(Event.group_id, Series.time_zone)
-        .order_by(next_start)
-    )
-    start_times: dict[int, datetime] = {}
-    for group_id, time_zone, starts_at in rows:
-        start_times.setdefault(group_id, starts_at.astimezone(ZoneInfo(time_zone)))
-    return start_times
+def build_invite_url(context: Context, group: Group) -> str:
+    return context.settings.build_public_url(f"/join/{group.invite_code}")

@@ -1,22 +1,22 @@
-"""Joining a group with its invite code."""
+"""Joining a group, for the first time or again."""
 
 from datetime import timedelta
+from http import HTTPStatus
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from upcourt.domain.invite_codes import normalize_invite_code
-from upcourt.errors import ConflictError, MembershipRemovedError, NotFoundError
+from upcourt.errors import AppError, ConflictError, MembershipRemovedError
 from upcourt.models.accounts import User
 from upcourt.models.groups import Group, Membership
+from upcourt.models.invitations import Invitation
 from upcourt.schemas.groups import GroupResponse
 from upcourt.services.context import Context
 from upcourt.services.groups.groups import build_group_response
-from upcourt.services.groups.members import is_active_member_of
+from upcourt.services.groups.members import MAX_MEMBER_COUNT, count_active_members
 from upcourt.services.locks import lock_group
 from upcourt.services.rate_limits import RateLimit, limit_failures
 from upcourt.services.results.standings_cache import rebuild_group_standings
-
-MAX_MEMBER_COUNT = 500
 
 WRONG_JOIN_CODES_LIMIT = RateLimit(
     name="wrong_join_codes",
@@ -26,40 +26,60 @@ WRONG_JOIN_CODES_LIMIT = RateLimit(
 )
 
 
+class UnknownInviteCodeError(AppError):
+    status = HTTPStatus.NOT_FOUND
+
+    def __init__(self) -> None:
+        message = "No group found for that code."
+        super().__init__("not_found", message, {"code": message})
+
+
 async def join_group(context: Context, user_id: int, typed_code: str) -> GroupResponse:
     async with limit_failures(context, WRONG_JOIN_CODES_LIMIT, str(user_id)):
         group_id = await context.db.scalar(
             select(Group.id).where(Group.invite_code == normalize_invite_code(typed_code))
         )
         if group_id is None:
-            raise NotFoundError("No group found for that code.")
+            raise UnknownInviteCodeError
     group = await lock_group(context, group_id)
+    user = await context.db.get_one(User, user_id)
+    return build_group_response(context, group, await admit_user(context, group, user))
+
+
+async def admit_user(context: Context, group: Group, user: User) -> Membership:
+    """Return the active membership of `user`, which is created or restored if necessary.
+
+    This uses up an invitation to the user's address. The caller holds the lock of `group`.
+    """
+    invitation = await context.db.scalar(
+        select(Invitation).where(Invitation.group_id == group.id, Invitation.email == user.email)
+    )
+    if invitation:
+        await context.db.delete(invitation)
     member = await context.db.scalar(
-        select(Membership).where(Membership.group_id == group.id, Membership.user_id == user_id)
+        select(Membership).where(Membership.group_id == group.id, Membership.user_id == user.id)
     )
     if member is None:
-        member = await add_member(context, group, await context.db.get_one(User, user_id))
-    elif member.removed_at is not None:
+        member = Membership(
+            group_id=group.id, user_id=user.id, joined_at=context.get_current_time()
+        )
+    elif member.removed_at is None:
+        return member
+    elif not member.has_left and invitation is None:
         raise MembershipRemovedError
-    return build_group_response(group, member)
+    await _activate_membership(context, member, user)
+    return member
 
 
-async def add_member(context: Context, group: Group, user: User) -> Membership:
-    """Add `user` as a player. The caller holds the lock of `group`."""
-    member_counts = await context.db.scalars(
-        select(func.count()).where(is_active_member_of(group.id))
-    )
-    if member_counts.one() >= MAX_MEMBER_COUNT:
+async def _activate_membership(context: Context, member: Membership, user: User) -> None:
+    if await count_active_members(context, member.group_id) >= MAX_MEMBER_COUNT:
         raise ConflictError("group_full", f"A group can have up to {MAX_MEMBER_COUNT} members.")
-    member = Membership(
-        group_id=group.id,
-        user_id=user.id,
-        display_name=user.display_name,
-        joined_at=context.get_current_time(),
-    )
+    member.display_name = user.display_name
+    member.removed_at = None
+    member.has_left = False
+    member.has_removal_notice = False
     context.db.add(member)
     await context.db.flush()
-    await rebuild_group_standings(context, group.id)
+    await rebuild_group_standings(context, member.group_id)
     context.mark_access_changed(user.id)
-    context.mark_group_changed(group.id)
-    return member
+    context.mark_group_changed(member.group_id)

@@ -2,11 +2,13 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy import ColumnElement, and_, func, select
 
 from upcourt.domain.enums import Role
 from upcourt.models.groups import Membership
 from upcourt.services.context import Context
+
+MAX_MEMBER_COUNT = 500
 
 
 def is_active_member_of(group_id: int) -> ColumnElement[bool]:
@@ -16,6 +18,11 @@ def is_active_member_of(group_id: int) -> ColumnElement[bool]:
 async def load_active_members(context: Context, group_id: int) -> Sequence[Membership]:
     members = await context.db.scalars(select(Membership).where(is_active_member_of(group_id)))
     return members.all()
+
+
+async def count_active_members(context: Context, group_id: int) -> int:
+    counts = await context.db.scalars(select(func.count()).where(is_active_member_of(group_id)))
+    return counts.one()
 
 
 async def load_captain_ids(context: Context, group_id: int) -> set[int]:

@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { ManageGroupScreen as default } from '@/features/groups/ManageGroupScreen';

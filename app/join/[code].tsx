@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { InviteLinkRedirect as default } from '@/features/navigation/InviteLinkRedirect';

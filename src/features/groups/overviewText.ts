@@ -1,0 +1,26 @@
+import type { GroupOverview } from '@/api';
+import { formatCount } from '@/utils/numbers';
+
+function joinParts(...parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function describeSeries({ activeSeriesCount, finishedSeriesCount }: GroupOverview): string {
+  const counts = joinParts(
+    activeSeriesCount > 0 && `${activeSeriesCount} running`,
+    finishedSeriesCount > 0 && `${finishedSeriesCount} finished`,
+  );
+  return counts || 'Schedule your first weeks';
+}
+
+export function describeRoster({ regularCount, subCount, invitationCount }: GroupOverview): string {
+  return joinParts(
+    formatCount(regularCount, 'player'),
+    subCount > 0 && formatCount(subCount, 'sub'),
+    invitationCount > 0 && `${invitationCount} invited`,
+  );
+}
+
+export function describeVenues({ venueNames }: GroupOverview): string {
+  return venueNames.join(', ') || 'Add where you play';
+}

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+
+import {
+  getErrorMessage,
+  type SentInvitation,
+  useResendInvitationMutation,
+  useRevokeInvitationMutation,
+} from '@/api';
+import { BottomSheet, Button, Text, useToast } from '@/components';
+import { formatDate } from '@/utils/dates';
+
+interface InvitationActionsProps {
+  invitation: SentInvitation;
+  onDone: () => void;
+}
+
+function InvitationActions({ invitation, onDone }: InvitationActionsProps): ReactNode {
+  const showToast = useToast();
+  const [resendInvitation, resendRequest] = useResendInvitationMutation();
+  const [revokeInvitation, revokeRequest] = useRevokeInvitationMutation();
+  const args = { invitationId: invitation.id };
+
+  function reportOutcome({ error }: { error?: unknown }, successMessage: string): void {
+    if (error) {
+      showToast(getErrorMessage(error), { tone: 'error' });
+      return;
+    }
+    showToast(successMessage);
+    onDone();
+  }
+
+  return (
+    <>
+      <Text color="onSurfaceVariant">
+        <Text weight="semibold">{invitation.email}</Text> was invited on{' '}
+        {formatDate(invitation.sentAt)} and hasn’t joined yet.
+      </Text>
+      <Button
+        label="Resend invitation"
+        variant="tonal"
+        loading={resendRequest.isLoading}
+        onPress={async () => reportOutcome(await resendInvitation(args), 'Invitation sent again')}
+      />
+      <Button
+        label="Revoke invitation"
+        variant="dangerTonal"
+        loading={revokeRequest.isLoading}
+        onPress={async () => reportOutcome(await revokeInvitation(args), 'Invitation revoked')}
+      />
+    </>
+  );
+}
+
+interface InvitationSheetProps {
+  /** The sheet is closed while this is undefined. */
+  invitation: SentInvitation | undefined;
+  onClose: () => void;
+}
+
+export function InvitationSheet({ invitation, onClose }: InvitationSheetProps): ReactNode {
+  return (
+    <BottomSheet visible={invitation !== undefined} title="Pending invitation" onClose={onClose}>
+      {invitation && <InvitationActions invitation={invitation} onDone={onClose} />}
+    </BottomSheet>
+  );
+}
