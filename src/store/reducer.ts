@@ -4,6 +4,7 @@ import { api } from '@/api';
 
 import { connectivitySlice } from './connectivity';
 import { freshnessSlice } from './freshness';
+import { inviteLinkSlice } from './inviteLink';
 import { outboxSlice } from './outbox/slice';
 import { cachePersistOptions, createPersistedReducer } from './persistence';
 import { pushPersistOptions, pushSlice } from './push';
@@ -14,6 +15,7 @@ export const rootReducer = combineReducers({
   session: createPersistedReducer('session', sessionSlice.reducer),
   outbox: createPersistedReducer('outbox', outboxSlice.reducer),
   push: createPersistedReducer('push', pushSlice.reducer, pushPersistOptions),
+  inviteLink: createPersistedReducer('inviteLink', inviteLinkSlice.reducer),
   connectivity: connectivitySlice.reducer,
   freshness: freshnessSlice.reducer,
 });

@@ -2,6 +2,7 @@ import type { SagaIterator } from 'redux-saga';
 import { all, fork } from 'redux-saga/effects';
 
 import { watchConnectivity } from './connectivitySaga';
+import { watchMemberships } from './membershipSaga';
 import { drainOutbox } from './outbox/saga';
 import { watchPushRegistration } from './pushSaga';
 import { watchSession } from './sessionSaga';
@@ -11,6 +12,7 @@ export function* runSagas(dependencies: SagaDependencies): SagaIterator {
   yield all([
     fork(watchConnectivity),
     fork(watchSession, dependencies),
+    fork(watchMemberships, dependencies),
     fork(drainOutbox, dependencies),
     fork(watchPushRegistration, dependencies),
   ]);

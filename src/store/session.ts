@@ -24,6 +24,10 @@ export const sessionSlice = createSlice({
     groupOpened(state, action: PayloadAction<number>) {
       state.lastGroupId = action.payload;
     },
+    /** The user left the group with this id, or was removed from it. */
+    membershipEnded(state, action: PayloadAction<number>) {
+      if (state.lastGroupId === action.payload) state.lastGroupId = null;
+    },
   },
   extraReducers: (builder) => {
     const { confirmEmail, getProfile } = api.endpoints;
@@ -41,5 +45,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, signedOut, tokenRejected, groupOpened } = sessionSlice.actions;
+export const { signedIn, signedOut, tokenRejected, groupOpened, membershipEnded } =
+  sessionSlice.actions;
 export const { selectToken, selectUser, selectLastGroupId } = sessionSlice.selectors;

@@ -6,8 +6,12 @@ export function navigateBack(): void {
   else router.replace('/');
 }
 
-/** Makes the Home of `groupId` the only screen in the history. */
-export function openGroup(groupId: number): void {
+/** Makes `path` the only screen in the history. */
+export function resetHistory(path: string): void {
   if (router.canDismiss()) router.dismissAll();
-  router.replace(`/groups/${groupId}`);
+  router.replace(path);
+}
+
+export function openGroup(groupId: number): void {
+  resetHistory(`/groups/${groupId}`);
 }

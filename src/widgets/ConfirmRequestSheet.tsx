@@ -4,7 +4,10 @@ import { getErrorMessage } from '@/api';
 import { ConfirmSheet } from '@/components';
 import { playErrorHaptic } from '@/utils/haptics';
 
-interface ConfirmRequestSheetProps extends Omit<ComponentProps<typeof ConfirmSheet>, 'loading' | 'error'> {
+interface ConfirmRequestSheetProps extends Omit<
+  ComponentProps<typeof ConfirmSheet>,
+  'loading' | 'error'
+> {
   /** Sends the request, and rejects with its ApiError. */
   onConfirm: () => Promise<void>;
 }

@@ -26,8 +26,8 @@ export function GroupSwitcher(): ReactNode {
   const [openSheet, setOpenSheet] = useState<'switch' | 'leave' | null>(null);
 
   function closeSheet(): void {
- setOpenSheet(null);
- }
+    setOpenSheet(null);
+  }
 
   function selectGroup(groupId: number): void {
     closeSheet();
@@ -70,10 +70,22 @@ export function GroupSwitcher(): ReactNode {
           ))}
         </ListCard>
         <SectionLabel>This group</SectionLabel>
-        {currentGroup.description !== '' && <Text variant="bodySmall">{currentGroup.description}</Text>}
+        {currentGroup.description !== '' && (
+          <Text variant="bodySmall">{currentGroup.description}</Text>
+        )}
         <ListCard>
-          <ListRow icon="people-outline" title="Roster" subtitle={formatCount(currentGroup.memberCount, 'member')} onPress={() => openScreen(`/groups/${currentGroup.id}/roster`)} />
-          <ListRow icon="exit-outline" title="Leave group" destructive onPress={() => setOpenSheet('leave')} />
+          <ListRow
+            icon="people-outline"
+            title="Roster"
+            subtitle={formatCount(currentGroup.memberCount, 'member')}
+            onPress={() => openScreen(`/groups/${currentGroup.id}/roster`)}
+          />
+          <ListRow
+            icon="exit-outline"
+            title="Leave group"
+            destructive
+            onPress={() => setOpenSheet('leave')}
+          />
         </ListCard>
       </BottomSheet>
       <LeaveGroupSheet visible={openSheet === 'leave'} onClose={closeSheet} />

@@ -105,6 +105,7 @@ async def test_overview_counts_what_a_captain_manages(club):
 
     assert overview == {
         "pendingResultCount": 1,
+        "openReportCount": 0,
         "activeSeriesCount": 1,
         "finishedSeriesCount": 0,
         "regularCount": 3,

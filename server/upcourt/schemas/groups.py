@@ -31,6 +31,7 @@ class GroupResponse(Schema):
 
 class GroupListItem(GroupResponse):
     member_count: int
+    unread_count: int
     next_event_starts_at: datetime | None
 
 
@@ -50,6 +51,7 @@ class GroupOverview(Schema):
     """The figures of the Manage group screen."""
 
     pending_result_count: int
+    open_report_count: int
     active_series_count: int
     finished_series_count: int
     regular_count: int

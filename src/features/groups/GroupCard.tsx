@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { GroupListItem } from '@/api';
 import { Card, Divider, Icon, Pill, Row, Text } from '@/components';
-import { createStyles, spacing } from '@/theme';
+import { createStyles, radii, spacing } from '@/theme';
 import { formatEventDateTime } from '@/utils/eventTimes';
 import { roleLabels, sportLabels } from '@/utils/labels';
 import { openGroup } from '@/utils/navigation';
@@ -20,6 +21,13 @@ export function GroupCard({ group }: { group: GroupListItem }): ReactNode {
         sport={group.sport}
         subtitle={`${sportLabels[group.sport]} · ${formatCount(group.memberCount, 'member')}`}
       >
+        {group.unreadCount > 0 && (
+          <View
+            role="img"
+            aria-label={formatCount(group.unreadCount, 'unread message')}
+            style={styles.unreadDot}
+          />
+        )}
         <Icon name="chevron-forward" size={18} />
       </GroupHeading>
       <Divider />
@@ -42,7 +50,8 @@ export function GroupCard({ group }: { group: GroupListItem }): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md },
+  unreadDot: { width: 10, height: 10, borderRadius: radii.pill, backgroundColor: colors.primary },
   nextEvent: { flex: 1 },
 }));

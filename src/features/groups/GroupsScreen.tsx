@@ -20,7 +20,12 @@ import { InvitationCard } from './InvitationCard';
 const joinAction = { label: 'Join with code', onPress: () => router.push('/groups/join') };
 const createAction = { label: 'Create a group', onPress: () => router.push('/groups/new') };
 
-const skeleton = (<><CardSkeleton bodyHeight={44} /><CardSkeleton bodyHeight={44} /></>);
+const skeleton = (
+  <>
+    <CardSkeleton bodyHeight={44} />
+    <CardSkeleton bodyHeight={44} />
+  </>
+);
 
 function GroupCards({ list }: { list: GroupList }): ReactNode {
   const { items: groups, invitations } = list;

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { Redirect, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { Portal } from 'react-native-paper';
 
@@ -9,6 +9,7 @@ import { useIdParam } from '@/hooks/useIdParam';
 import { selectIsRequestFresh } from '@/store/freshness';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { groupOpened } from '@/store/session';
+import { resetHistory } from '@/utils/navigation';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 
@@ -16,10 +17,11 @@ import { StackLayout } from './StackLayout';
 
 function GroupScreens({ group }: { group: GroupListItem }): ReactNode {
   const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    dispatch(groupOpened(group.id));
-  }, [dispatch, group.id]);
+    if (isFocused) dispatch(groupOpened(group.id));
+  }, [dispatch, isFocused, group.id]);
 
   return (
     <GroupContext value={group}>
@@ -39,7 +41,7 @@ function MembershipEndedScreen(): ReactNode {
         iconTone="neutral"
         title="You are no longer in this group"
         message="If that’s a surprise, ask a captain to invite you again."
-        action={{ label: 'Go to your groups', onPress: () => router.replace('/groups') }}
+        action={{ label: 'Go to your groups', onPress: () => resetHistory('/groups') }}
       />
     </ScrollScreen>
   );
@@ -53,7 +55,12 @@ export function GroupLayout(): ReactNode {
   const isFresh = useAppSelector((state) => selectIsRequestFresh(state, query.requestId ?? ''));
   // A stale list also lacks a group that the user has just joined.
   const hasMembershipEnded = !group && isFresh && query.isSuccess && !query.isFetching;
+  const hasRemovalNotice = query.currentData?.removalNotices.some(
+    (notice) => notice.groupId === groupId,
+  );
 
+  // RemovalNoticeSheet gives the reason.
+  if (hasRemovalNotice) return <Redirect href="/groups" />;
   if (hasMembershipEnded) return <MembershipEndedScreen />;
   return (
     <QueryScreen

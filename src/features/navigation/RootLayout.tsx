@@ -5,6 +5,8 @@ import { Portal } from 'react-native-paper';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
 
+import { RemovalNoticeSheet } from './RemovalNoticeSheet';
+
 export function RootLayout(): ReactNode {
   const user = useAppSelector(selectUser);
   return (
@@ -22,6 +24,7 @@ export function RootLayout(): ReactNode {
           <Stack.Screen name="(signed-in)" />
         </Stack.Protected>
       </Stack>
+      <RemovalNoticeSheet />
     </Portal.Host>
   );
 }

@@ -54,6 +54,10 @@ export function ChangeRoleSheet({ member, ...sheetProps }: ChangeRoleSheetProps)
   }
 
   return (
-    <ConfirmRequestSheet {...sheetProps} {...describeRoleChange(member, isSelf)} onConfirm={changeRole} />
+    <ConfirmRequestSheet
+      {...sheetProps}
+      {...describeRoleChange(member, isSelf)}
+      onConfirm={changeRole}
+    />
   );
 }

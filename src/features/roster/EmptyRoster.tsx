@@ -42,7 +42,10 @@ export function EmptyRoster({ filter, searchText }: EmptyRosterProps): ReactNode
       icon="mail-outline"
       title="No pending invitations"
       message="People you invite are listed here until they join."
-      action={{ label: 'Invite by email', onPress: () => router.push(`/groups/${group.id}/invite`) }}
+      action={{
+        label: 'Invite by email',
+        onPress: () => router.push(`/groups/${group.id}/invite`),
+      }}
     />
   );
 }

@@ -19,7 +19,9 @@ const schema = z.object({ emails: emailListSchema });
 
 function describeOutcome({ invitedCount, skippedCount }: InviteResponse): string {
   const sentText = `${formatCount(invitedCount, 'invitation')} sent`;
-  return skippedCount > 0 ? `${sentText}, ${skippedCount} already in the group or invited` : sentText;
+  return skippedCount > 0
+    ? `${sentText}, ${skippedCount} already in the group or invited`
+    : sentText;
 }
 
 export function InviteScreen(): ReactNode {
@@ -40,9 +42,7 @@ export function InviteScreen(): ReactNode {
       header={<AppHeader title="Invite players" />}
       footer={<SubmitButton form={form} label="Send invitations" />}
     >
-      <Text color="onSurfaceVariant">
-        We’ll email each player a link to join {group.name}.
-      </Text>
+      <Text color="onSurfaceVariant">We’ll email each player a link to join {group.name}.</Text>
       <FormField form={form} name="emails">
         {(field) => (
           <TextField

@@ -48,7 +48,8 @@ export function RosterList({
   const [filter, setFilter] = useState<RosterFilter>('all');
 
   function renderRow({ item: row }: { item: RosterRow }): ReactElement {
-    if (row.type === 'heading') return <SectionLabel style={styles.heading}>{row.title}</SectionLabel>;
+    if (row.type === 'heading')
+      return <SectionLabel style={styles.heading}>{row.title}</SectionLabel>;
     return (
       <ListCardItem isFirst={row.isFirst} isLast={row.isLast}>
         {row.type === 'member' ? (

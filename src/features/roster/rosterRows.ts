@@ -5,12 +5,10 @@ import { matchesSearch } from '@/utils/search';
 export type RosterFilter = 'all' | 'captains' | 'subs' | 'invited';
 
 export type RosterEntry =
-  | { type: 'member'; member: RosterMember }
-  | { type: 'invitation'; invitation: SentInvitation };
+  { type: 'member'; member: RosterMember } | { type: 'invitation'; invitation: SentInvitation };
 
 export type RosterRow =
-  | { type: 'heading'; title: string }
-  | (RosterEntry & { isFirst: boolean; isLast: boolean });
+  { type: 'heading'; title: string } | (RosterEntry & { isFirst: boolean; isLast: boolean });
 
 const memberPredicates: Record<RosterFilter, (member: RosterMember) => boolean> = {
   all: () => true,
@@ -30,7 +28,11 @@ function buildSection(title: string, entries: RosterEntry[]): RosterRow[] {
 }
 
 /** Returns the matching members, then the matching invitations, each below a heading. */
-export function buildRosterRows(roster: Roster, filter: RosterFilter, searchText: string): RosterRow[] {
+export function buildRosterRows(
+  roster: Roster,
+  filter: RosterFilter,
+  searchText: string,
+): RosterRow[] {
   const members = roster.items
     .filter(memberPredicates[filter])
     .filter(({ displayName, email }) => matchesSearch(`${displayName} ${email ?? ''}`, searchText))

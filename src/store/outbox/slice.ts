@@ -1,12 +1,13 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
-import { signedIn, signedOut } from '../session';
+import { groupOpened, membershipEnded, signedIn, signedOut } from '../session';
 import { isSupersededBy, listAnsweredEventIds } from './commands';
 import type { OutboxCommand, OutboxItem } from './types';
 
 interface OutboxState {
   /** Items outlive a rejected token, and are sent only if the same user signs in again. */
   ownerUserId: number | null;
+  openGroupId: number | null;
   items: OutboxItem[];
 }
 
@@ -19,7 +20,7 @@ interface Attempt {
   outcome: AttemptOutcome;
 }
 
-const initialState: OutboxState = { ownerUserId: null, items: [] };
+const initialState: OutboxState = { ownerUserId: null, openGroupId: null, items: [] };
 
 function removeItem(state: OutboxState, itemId: string): void {
   state.items = state.items.filter((item) => item.id !== itemId);
@@ -50,7 +51,12 @@ export const outboxSlice = createSlice({
         state.items = state.items.filter(
           (item) => item.status === 'sending' || !isSupersededBy(item.command, payload.command),
         );
-        state.items.push({ ...payload, status: 'queued', refusalMessage: null });
+        state.items.push({
+          ...payload,
+          groupId: state.openGroupId,
+          status: 'queued',
+          refusalMessage: null,
+        });
       },
     },
     /** Adds the parts that the server refused of a command that it otherwise accepted. */
@@ -58,9 +64,10 @@ export const outboxSlice = createSlice({
       prepare: (refusals: Pick<OutboxItem, 'command' | 'refusalMessage'>[]) => ({
         payload: refusals.map((refusal) => ({ ...refusal, id: nanoid(), createdAt: Date.now() })),
       }),
-      reducer(state, { payload }: PayloadAction<Omit<OutboxItem, 'status'>[]>) {
+      reducer(state, { payload }: PayloadAction<Omit<OutboxItem, 'groupId' | 'status'>[]>) {
         // They precede the queued items, which hold newer answers.
-        for (const item of payload) state.items.unshift({ ...item, status: 'refused' });
+        for (const item of payload)
+          state.items.unshift({ ...item, groupId: state.openGroupId, status: 'refused' });
       },
     },
     itemRetried: {
@@ -93,9 +100,15 @@ export const outboxSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
+      .addCase(groupOpened, (state, { payload: groupId }) => {
+        state.openGroupId = groupId;
+      })
+      .addCase(membershipEnded, (state, { payload: groupId }) => {
+        state.items = state.items.filter((item) => item.groupId !== groupId);
+      })
       .addCase(signedOut, () => initialState)
       .addCase(signedIn, (state, { payload: { user } }) =>
-        state.ownerUserId === user.id ? state : { ownerUserId: user.id, items: [] },
+        state.ownerUserId === user.id ? state : { ...initialState, ownerUserId: user.id },
       );
   },
   selectors: {

@@ -25,6 +25,8 @@ export interface OutboxItem<Command extends OutboxCommand = OutboxCommand> {
   /** Also the `clientId` with which the server recognizes a repeated request. */
   id: string;
   command: Command;
+  /** The group that was open when the command was queued. */
+  groupId: number | null;
   /** Milliseconds since the epoch. */
   createdAt: number;
   status: 'queued' | 'sending' | 'refused';

@@ -45,7 +45,7 @@ async def update_group(
 
 @router.get("/groups/{group_id}/overview")
 async def get_group_overview(access: GroupForCaptain, context: RequestContext) -> GroupOverview:
-    return await overview.get_group_overview(context, access.member)
+    return await overview.get_group_overview(context, access.resource.id)
 
 
 @router.post("/groups/{group_id}/invite-code")

@@ -11,6 +11,7 @@ from upcourt.models.events import Event
 from upcourt.models.groups import Group, Membership
 from upcourt.models.series import Series
 from upcourt.schemas.groups import GroupList, GroupListItem, RemovalNotice
+from upcourt.services.chat.unread import count_unread_by_group
 from upcourt.services.context import Context
 from upcourt.services.groups.groups import build_group_response
 from upcourt.services.groups.received_invitations import list_received_invitations
@@ -33,11 +34,13 @@ async def list_groups(context: Context, user_id: int) -> GroupList:
     )
     rows = result.all()
     start_times = await _load_next_start_times(context, [group.id for group, _, _ in rows])
+    unread_counts = await count_unread_by_group(context, user_id)
     return GroupList(
         items=[
             GroupListItem(
                 **dict(build_group_response(context, group, member)),
                 member_count=count,
+                unread_count=unread_counts[group.id],
                 next_event_starts_at=start_times.get(group.id),
             )
             for group, member, count in rows

@@ -1,6 +1,5 @@
 """Creating and editing groups."""
 
-
 from sqlalchemy import exists, select
 
 from upcourt.domain.enums import Role

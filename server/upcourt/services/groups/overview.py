@@ -8,12 +8,12 @@ from upcourt.models.invitations import Invitation
 from upcourt.models.results import Result
 from upcourt.models.series import Series
 from upcourt.schemas.groups import GroupOverview
+from upcourt.services.chat.reports import count_open_reports
 from upcourt.services.context import Context
 from upcourt.services.groups.members import is_active_member_of
 
 
-async def get_group_overview(context: Context, captain: Membership) -> GroupOverview:
-    group_id = captain.group_id
+async def get_group_overview(context: Context, group_id: int) -> GroupOverview:
     is_pending_result = (Result.group_id == group_id) & (Result.state == ResultState.PENDING)
     is_group_series = Series.group_id == group_id
     is_active_series = Series.status == SeriesStatus.ACTIVE
@@ -30,7 +30,11 @@ async def get_group_overview(context: Context, captain: Membership) -> GroupOver
     venue_names = await context.db.scalars(
         select(Venue.name).where(Venue.group_id == group_id).order_by(Venue.id)
     )
-    return GroupOverview(**counts.mappings().one(), venue_names=list(venue_names))
+    return GroupOverview(
+        **counts.mappings().one(),
+        open_report_count=await count_open_reports(context, group_id),
+        venue_names=list(venue_names),
+    )
 
 
 def _count_rows(condition: ColumnElement[bool]) -> ScalarSelect[int]:
