@@ -48,6 +48,10 @@ class Event(GroupEntity):
     def capacity(self) -> int:
         return self.court_count * self.series.play_type.court_size
 
+    def is_open(self, current_time: datetime) -> bool:
+        """Whether spots can still be freed and filled."""
+        return self.state is not EventState.CANCELLED and current_time < self.starts_at
+
 
 class Rsvp(Base):
     """An In or Out answer. A member without a row has not answered."""

@@ -24,6 +24,11 @@ class RsvpStatus(Schema):
     court_number: int | None
 
 
+class SkippedEvent(Schema):
+    event_id: int
+    message: str
+
+
 class AdvanceRsvpResponse(Schema):
     applied_event_ids: list[int]
-    skipped_event_ids: list[int]
+    skipped_events: list[SkippedEvent]

@@ -1,8 +1,9 @@
 """The published courts of an event, as every member sees them."""
 
-from sqlalchemy import select
+from sqlalchemy import and_, or_, select
 from sqlalchemy.orm import joinedload
 
+from upcourt.domain.enums import ResultState
 from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event
 from upcourt.models.results import Result
@@ -11,6 +12,12 @@ from upcourt.schemas.results import ResultResponse
 from upcourt.services.context import Context
 from upcourt.services.courts.assignments import build_court
 
+# A result that was rejected before the court last changed belongs to other players.
+RESULT_OF_CURRENT_PLAYERS = and_(
+    Result.assignment_id == CourtAssignment.id,
+    or_(Result.state != ResultState.REJECTED, Result.submitted_at >= CourtAssignment.published_at),
+)
+
 
 async def list_published_courts(context: Context, event: Event) -> list[PublishedCourt]:
     """Return the courts that have at least one player."""
@@ -18,12 +25,7 @@ async def list_published_courts(context: Context, event: Event) -> list[Publishe
         return []
     rows = await context.db.execute(
         select(CourtAssignment, Result)
-        # A result from before the court last changed belongs to other players.
-        .outerjoin(
-            Result,
-            (Result.assignment_id == CourtAssignment.id)
-            & (Result.submitted_at >= CourtAssignment.published_at),
-        )
+        .outerjoin(Result, RESULT_OF_CURRENT_PLAYERS)
         .where(CourtAssignment.event_id == event.id)
         .order_by(CourtAssignment.court_number, Result.id)
         .options(

@@ -14,6 +14,8 @@ from upcourt.services.schedule.lineups import load_lineup
 
 async def release_spot(context: Context, event: Event, member_id: int) -> None:
     """Call while `member_id` is still In; after changing the RSVP, call `offer_open_slots`."""
+    if not event.is_open(context.get_current_time()):
+        return
     if event.published_at:
         await _free_slot(context, event, member_id)
         return
@@ -31,7 +33,7 @@ async def offer_open_slots(context: Context, event: Event) -> None:
 async def fill_open_slots(context: Context, event: Event) -> list[int]:
     """Give the open slots of a published future event to its waitlist. Return who got one."""
     current_time = context.get_current_time()
-    if event.published_at is None or current_time >= event.starts_at:
+    if event.published_at is None or not event.is_open(current_time):
         return []
     lineup = await load_lineup(context, event)
     if not lineup.waitlisted:

@@ -1,5 +1,6 @@
 """Events as lists show them, each with the caller's RSVP."""
 
+from collections.abc import Sequence
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import Select, and_, select, tuple_
@@ -51,9 +52,10 @@ async def list_series_events(context: Context, series_id: int, member: Membershi
     return EventList(items=await load_event_summaries(context, member, query))
 
 
-async def load_event_summaries(
+async def load_event_rows(
     context: Context, member: Membership, event_query: Select[Event]
-) -> list[EventSummary]:
+) -> Sequence[tuple[Event, RsvpAnswer | None, int | None]]:
+    """Return each event of `event_query` with the answer and the court number of `member`."""
     result = await context.db.execute(
         event_query.add_columns(Rsvp.answer, CourtAssignment.court_number)
         .outerjoin(Rsvp, and_(Rsvp.event_id == Event.id, Rsvp.member_id == member.id))
@@ -63,7 +65,13 @@ async def load_event_summaries(
         .outerjoin(CourtAssignment, CourtAssignment.id == CourtSlot.assignment_id)
         .options(joinedload(Event.series), joinedload(Event.venue))
     )
-    rows = result.all()
+    return result.all()
+
+
+async def load_event_summaries(
+    context: Context, member: Membership, event_query: Select[Event]
+) -> list[EventSummary]:
+    rows = await load_event_rows(context, member, event_query)
     # Only a member who is In and has no court can be waitlisted or on standby.
     queued_events = [
         event

@@ -4,7 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import and_, case, func, select
+from sqlalchemy import ColumnElement, and_, case, func, select
 from sqlalchemy.orm import aliased
 
 from upcourt.domain.enums import EventState, PlayType, RsvpAnswer, WaitlistPolicy
@@ -66,6 +66,19 @@ async def load_lineups(
     return lineups
 
 
+def is_slot_on_full_court() -> ColumnElement[bool]:
+    """A condition for a query that selects from CourtSlot and Series."""
+    court_size = case(
+        {play_type: play_type.court_size for play_type in PlayType}, value=Series.play_type
+    )
+    player_count = (
+        select(func.count())
+        .where(SameCourtSlot.assignment_id == CourtSlot.assignment_id)
+        .scalar_subquery()
+    )
+    return player_count == court_size
+
+
 def _get_subs_open_time(event: Event) -> datetime:
     last_call_at = event.starts_at - timedelta(hours=event.series.last_call_hours_before)
     return min(last_call_at, event.subs_opened_at or last_call_at)
@@ -81,14 +94,6 @@ async def _count_byes(context: Context, events: Sequence[Event]) -> Counter[tupl
     ]
     if not policy_events:
         return Counter()
-    court_size = case(
-        {play_type: play_type.court_size for play_type in PlayType}, value=Series.play_type
-    )
-    player_count = (
-        select(func.count())
-        .where(SameCourtSlot.assignment_id == CourtSlot.assignment_id)
-        .scalar_subquery()
-    )
     byes = await context.db.execute(
         select(Event.series_id, Event.starts_at, Rsvp.member_id)
         .select_from(Rsvp)
@@ -99,7 +104,7 @@ async def _count_byes(context: Context, events: Sequence[Event]) -> Counter[tupl
             Event.series_id.in_({event.series_id for event in policy_events}),
             Event.state.in_([EventState.ASSIGNED, EventState.PLAYED]),
             Rsvp.answer == RsvpAnswer.IN,
-            player_count < court_size,
+            ~is_slot_on_full_court(),
         )
     )
     return Counter(

@@ -1,21 +1,37 @@
 """Answering In or Out, for one event or for several in advance."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import selectinload
 
 from upcourt.domain.enums import RsvpAnswer
 from upcourt.errors import ConflictError
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership
-from upcourt.schemas.rsvps import AdvanceRsvpRequest, AdvanceRsvpResponse, RsvpRequest, RsvpStatus
+from upcourt.schemas.rsvps import (
+    AdvanceRsvpRequest,
+    AdvanceRsvpResponse,
+    RsvpRequest,
+    RsvpStatus,
+    SkippedEvent,
+)
 from upcourt.services.access import load_access
 from upcourt.services.context import Context
 from upcourt.services.courts.spots import offer_open_slots, release_spot
 from upcourt.services.locks import lock_event
 from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
 from upcourt.services.schedule.event_summaries import load_event_summaries
+
+
+@dataclass(frozen=True)
+class Submission:
+    member_id: int
+    answer: RsvpAnswer
+    submitted_at: datetime
+    is_advance: bool
 
 
 async def answer_event(
@@ -32,61 +48,83 @@ async def answer_event(
 async def answer_in_advance(
     context: Context, user_id: int, request: AdvanceRsvpRequest
 ) -> AdvanceRsvpResponse:
+    """Answer for events of one group, and report those that no longer take this answer."""
     submitted_at = _get_submission_time(context, request)
-    response = AdvanceRsvpResponse(applied_event_ids=[], skipped_event_ids=[])
-    for event_id in sorted(set(request.event_ids)):
-        access = await load_access(context, Event, event_id, user_id, joinedload(Event.series))
+    member = (await load_access(context, Event, request.event_ids[0], user_id)).member
+    events = await _lock_events(context, member.group_id, set(request.event_ids))
+    stored_rsvps = await context.db.scalars(
+        select(Rsvp).where(Rsvp.member_id == member.id, Rsvp.event_id.in_(request.event_ids))
+    )
+    rsvps = {rsvp.event_id: rsvp for rsvp in stored_rsvps}
+    submission = Submission(member.id, request.answer, submitted_at, is_advance=True)
+    response = AdvanceRsvpResponse(applied_event_ids=[], skipped_events=[])
+    for event in events:
         try:
-            await store_answer(
-                context,
-                access.resource,
-                access.member,
-                request.answer,
-                submitted_at,
-                is_advance=True,
-            )
-        except ConflictError:
-            response.skipped_event_ids.append(event_id)
+            _check_open(event, context.get_current_time())
+            await _apply_submission(context, event, rsvps.get(event.id), submission)
+        except ConflictError as error:
+            response.skipped_events.append(SkippedEvent(event_id=event.id, message=error.message))
         else:
-            response.applied_event_ids.append(event_id)
+            response.applied_event_ids.append(event.id)
     return response
 
 
 async def store_answer(
-    context: Context,
-    event: Event,
-    member: Membership,
-    answer: RsvpAnswer,
-    submitted_at: datetime,
-    *,
-    is_advance: bool = False,
+    context: Context, event: Event, member: Membership, answer: RsvpAnswer, submitted_at: datetime
 ) -> None:
     """Store the answer of `member`, or change nothing and raise ConflictError."""
     await lock_event(context, event)
     rsvp = await context.db.get(Rsvp, (event.id, member.id))
-    if rsvp and rsvp.answer is answer:
-        rsvp.submitted_at = max(rsvp.submitted_at, submitted_at)
-        rsvp.is_advance = is_advance
+    submission = Submission(member.id, answer, submitted_at, is_advance=False)
+    await _apply_submission(context, event, rsvp, submission)
+
+
+async def _lock_events(context: Context, group_id: int, event_ids: set[int]) -> Sequence[Event]:
+    result = await context.db.scalars(
+        select(Event)
+        .where(Event.id.in_(event_ids))
+        .order_by(Event.id)
+        .options(selectinload(Event.series))
+        .with_for_update()
+        .execution_options(populate_existing=True)
+    )
+    events = [event for event in result if event.group_id == group_id]
+    if len(events) < len(event_ids):
+        raise NotFoundError
+    return events
+
+
+async def _apply_submission(
+    context: Context, event: Event, rsvp: Rsvp | None, submission: Submission
+) -> None:
+    """`rsvp` is the member's stored answer, read while holding the lock of `event`."""
+    if rsvp and rsvp.answer is submission.answer:
+        rsvp.submitted_at = max(rsvp.submitted_at, submission.submitted_at)
+        rsvp.is_advance = submission.is_advance
         return
 
     # Read after the lock, so that `answered_at` follows the order in which spots were given.
     current_time = context.get_current_time()
-    check_not_cancelled(event)
-    check_not_started(event, current_time)
+    _check_open(event, current_time)
     if rsvp is None:
-        rsvp = Rsvp(event_id=event.id, member_id=member.id)
-    elif submitted_at < rsvp.submitted_at:
+        rsvp = Rsvp(event_id=event.id, member_id=submission.member_id)
+    elif submission.submitted_at < rsvp.submitted_at:
         raise ConflictError("answer_outdated", "You’ve given a newer answer since then.")
     elif rsvp.answer is RsvpAnswer.IN:
-        await release_spot(context, event, member.id)
+        await release_spot(context, event, submission.member_id)
 
-    rsvp.answer = answer
-    rsvp.is_advance = is_advance
+    rsvp.answer = submission.answer
+    rsvp.is_advance = submission.is_advance
     rsvp.answered_at = current_time
-    rsvp.submitted_at = submitted_at
+    rsvp.submitted_at = submission.submitted_at
     context.db.add(rsvp)
     await offer_open_slots(context, event)
     context.mark_group_changed(event.group_id)
+
+
+def _check_open(event: Event, current_time: datetime) -> None:
+    check_not_cancelled(event)
+    check_not_started(event, current_time)
 
 
 def _get_submission_time(context: Context, request: RsvpRequest) -> datetime:

@@ -1,0 +1,1 @@
+"""The Home screen: what a member needs to know and do next."""

@@ -1,0 +1,85 @@
+"""Everything that the Home screen shows, in one reply."""
+
+from sqlalchemy import and_, exists, or_, select
+
+from upcourt.domain.enums import EventState, RsvpAnswer, SeriesStatus
+from upcourt.models.events import Event, Rsvp
+from upcourt.models.groups import Membership, Venue
+from upcourt.models.results import Standing
+from upcourt.models.series import Series
+from upcourt.schemas.home import GroupSetup, HomeResponse, HomeStanding, NextEvent
+from upcourt.services.context import Context
+from upcourt.services.courts.published_courts import list_published_courts
+from upcourt.services.home.tasks import list_tasks
+from upcourt.services.schedule.event_summaries import (
+    build_event_summary,
+    build_rsvp_status,
+    load_event_rows,
+)
+from upcourt.services.schedule.lineups import load_lineup
+
+
+async def get_home(context: Context, member: Membership) -> HomeResponse:
+    next_event = await _find_next_event(context, member)
+    return HomeResponse(
+        next_event=next_event,
+        tasks=await list_tasks(context, member, next_event.id if next_event else None),
+        standing=await _find_standing(context, member, next_event),
+        setup=await _get_setup(context, member.group_id, next_event),
+    )
+
+
+async def _find_next_event(context: Context, member: Membership) -> NextEvent | None:
+    """An event in progress remains the next event only for the members who are In."""
+    current_time = context.get_current_time()
+    is_attending = and_(Event.ends_at > current_time, Rsvp.answer == RsvpAnswer.IN)
+    query = (
+        select(Event)
+        .where(
+            Event.group_id == member.group_id,
+            Event.state.not_in([EventState.CANCELLED, EventState.PLAYED]),
+            or_(Event.starts_at > current_time, is_attending),
+        )
+        .order_by(Event.starts_at, Event.id)
+        .limit(1)
+    )
+    rows = await load_event_rows(context, member, query)
+    if not rows:
+        return None
+    event, answer, court_number = rows[0]
+    lineup = await load_lineup(context, event)
+    courts = await list_published_courts(context, event) if court_number else []
+    my_rsvp = build_rsvp_status(member.id, answer, court_number, lineup)
+    return NextEvent(
+        **dict(build_event_summary(event, my_rsvp)),
+        taken_spot_count=len(lineup.playing),
+        my_court=next((court for court in courts if court.court_number == court_number), None),
+    )
+
+
+async def _find_standing(
+    context: Context, member: Membership, next_event: NextEvent | None
+) -> HomeStanding | None:
+    """Prefer the series of `next_event`, then an active series, then the newest."""
+    rows = await context.db.execute(
+        select(*Standing.__table__.columns, Series.name.label("series_name"))
+        .join_from(Standing, Series)
+        .where(Standing.member_id == member.id, Standing.played > 0)
+        .order_by(Series.status != SeriesStatus.ACTIVE, Series.id.desc())
+    )
+    standings = {row.series_id: HomeStanding.model_validate(row) for row in rows}
+    if next_event and next_event.series_id in standings:
+        return standings[next_event.series_id]
+    return next(iter(standings.values()), None)
+
+
+async def _get_setup(context: Context, group_id: int, next_event: NextEvent | None) -> GroupSetup:
+    if next_event:
+        return GroupSetup(has_venue=True, has_series=True)
+    rows = await context.db.execute(
+        select(
+            exists().where(Venue.group_id == group_id).label("has_venue"),
+            exists().where(Series.group_id == group_id).label("has_series"),
+        )
+    )
+    return GroupSetup.model_validate(rows.one())

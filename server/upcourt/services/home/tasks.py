@@ -1,0 +1,143 @@
+"""The open tasks of one member."""
+
+from datetime import timedelta
+
+from sqlalchemy import exists, func, or_, select
+from sqlalchemy.orm import contains_eager, joinedload
+
+from upcourt.domain.enums import EventState, ResultState, RsvpAnswer
+from upcourt.models.courts import CourtAssignment, CourtSlot
+from upcourt.models.events import Event, Rsvp
+from upcourt.models.groups import Membership
+from upcourt.models.results import Result
+from upcourt.models.series import Series
+from upcourt.schemas.event_header import EventHeader
+from upcourt.schemas.home import AnswerTask, ApprovalTask, HomeTasks, ScoreTask
+from upcourt.services.context import Context
+from upcourt.services.courts.published_courts import RESULT_OF_CURRENT_PLAYERS
+from upcourt.services.schedule.event_summaries import build_event_header
+from upcourt.services.schedule.lineups import is_slot_on_full_court
+
+ASSIGNMENT_LEAD_TIME = timedelta(weeks=1)
+SCORE_TASK_LIFETIME = timedelta(weeks=2)
+
+
+async def list_tasks(context: Context, member: Membership, next_event_id: int | None) -> HomeTasks:
+    is_captain = member.is_captain
+    return HomeTasks(
+        results_to_approve=await _list_approval_tasks(context, member) if is_captain else [],
+        events_to_assign=await _list_events_to_assign(context, member) if is_captain else [],
+        scores_to_enter=await _list_score_tasks(context, member),
+        series_to_answer=await _find_answer_task(context, member, next_event_id),
+    )
+
+
+async def _list_approval_tasks(context: Context, captain: Membership) -> list[ApprovalTask]:
+    pending_counts = (
+        select(CourtAssignment.event_id, func.count().label("result_count"))
+        .join(Result)
+        .where(Result.group_id == captain.group_id, Result.state == ResultState.PENDING)
+        .group_by(CourtAssignment.event_id)
+        .subquery()
+    )
+    rows = await context.db.execute(
+        select(Event, pending_counts.c.result_count)
+        .join(pending_counts, pending_counts.c.event_id == Event.id)
+        .order_by(Event.starts_at)
+        .options(joinedload(Event.series))
+    )
+    return [
+        ApprovalTask(event=build_event_header(event), result_count=result_count)
+        for event, result_count in rows
+    ]
+
+
+async def _list_events_to_assign(context: Context, captain: Membership) -> list[EventHeader]:
+    """Return the unpublished events that are full, or fill a court once their reminder is due."""
+    current_time = context.get_current_time()
+    in_count_query = select(func.count()).where(
+        Rsvp.event_id == Event.id, Rsvp.answer == RsvpAnswer.IN
+    )
+    rows = await context.db.execute(
+        select(Event, in_count_query.scalar_subquery())
+        .where(
+            Event.group_id == captain.group_id,
+            Event.state.in_([EventState.SCHEDULED, EventState.INVITING]),
+            Event.ends_at > current_time,
+            Event.starts_at < current_time + ASSIGNMENT_LEAD_TIME,
+        )
+        .order_by(Event.starts_at)
+        .options(joinedload(Event.series))
+    )
+
+    def get_required_count(event: Event) -> int:
+        reminder_at = event.starts_at - timedelta(hours=event.series.reminder_hours_before)
+        return event.capacity if current_time < reminder_at else event.series.play_type.court_size
+
+    return [
+        build_event_header(event)
+        for event, in_count in rows
+        if in_count >= get_required_count(event)
+    ]
+
+
+async def _list_score_tasks(context: Context, member: Membership) -> list[ScoreTask]:
+    """Return the member's recent full courts that have no pending or approved result."""
+    current_time = context.get_current_time()
+    reject_reason = (
+        select(Result.reject_reason)
+        .where(RESULT_OF_CURRENT_PLAYERS)
+        .order_by(Result.id.desc())
+        .limit(1)
+        .scalar_subquery()
+    )
+    rows = await context.db.execute(
+        select(Event, CourtAssignment.id, reject_reason)
+        .select_from(CourtSlot)
+        .join(CourtAssignment)
+        .join(CourtAssignment.event)
+        .join(Event.series)
+        .where(
+            CourtSlot.member_id == member.id,
+            Event.state == EventState.ASSIGNED,
+            Event.starts_at > current_time - SCORE_TASK_LIFETIME,
+            or_(Event.starts_at <= current_time, reject_reason.is_not(None)),
+            is_slot_on_full_court(),
+            ~exists().where(RESULT_OF_CURRENT_PLAYERS, Result.state != ResultState.REJECTED),
+        )
+        .order_by(Event.starts_at)
+        .options(contains_eager(Event.series))
+    )
+    return [
+        ScoreTask(
+            event=build_event_header(event), assignment_id=assignment_id, reject_reason=reason
+        )
+        for event, assignment_id, reason in rows
+    ]
+
+
+async def _find_answer_task(
+    context: Context, member: Membership, next_event_id: int | None
+) -> AnswerTask | None:
+    """Return the series with the earliest unanswered event, other than `next_event_id`."""
+    if next_event_id is None or member.is_sub:
+        return None
+    rows = await context.db.execute(
+        select(
+            Series.id.label("series_id"),
+            Series.name.label("series_name"),
+            func.count().label("event_count"),
+        )
+        .join_from(Event, Series)
+        .where(
+            Event.group_id == member.group_id,
+            Event.id != next_event_id,
+            Event.starts_at > context.get_current_time(),
+            Event.state != EventState.CANCELLED,
+            ~exists().where(Rsvp.event_id == Event.id, Rsvp.member_id == member.id),
+        )
+        .group_by(Series.id, Series.name)
+        .order_by(func.min(Event.starts_at))
+    )
+    row = rows.first()
+    return AnswerTask.model_validate(row) if row else None
