@@ -3,6 +3,7 @@ from pydantic import Field
 from upcourt.schemas.base import Schema
 from upcourt.schemas.event_header import EventHeader
 from upcourt.schemas.events import EventSummary, PublishedCourt
+from upcourt.schemas.records import PlayedMatch
 
 
 class NextEvent(EventSummary):
@@ -54,4 +55,5 @@ class HomeResponse(Schema):
     next_event: NextEvent | None
     tasks: HomeTasks
     standing: HomeStanding | None
+    last_match: PlayedMatch | None
     setup: GroupSetup

@@ -1,8 +1,8 @@
-import { api, type EventSummary, type RsvpStatus } from '@/api';
+import { api, type EventPage, eventPagesApi, type EventSummary, type RsvpStatus } from '@/api';
 
 import type { AppThunk, RootState } from '../types';
 import { listAnsweredEventIds } from './commands';
-import { selectOutboxItems } from './slice';
+import { commandsRefused, selectOutboxItems } from './slice';
 import type { AdvanceRsvpCommand, OutboxItem, RsvpCommand } from './types';
 
 type RsvpItem = OutboxItem<RsvpCommand | AdvanceRsvpCommand>;
@@ -25,17 +25,28 @@ function getAgeMs(createdAt: number): number {
 }
 
 /** Updates every cached copy of `eventIds`, so that no screen falls back to an older answer. */
-function updateCachedRsvps(eventIds: number[], update: (rsvp: RsvpStatus) => RsvpStatus): AppThunk {
-  function updateEvent(event: EventSummary): void {
-    if (eventIds.includes(event.id)) event.myRsvp = update(event.myRsvp);
+function updateCachedRsvps(
+  eventIds: number[],
+  update: (rsvp: RsvpStatus) => RsvpStatus,
+): AppThunk<Promise<void>> {
+  function updateEvent(event: EventSummary | null): void {
+    if (event && eventIds.includes(event.id)) event.myRsvp = update(event.myRsvp);
   }
-  return (dispatch, getState) => {
-    const { selectCachedArgsForQuery, updateQueryData } = api.util;
+  function updatePages({ pages }: { pages: EventPage[] }): void {
+    for (const { items } of pages) items.forEach(updateEvent);
+  }
+  return async (dispatch, getState) => {
+    const { getRunningQueriesThunk, selectCachedArgsForQuery, updateQueryData } =
+      eventPagesApi.util;
+    // A read that started before the write would otherwise restore the older answer.
+    await Promise.all(dispatch(getRunningQueriesThunk()));
+
     for (const eventId of eventIds) dispatch(updateQueryData('getEvent', { eventId }, updateEvent));
-    for (const endpoint of ['listGroupEvents', 'listSeriesEvents'] as const) {
-      for (const args of selectCachedArgsForQuery(getState(), endpoint)) {
-        dispatch(updateQueryData(endpoint, args, ({ items }) => items.forEach(updateEvent)));
-      }
+    for (const args of selectCachedArgsForQuery(getState(), 'getHome')) {
+      dispatch(updateQueryData('getHome', args, ({ nextEvent }) => updateEvent(nextEvent)));
+    }
+    for (const args of selectCachedArgsForQuery(getState(), 'listEventPages')) {
+      dispatch(updateQueryData('listEventPages', args, updatePages));
     }
   };
 }
@@ -49,7 +60,7 @@ export function sendRsvp(
     const rsvp = await dispatch(
       api.endpoints.answerEvent.initiate({ eventId, rsvpRequest }, { track: false }),
     ).unwrap();
-    dispatch(updateCachedRsvps([eventId], () => rsvp));
+    await dispatch(updateCachedRsvps([eventId], () => rsvp));
   };
 }
 
@@ -59,9 +70,17 @@ export function sendAdvanceRsvp(
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const advanceRsvpRequest = { eventIds, answer, ageMs: getAgeMs(createdAt) };
-    const { appliedEventIds } = await dispatch(
+    const { appliedEventIds, skippedEvents } = await dispatch(
       api.endpoints.answerInAdvance.initiate({ advanceRsvpRequest }, { track: false }),
     ).unwrap();
-    dispatch(updateCachedRsvps(appliedEventIds, (rsvp) => applyAnswer(rsvp, answer)));
+    await dispatch(updateCachedRsvps(appliedEventIds, (rsvp) => applyAnswer(rsvp, answer)));
+    dispatch(
+      commandsRefused(
+        skippedEvents.map(({ eventId, message }) => ({
+          command: { kind: 'rsvp', eventId, answer },
+          refusalMessage: message,
+        })),
+      ),
+    );
   };
 }

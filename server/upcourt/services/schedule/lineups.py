@@ -55,7 +55,7 @@ async def load_lineups(
     current_time = context.get_current_time()
     lineups = {}
     for event in events:
-        subs_open_at = _get_subs_open_time(event)
+        subs_open_at = get_subs_open_time(event)
         if include_subs:
             subs_open_at = min(subs_open_at, current_time)
         lineups[event.id] = (
@@ -79,7 +79,7 @@ def is_slot_on_full_court() -> ColumnElement[bool]:
     return player_count == court_size
 
 
-def _get_subs_open_time(event: Event) -> datetime:
+def get_subs_open_time(event: Event) -> datetime:
     last_call_at = event.starts_at - timedelta(hours=event.series.last_call_hours_before)
     return min(last_call_at, event.subs_opened_at or last_call_at)
 

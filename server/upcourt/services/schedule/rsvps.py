@@ -8,7 +8,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import selectinload
 
 from upcourt.domain.enums import RsvpAnswer
-from upcourt.errors import ConflictError
+from upcourt.errors import ConflictError, NotFoundError
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership
 from upcourt.schemas.rsvps import (
@@ -82,13 +82,13 @@ async def store_answer(
 async def _lock_events(context: Context, group_id: int, event_ids: set[int]) -> Sequence[Event]:
     result = await context.db.scalars(
         select(Event)
-        .where(Event.id.in_(event_ids))
+        .where(Event.id.in_(event_ids), Event.group_id == group_id)
         .order_by(Event.id)
         .options(selectinload(Event.series))
         .with_for_update()
         .execution_options(populate_existing=True)
     )
-    events = [event for event in result if event.group_id == group_id]
+    events = result.all()
     if len(events) < len(event_ids):
         raise NotFoundError
     return events

@@ -1,1 +1,2 @@
-export { TabHeader as default } from '@/widgets/TabHeader';
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { HomeScreen as default } from '@/features/home/HomeScreen';

@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { AdvanceRsvpScreen as default } from '@/features/schedule/AdvanceRsvpScreen';

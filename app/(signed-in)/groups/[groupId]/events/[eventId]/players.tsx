@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { AttendeesScreen as default } from '@/features/event/AttendeesScreen';

@@ -1,0 +1,73 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { EventDetail, PublishedCourt } from '@/api';
+import {
+  Card,
+  CourtDiagram,
+  type CourtSide,
+  CourtThumbnail,
+  ListCard,
+  ListRow,
+  Pill,
+  PlayerChip,
+  Row,
+  Text,
+} from '@/components';
+import { useGroup } from '@/hooks/useGroup';
+import type { EventPhase } from '@/utils/eventPhase';
+import { formatCount } from '@/utils/numbers';
+import { CourtResult } from '@/widgets/CourtResult';
+
+function CourtCard({ event, court }: { event: EventDetail; court: PublishedCourt }): ReactNode {
+  const { id: groupId, sport, myMemberId } = useGroup();
+  const title = `Court ${court.courtNumber}`;
+
+  function renderSlot(side: CourtSide, position: number): ReactNode {
+    const memberId = (side === 'a' ? court.sideA : court.sideB)[position];
+    const player = court.players.find(({ id }) => id === memberId);
+    if (!player) return <PlayerChip player={null} />;
+    return (
+      <PlayerChip
+        player={{ id: player.id, name: player.displayName }}
+        isCurrentUser={player.id === myMemberId}
+        onPress={() => router.push(`/groups/${groupId}/members/${player.id}`)}
+      />
+    );
+  }
+
+  return (
+    <Card aria-label={title}>
+      <Row justify="space-between">
+        <Text role="heading" weight="semibold">
+          {title}
+        </Text>
+        {court.players.some(({ id }) => id === myMemberId) && (
+          <Pill label="Your court" tone="success" />
+        )}
+      </Row>
+      <CourtDiagram sport={sport} playType={event.playType} renderSlot={renderSlot} />
+      <CourtResult event={event} court={court} />
+    </Card>
+  );
+}
+
+export function CourtList({ event, phase }: { event: EventDetail; phase: EventPhase }): ReactNode {
+  const { sport } = useGroup();
+  if (event.courts.length > 0) {
+    return event.courts.map((court) => <CourtCard key={court.id} event={event} court={court} />);
+  }
+  return (
+    <ListCard>
+      <ListRow
+        leading={<CourtThumbnail sport={sport} />}
+        title={formatCount(event.courtCount, `${event.playType} court`)}
+        subtitle={
+          phase === 'ended'
+            ? 'No courts were published for this event.'
+            : 'See who plays where once a captain publishes the courts.'
+        }
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+
+import type { EventSummary } from '@/api';
+import { Icon, Row, Text } from '@/components';
+import { useRsvp } from '@/hooks/useRsvp';
+import type { EventPhase } from '@/utils/eventPhase';
+import { OutboxStatus } from '@/widgets/OutboxStatus';
+import { describeQueueStatus } from '@/widgets/queueStatus';
+import { RsvpButtons } from '@/widgets/RsvpButtons';
+
+function ClosedNotice({ isCancelled }: { isCancelled: boolean }): ReactNode {
+  return (
+    <Row justify="center">
+      <Icon name={isCancelled ? 'close-circle-outline' : 'lock-closed-outline'} size={16} />
+      <Text variant="bodySmall" color="onSurfaceVariant" style={{ flexShrink: 1 }}>
+        {isCancelled ? 'This event was cancelled' : 'Answers are closed'}
+      </Text>
+    </Row>
+  );
+}
+
+export function RsvpFooter({
+  event,
+  phase,
+}: {
+  event: EventSummary;
+  phase: EventPhase;
+}): ReactNode {
+  const { rsvp, unsentItem } = useRsvp(event);
+  const isOpen = phase === 'upcoming';
+  const queueStatus = describeQueueStatus(rsvp);
+  return (
+    <>
+      {unsentItem && (
+        <Row>
+          <Text
+            variant="bodySmall"
+            color={unsentItem.refusalMessage ? 'error' : 'onSurfaceVariant'}
+            style={{ flex: 1 }}
+          >
+            {unsentItem.refusalMessage ?? 'Saved on your phone.'}
+          </Text>
+          <OutboxStatus item={unsentItem} />
+        </Row>
+      )}
+      {isOpen && queueStatus && (
+        <Text variant="bodySmall" weight="medium" color="warning">
+          {queueStatus}
+        </Text>
+      )}
+      {isOpen ? (
+        <RsvpButtons event={event} surface="footer" />
+      ) : (
+        <ClosedNotice isCancelled={phase === 'cancelled'} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,125 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import type { NextEvent } from '@/api';
+import {
+  Banner,
+  HeroCard,
+  Icon,
+  type IconName,
+  ProgressBar,
+  Row,
+  Text,
+  Touchable,
+} from '@/components';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useGroup } from '@/hooks/useGroup';
+import { useRsvp } from '@/hooks/useRsvp';
+import { createStyles, radii, spacing } from '@/theme';
+import { getEventPhase } from '@/utils/eventPhase';
+import { formatEventRelativeDay } from '@/utils/eventTimes';
+import { OutboxStatus } from '@/widgets/OutboxStatus';
+import { describeQueueStatus } from '@/widgets/queueStatus';
+import { RsvpButtons } from '@/widgets/RsvpButtons';
+
+import { describeMatchup, formatHeadline } from './nextEventText';
+
+function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap="xs">
+      <Icon name={icon} size={16} color="onHero" />
+      <Text variant="bodySmall" color="onHero" style={styles.wrappingText}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
+  const styles = useStyles();
+  const { myMemberId } = useGroup();
+  const currentTime = useCurrentTime();
+  const { rsvp, unsentItem } = useRsvp(event);
+  const isOpen = getEventPhase(event, currentTime) === 'upcoming';
+  const relativeDay = formatEventRelativeDay(event.startsAt, new Date(currentTime));
+  const myCourt = rsvp.courtNumber === null ? null : event.myCourt;
+  const queueStatus = isOpen ? describeQueueStatus(rsvp) : null;
+  const prompt = isOpen ? 'Are you playing?' : 'Answers are closed';
+
+  return (
+    <HeroCard overline={isOpen ? `Next up · ${relativeDay}` : `Started ${relativeDay}`}>
+      <Touchable
+        style={styles.summary}
+        onPress={() => router.push(`/groups/${event.groupId}/events/${event.id}`)}
+      >
+        <Row gap="xs" justify="space-between">
+          <Text variant="display" color="onHero" style={styles.wrappingText}>
+            {formatHeadline(event.startsAt, currentTime)}
+          </Text>
+          <Icon name="chevron-forward" color="onHero" />
+        </Row>
+        <Text variant="bodySmall" color="onHero">
+          {event.seriesName} · week {event.weekNumber} of {event.weekCount}
+        </Text>
+        <DetailLine icon="location-outline" text={event.venue.name} />
+      </Touchable>
+      <ProgressBar
+        label="Spots taken"
+        value={event.takenSpotCount}
+        max={event.capacity}
+        variant="onHero"
+      />
+      <Row justify="space-between" wrap style={styles.statusRow}>
+        <Text variant="caption" color="onHero">
+          {event.takenSpotCount} of {event.capacity} spots taken
+        </Text>
+        {unsentItem && <OutboxStatus item={unsentItem} />}
+        {!unsentItem && (rsvp.answer === 'none' || !isOpen) && (
+          <Text variant="caption" color="onHero">
+            {prompt}
+          </Text>
+        )}
+      </Row>
+      {myCourt && (
+        <Row gap="md" style={styles.panel}>
+          <Text variant="heading" color="accent">
+            Court {myCourt.courtNumber}
+          </Text>
+          <Text variant="bodySmall" color="onHero" style={styles.wrappingText}>
+            {describeMatchup(myCourt, myMemberId)}
+          </Text>
+        </Row>
+      )}
+      {isOpen && <RsvpButtons event={event} surface="hero" />}
+      {queueStatus && (
+        <Text variant="bodySmall" color="onHero" style={styles.panel}>
+          {queueStatus}
+        </Text>
+      )}
+      {unsentItem?.refusalMessage ? (
+        <Banner tone="error" message={unsentItem.refusalMessage} />
+      ) : null}
+    </HeroCard>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  summary: {
+    gap: 2,
+    margin: -spacing.sm,
+    marginBottom: -spacing.xs,
+    padding: spacing.sm,
+    paddingTop: spacing.xs,
+    borderRadius: radii.control,
+  },
+  wrappingText: { flexShrink: 1 },
+  // As tall as the outbox badge, so that its appearance does not move the buttons.
+  statusRow: { minHeight: 24, alignContent: 'center', marginTop: -2 },
+  panel: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.heroStart,
+  },
+}));

@@ -1,0 +1,110 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactNode, useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { type EventPage, type EventPeriod, useListEventPagesInfiniteQuery } from '@/api';
+import {
+  ChipGroup,
+  EmptyState,
+  ListSkeleton,
+  Row,
+  Screen,
+  ScreenContent,
+  SectionLabel,
+  TextLink,
+} from '@/components';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useGroup } from '@/hooks/useGroup';
+import { type PagedQuery, usePagingProps } from '@/hooks/usePagingProps';
+import { createStyles, gutter, spacing } from '@/theme';
+import { NoUpcomingEvents } from '@/widgets/NoUpcomingEvents';
+import { QueryContent } from '@/widgets/QueryContent';
+import { TabHeader } from '@/widgets/TabHeader';
+
+import { EventRow } from './EventRow';
+import { buildScheduleItems } from './scheduleItems';
+
+const periodOptions = [
+  { value: 'upcoming', label: 'Upcoming' },
+  { value: 'past', label: 'Past' },
+] as const;
+
+const emptyStates = {
+  upcoming: <NoUpcomingEvents />,
+  past: (
+    <EmptyState
+      icon="time-outline"
+      title="No past events"
+      message="Events move here, with their courts and scores, once they’re over."
+    />
+  ),
+};
+
+interface EventListProps {
+  query: PagedQuery;
+  pages: EventPage[];
+  period: EventPeriod;
+}
+
+function EventList({ query, pages, period }: EventListProps): ReactNode {
+  const styles = useStyles();
+  const pagingProps = usePagingProps(query);
+  const currentTime = useCurrentTime();
+  const items = useMemo(() => {
+    const events = pages.flatMap((page) => page.items);
+    return buildScheduleItems(events, currentTime);
+  }, [pages, currentTime]);
+
+  return (
+    <FlashList
+      {...pagingProps}
+      data={items}
+      keyExtractor={(item) => (item.type === 'month' ? item.title : String(item.event.id))}
+      getItemType={(item) => item.type}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          {item.type === 'month' ? (
+            <SectionLabel>{item.title}</SectionLabel>
+          ) : (
+            <EventRow event={item.event} phase={item.phase} isNext={item.isNext} />
+          )}
+        </View>
+      )}
+      ListEmptyComponent={emptyStates[period]}
+      contentContainerStyle={styles.list}
+    />
+  );
+}
+
+export function ScheduleScreen(): ReactNode {
+  const styles = useStyles();
+  const groupId = useGroup().id;
+  const [period, setPeriod] = useState<EventPeriod>('upcoming');
+  const query = useListEventPagesInfiniteQuery({ groupId, period });
+  return (
+    <Screen header={<TabHeader />}>
+      <Row justify="space-between" wrap style={styles.toolbar}>
+        <ChipGroup label="Period" options={periodOptions} value={period} onChange={setPeriod} />
+        <TextLink
+          label="Answer ahead"
+          icon="checkbox-outline"
+          onPress={() => router.push(`/groups/${groupId}/answer-ahead`)}
+        />
+      </Row>
+      <QueryContent
+        query={query}
+        skeleton={<ListSkeleton />}
+        renderFallback={(fallback) => <ScreenContent>{fallback}</ScreenContent>}
+      >
+        {({ pages }) => <EventList key={period} query={query} pages={pages} period={period} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  toolbar: { padding: gutter, paddingBottom: spacing.md },
+  list: { paddingHorizontal: gutter, paddingBottom: spacing.xs },
+  item: { paddingBottom: spacing.md },
+}));
