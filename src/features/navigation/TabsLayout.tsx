@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components';
+import { useRsvpRefusalToast } from '@/hooks/useRsvpRefusalToast';
 
 const icons = {
   index: 'home',
@@ -12,6 +13,8 @@ const icons = {
 } as const;
 
 export function TabsLayout(): ReactNode {
+  // The tabs stay mounted below every other screen of the group.
+  useRsvpRefusalToast();
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
