@@ -1,8 +1,10 @@
-import { findText, pressButton } from '../support/actions';
+import { submitSignUp } from '../support/accounts';
+import { fillField, findText, pressButton, setOffline } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from '../support/screenshots';
+import { generateEmail, password } from '../support/server';
 
-test('welcome and sign-up', async ({ openApp }) => {
+test('welcome, sign-up and confirmation', async ({ server, openApp }) => {
   const page = await openApp('/');
   await expect(findText(page, 'Your league night, sorted.')).toBeVisible();
   await captureScreen(page, 'welcome');
@@ -10,4 +12,43 @@ test('welcome and sign-up', async ({ openApp }) => {
   await pressButton(page, 'Create account');
   await expect(findText(page, 'Create your account')).toBeVisible();
   await captureScreen(page, 'sign-up');
+
+  const email = generateEmail();
+  await submitSignUp(page, 'Maximiliana Featherstonehaugh-Montgomery', email);
+  await expect(findText(page, 'Check your email')).toBeVisible();
+  await captureScreen(page, 'confirm-email');
+
+  await fillField(page, 'Code', '000000');
+  await expect(findText(page, 'That code is wrong or has expired.')).toBeVisible();
+  await captureScreen(page, 'confirm-email-invalid');
+
+  await pressButton(page, 'Wrong address? Change it');
+  await captureScreen(page, 'correct-email');
+
+  await pressButton(page, 'Send code');
+  await fillField(page, 'Code', await server.waitForCode(email, 2));
+  await expect(findText(page, 'You’re all set')).toBeVisible();
+  await captureScreen(page, 'confirm-email-confirmed');
+});
+
+test('sign-in and password reset', async ({ openApp }) => {
+  const page = await openApp('/sign-in');
+  await expect(findText(page, 'Welcome back')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
+  await fillField(page, 'Email', generateEmail());
+  await fillField(page, 'Password', password);
+  await setOffline(page, true);
+  await pressButton(page, 'Sign in');
+  await expect(findText(page, /We can’t reach Upcourt/)).toBeVisible();
+  await captureScreen(page, 'sign-in-unreachable');
+  await setOffline(page, false);
+
+  await pressButton(page, 'Forgot your password?');
+  await expect(findText(page, 'Reset your password')).toBeVisible();
+  await captureScreen(page, 'reset-password');
+
+  await pressButton(page, 'Send code');
+  await expect(findText(page, 'Check your email')).toBeVisible();
+  await captureScreen(page, 'reset-password-code');
 });

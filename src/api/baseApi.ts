@@ -2,6 +2,7 @@ import { type BaseQueryFn, createApi } from '@reduxjs/toolkit/query/react';
 import type { AxiosInstance } from 'axios';
 
 import { type ApiError, convertToApiError } from './errors';
+import { buildAuthHeaders } from './httpClient';
 
 /** What the store passes to every request, as the thunk middleware's extra argument. */
 export interface RequestDependencies {
@@ -23,7 +24,7 @@ const sendRequest: BaseQueryFn<RequestOptions, unknown, ApiError> = async (
 ) => {
   const { httpClient, getToken, onTokenRejected } = extra as RequestDependencies;
   const token = getToken();
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const headers = buildAuthHeaders(token);
   try {
     const response = await httpClient.request({ ...options, data: body, headers, signal });
     return { data: response.data };

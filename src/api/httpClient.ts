@@ -10,3 +10,7 @@ export function createHttpClient(apiUrl: string): AxiosInstance {
     transitional: { clarifyTimeoutError: true },
   });
 }
+
+export function buildAuthHeaders(token: string | null): Record<string, string> {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}

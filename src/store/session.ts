@@ -5,11 +5,28 @@ import { api, type SessionResponse, type UserResponse } from '@/api';
 interface SessionState {
   token: string | null;
   user: UserResponse | null;
+  /** The profile after email confirmation. It replaces `user` on Continue or on the next start. */
+  confirmedUser: UserResponse | null;
+  /** Whether the server, and not the user, ended the last session. */
+  wasTokenRejected: boolean;
   /** The group that the app opens on. */
   lastGroupId: number | null;
 }
 
-const initialState: SessionState = { token: null, user: null, lastGroupId: null };
+const initialState: SessionState = {
+  token: null,
+  user: null,
+  confirmedUser: null,
+  wasTokenRejected: false,
+  lastGroupId: null,
+};
+
+const isProfileReceived = isAnyOf(
+  api.endpoints.getProfile.matchFulfilled,
+  api.endpoints.updateProfile.matchFulfilled,
+  api.endpoints.confirmEmail.matchFulfilled,
+  api.endpoints.correctEmail.matchFulfilled,
+);
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -20,7 +37,11 @@ export const sessionSlice = createSlice({
       ...action.payload,
     }),
     signedOut: () => initialState,
-    tokenRejected: () => initialState,
+    tokenRejected: () => ({ ...initialState, wasTokenRejected: true }),
+    confirmationApplied(state) {
+      state.user = state.confirmedUser ?? state.user;
+      state.confirmedUser = null;
+    },
     groupOpened(state, action: PayloadAction<number>) {
       state.lastGroupId = action.payload;
     },
@@ -30,21 +51,33 @@ export const sessionSlice = createSlice({
     },
   },
   extraReducers: (builder) => {
-    const { confirmEmail, getProfile } = api.endpoints;
-    builder.addMatcher(
-      isAnyOf(confirmEmail.matchFulfilled, getProfile.matchFulfilled),
-      (state, { payload }) => {
-        if (state.user?.id === payload.id) state.user = payload;
-      },
-    );
+    builder.addMatcher(isProfileReceived, (state, { payload }) => {
+      if (state.user?.id !== payload.id) return;
+      if (payload.emailVerified && !state.user.emailVerified) state.confirmedUser = payload;
+      else state.user = payload;
+    });
   },
   selectors: {
     selectToken: (state) => state.token,
     selectUser: (state) => state.user,
+    selectHasJustConfirmedEmail: (state) => state.confirmedUser !== null,
+    selectWasTokenRejected: (state) => state.wasTokenRejected,
     selectLastGroupId: (state) => state.lastGroupId,
   },
 });
 
-export const { signedIn, signedOut, tokenRejected, groupOpened, membershipEnded } =
-  sessionSlice.actions;
-export const { selectToken, selectUser, selectLastGroupId } = sessionSlice.selectors;
+export const {
+  signedIn,
+  signedOut,
+  tokenRejected,
+  confirmationApplied,
+  groupOpened,
+  membershipEnded,
+} = sessionSlice.actions;
+export const {
+  selectToken,
+  selectUser,
+  selectHasJustConfirmedEmail,
+  selectWasTokenRejected,
+  selectLastGroupId,
+} = sessionSlice.selectors;

@@ -1,17 +1,44 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { AxiosInstance } from 'axios';
 import type { SagaIterator } from 'redux-saga';
-import { put, select, take } from 'redux-saga/effects';
+import { call, delay, fork, put, race, select, take } from 'redux-saga/effects';
 
 import { api, type UserResponse } from '@/api';
+import { revokeToken } from '@/api/revokeToken';
+import { computeBackoffMs } from '@/utils/backoff';
 
-import { selectUser, signedIn, signedOut, tokenRejected } from './session';
+import { networkChanged } from './connectivity';
+import {
+  confirmationApplied,
+  selectToken,
+  selectUser,
+  signedIn,
+  signedOut,
+  tokenRejected,
+} from './session';
 import type { SagaDependencies } from './types';
 
-/** Empties the cache whenever nobody is signed in, and tells the crash reporter who is. */
+/** The server pushes to this device until `token` is revoked, so an offline sign-out retries. */
+function* revokeTokenWithRetries(httpClient: AxiosInstance, token: string): SagaIterator {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    const isRevoked: boolean = yield call(revokeToken, httpClient, token);
+    if (isRevoked) return;
+    yield race([delay(computeBackoffMs(attemptCount)), take(networkChanged.type)]);
+  }
+}
+
+/** Keeps the cache, the crash reporter and the server in step with who is signed in. */
 export function* watchSession({ services }: SagaDependencies): SagaIterator {
+  yield put(confirmationApplied());
   while (true) {
     const user: UserResponse | null = yield select(selectUser);
+    const token: string | null = yield select(selectToken);
     services.crashReporter.setUserId(user && String(user.id));
     if (!user) yield put(api.util.resetApiState());
-    yield take([signedIn.type, signedOut.type, tokenRejected.type]);
+
+    const action: UnknownAction = yield take([signedIn.type, signedOut.type, tokenRejected.type]);
+    if (token && signedOut.match(action)) {
+      yield fork(revokeTokenWithRetries, services.httpClient, token);
+    }
   }
 }

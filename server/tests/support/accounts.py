@@ -3,6 +3,7 @@
 import re
 
 from tests.support.api import PASSWORD, ApiUser
+from upcourt.models import Base
 from upcourt.schemas.broadcasts import AccessChanged
 from upcourt.services.notifications.deliveries import send_due_deliveries
 
@@ -41,3 +42,19 @@ def record_access_changes(api, user):
 
     api.runtime.gateways.broker.subscribe(record_payload)
     return payloads
+
+
+async def find_tables_containing(api, text):
+    """Return the names of the tables with `text` in any column of any row."""
+    table_names = []
+    async with api.runtime.engine.connect() as connection:
+        for table in Base.metadata.tables.values():
+            rows = await connection.execute(table.select())
+            if any(text in str(value) for row in rows for value in row):
+                table_names.append(table.name)
+    return table_names
+
+
+async def get_group_messages_path(club):
+    threads = await club.captain.get(f"/groups/{club.group_id}/threads")
+    return f"/threads/{threads['items'][0]['id']}/messages"

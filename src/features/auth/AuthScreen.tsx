@@ -29,17 +29,18 @@ export function AuthScreen({
         <Text role="heading" variant="headline" align="center">
           {title}
         </Text>
-        <Text color="onSurfaceVariant" align="center">
+        <Text color="onSurfaceVariant" align="center" style={styles.subtitle}>
           {subtitle}
         </Text>
       </View>
       <Card style={styles.card}>{children}</Card>
-      {links}
+      <View>{links}</View>
     </FormScreen>
   );
 }
 
 const useStyles = createStyles(() => ({
   introduction: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.sm },
+  subtitle: { alignSelf: 'stretch' },
   card: { gap: spacing.lg },
 }));

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useSignInMutation } from '@/api';
-import { Button, PasswordField } from '@/components';
+import { Banner, Button, PasswordField } from '@/components';
 import { useApiForm } from '@/hooks/useApiForm';
-import { useAppDispatch } from '@/store/hooks';
-import { signedIn } from '@/store/session';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { selectWasTokenRejected, signedIn } from '@/store/session';
 import { emailSchema } from '@/utils/validation';
 import { EmailField } from '@/widgets/EmailField';
 import { FormField } from '@/widgets/FormField';
@@ -21,6 +21,7 @@ const schema = z.object({
 
 export function SignInScreen(): ReactNode {
   const dispatch = useAppDispatch();
+  const wasTokenRejected = useAppSelector(selectWasTokenRejected);
   const [signIn] = useSignInMutation();
   const form = useApiForm({
     schema,
@@ -29,6 +30,10 @@ export function SignInScreen(): ReactNode {
       dispatch(signedIn(await signIn({ signInRequest }).unwrap()));
     },
   });
+
+  function openPasswordReset(): void {
+    router.push({ pathname: '/reset-password', params: { email: form.getValues('email') } });
+  }
 
   return (
     <AuthScreen
@@ -42,6 +47,7 @@ export function SignInScreen(): ReactNode {
         />
       }
     >
+      {wasTokenRejected && <Banner message="You’ve been signed out. Please sign in again." />}
       <FormField form={form} name="email">
         {(field) => (
           <EmailField
@@ -63,6 +69,12 @@ export function SignInScreen(): ReactNode {
         )}
       </FormField>
       <SubmitButton form={form} label="Sign in" />
+      <Button
+        label="Forgot your password?"
+        variant="textNeutral"
+        compact
+        onPress={openPasswordReset}
+      />
     </AuthScreen>
   );
 }

@@ -2,24 +2,24 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { constraints, useSignUpMutation } from '@/api';
-import { Button, PasswordField, TextField } from '@/components';
+import { useSignUpMutation } from '@/api';
+import { Button } from '@/components';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useAppDispatch } from '@/store/hooks';
 import { signedIn } from '@/store/session';
-import { createTextSchema, emailSchema } from '@/utils/validation';
+import { emailSchema } from '@/utils/validation';
+import { DisplayNameField, displayNameSchema } from '@/widgets/DisplayNameField';
 import { EmailField } from '@/widgets/EmailField';
 import { FormField } from '@/widgets/FormField';
+import { NewPasswordField, newPasswordSchema } from '@/widgets/NewPasswordField';
 import { SubmitButton } from '@/widgets/SubmitButton';
 
 import { AuthScreen } from './AuthScreen';
 
-const { displayName, password } = constraints.SignUpRequest;
-
 const schema = z.object({
-  displayName: createTextSchema(displayName, 'Enter your name.'),
+  displayName: displayNameSchema,
   email: emailSchema,
-  password: z.string().min(password.minLength, `Use at least ${password.minLength} characters.`),
+  password: newPasswordSchema,
 });
 
 export function SignUpScreen(): ReactNode {
@@ -47,12 +47,8 @@ export function SignUpScreen(): ReactNode {
     >
       <FormField form={form} name="displayName">
         {(field) => (
-          <TextField
+          <DisplayNameField
             {...field}
-            label="Name"
-            helperText="This is how other players see you."
-            autoComplete="name"
-            autoCapitalize="words"
             returnKeyType="next"
             onSubmitEditing={() => form.setFocus('email')}
           />
@@ -68,16 +64,7 @@ export function SignUpScreen(): ReactNode {
         )}
       </FormField>
       <FormField form={form} name="password">
-        {(field) => (
-          <PasswordField
-            {...field}
-            label="Password"
-            helperText={`At least ${password.minLength} characters.`}
-            autoComplete="new-password"
-            returnKeyType="go"
-            onSubmitEditing={form.submit}
-          />
-        )}
+        {(field) => <NewPasswordField {...field} label="Password" onSubmitEditing={form.submit} />}
       </FormField>
       <SubmitButton form={form} label="Create account" />
     </AuthScreen>

@@ -3,8 +3,14 @@ from http import HTTPStatus
 from fastapi import APIRouter
 
 from upcourt.api.dependencies import ConfirmedCaller, RequestContext, SignedInCaller
-from upcourt.schemas.auth import ChangePasswordRequest, ProfileRequest, UserResponse
-from upcourt.services.accounts import password_changes, profile
+from upcourt.schemas.auth import (
+    AccountDeletionPreview,
+    ChangePasswordRequest,
+    DeleteAccountRequest,
+    ProfileRequest,
+    UserResponse,
+)
+from upcourt.services.accounts import deletion, password_changes, profile
 
 router = APIRouter(tags=["me"])
 
@@ -26,3 +32,17 @@ async def change_password(
     body: ChangePasswordRequest, caller: ConfirmedCaller, context: RequestContext
 ) -> None:
     await password_changes.change_password(context, caller, body)
+
+
+@router.get("/me/deletion-preview")
+async def preview_account_deletion(
+    caller: SignedInCaller, context: RequestContext
+) -> AccountDeletionPreview:
+    return await deletion.preview_deletion(context, caller.user_id)
+
+
+@router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
+async def delete_account(
+    caller: SignedInCaller, context: RequestContext, body: DeleteAccountRequest | None = None
+) -> None:
+    await deletion.delete_account(context, caller.user_id, body or DeleteAccountRequest())

@@ -1,10 +1,8 @@
 from upcourt.models.accounts import User
-from upcourt.models.groups import Membership
 from upcourt.schemas.auth import ProfileRequest, UserResponse
-from upcourt.services.accounts.memberships import lock_user_memberships
+from upcourt.services.accounts.memberships import lock_user_memberships, rename_member
 from upcourt.services.accounts.users import lock_user
 from upcourt.services.context import Context
-from upcourt.services.results.standings_cache import rebuild_group_standings
 
 
 async def get_profile(context: Context, user_id: int) -> UserResponse:
@@ -17,11 +15,3 @@ async def update_profile(context: Context, user_id: int, request: ProfileRequest
     for member in await lock_user_memberships(context, user_id):
         await rename_member(context, member, request.display_name)
     return UserResponse.model_validate(user)
-
-
-async def rename_member(context: Context, member: Membership, display_name: str) -> None:
-    """The caller holds the lock of the group of `member`."""
-    member.display_name = display_name
-    # Names break ties in the standings.
-    await rebuild_group_standings(context, member.group_id)
-    context.mark_group_changed(member.group_id)

@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { DeleteAccountScreen as default } from '@/features/settings/DeleteAccountScreen';

@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { SettingsScreen as default } from '@/features/settings/SettingsScreen';

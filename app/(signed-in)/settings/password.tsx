@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { ChangePasswordScreen as default } from '@/features/settings/ChangePasswordScreen';

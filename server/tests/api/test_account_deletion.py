@@ -1,0 +1,194 @@
+import asyncio
+from datetime import timedelta
+
+import pytest
+
+from tests.support.accounts import (
+    find_tables_containing,
+    get_group_messages_path,
+    record_access_changes,
+)
+from upcourt.models.invitations import Invitation
+from upcourt.services.context import open_transaction
+
+
+async def insert_invitation(club, email):
+    async with open_transaction(club.api.runtime) as context:
+        context.db.add(
+            Invitation(
+                group_id=club.group_id,
+                email=email,
+                invited_by_id=club.captain.member_id,
+                sent_at=context.get_current_time(),
+            )
+        )
+
+
+async def list_roles(*users):
+    return [(await user.get("/groups"))["items"][0]["myRole"] for user in users]
+
+
+@pytest.fixture
+async def players(club):
+    return await club.add_players(["Ana Ruiz", "Ben Carter"])
+
+
+@pytest.fixture
+async def event_of_deleted_players(club, players):
+    event = await club.create_event(playType="singles")
+    [court] = await club.publish_courts(event, players)
+    result = await club.submit_result(court, "6-2", submitter=players[0])
+    await club.captain.post(f"/results/{result['id']}/approve")
+    for player in players:
+        await player.post(await get_group_messages_path(club), {"clientId": "1", "text": "Thanks"})
+        await insert_invitation(club, player.email)
+        await player.delete("/me")
+    return event
+
+
+async def test_match_of_deleted_players_reads_former_member_6_2(club, event_of_deleted_players):
+    [court] = (await club.captain.get(f"/events/{event_of_deleted_players['id']}"))["courts"]
+
+    assert [player["displayName"] for player in court["players"]] == ["Former member"] * 2
+    assert court["result"]["sets"] == [{"a": 6, "b": 2}]
+
+
+async def test_two_former_members_stay_two_standings_rows(club, event_of_deleted_players):
+    standings = await club.get_standings(event_of_deleted_players)
+
+    assert [row["gamesWon"] for row in standings if row["displayName"] == "Former member"] == [6, 2]
+
+
+@pytest.mark.usefixtures("event_of_deleted_players")
+async def test_no_table_keeps_email_or_name_of_deleted_players(api, players):
+    for text in ["Ana Ruiz", "Ben Carter", players[0].email, players[1].email]:
+        assert await find_tables_containing(api, text) == []
+    assert "membership" in await find_tables_containing(api, "Zoe Captain")
+
+
+async def test_deletion_anonymizes_ended_membership(api, club):
+    player = await club.add_player("Ana Ruiz")
+    await club.captain.delete(f"/members/{player.member_id}")
+
+    await player.delete("/me")
+
+    assert await find_tables_containing(api, "Ana Ruiz") == []
+
+
+async def test_deletion_revokes_tokens(api):
+    user = await api.create_user()
+    access_changes = record_access_changes(api, user)
+
+    await user.delete("/me")
+
+    await user.get("/me", expected_status=401)
+    assert len(access_changes) == 1
+
+
+async def test_deletion_of_unconfirmed_account_keeps_invitation_to_its_address(api, club):
+    await insert_invitation(club, "ana@example.com")
+    user = await api.sign_up("ana@example.com")
+
+    await user.delete("/me")
+
+    assert await find_tables_containing(api, "ana@example.com") == ["invitation"]
+
+
+async def test_deletion_removes_past_rsvps(club, fakes, players):
+    event = await club.create_event()
+    await club.answer_event(event, players)
+    fakes.clock.advance_time(timedelta(days=10))
+
+    await players[0].delete("/me")
+
+    assert (await club.captain.get(f"/events/{event['id']}"))["inCount"] == 1
+
+
+async def test_deletion_gives_future_slot_to_waitlist(club):
+    ana, ben, waitlisted = await club.add_players("ABC")
+    event = await club.create_event(playType="singles")
+    await club.publish_courts(event, [ana, ben, waitlisted])
+
+    await ana.delete("/me")
+
+    assert (await waitlisted.get(f"/events/{event['id']}"))["myRsvp"]["courtNumber"] == 1
+
+
+async def test_join_code_does_not_restore_deleted_membership(api, club):
+    player = await club.add_player()
+    await player.delete("/me")
+    new_user = await api.create_user(email=player.email)
+
+    group = await new_user.post("/groups/join", {"code": club.invite_code})
+
+    assert group["myMemberId"] != player.member_id
+
+
+async def test_deletion_keeps_messages_as_former_member(club):
+    player = await club.add_player()
+    messages_path = await get_group_messages_path(club)
+    await player.post(messages_path, {"clientId": "1", "text": "See you there"})
+
+    await player.delete("/me")
+
+    [message] = (await club.captain.get(messages_path))["items"]
+    assert (message["sender"]["displayName"], message["text"]) == ("Former member", "See you there")
+
+
+async def test_deletion_erases_messages_on_request(api, club):
+    player = await club.add_player()
+    await player.post(await get_group_messages_path(club), {"clientId": "1", "text": "See you"})
+
+    await player.delete("/me", {"eraseMessages": True})
+
+    assert await find_tables_containing(api, "See you") == []
+
+
+async def test_deletion_of_last_captain_promotes_longest_standing_active_member(club):
+    removed, earlier, later = await club.add_players("CBA")
+    await club.captain.delete(f"/members/{removed.member_id}")
+
+    await club.captain.delete("/me")
+
+    assert await list_roles(earlier, later) == ["captain", "player"]
+
+
+async def test_deletion_promotes_nobody_while_a_captain_remains(club):
+    player = await club.add_player()
+    await club.add_player(role="captain")
+
+    await club.captain.delete("/me")
+
+    assert await list_roles(player) == ["player"]
+
+
+async def test_simultaneous_deletion_of_both_captains_leaves_a_captain(club):
+    second_captain = await club.add_player(role="captain")
+    player = await club.add_player()
+
+    await asyncio.gather(club.captain.delete("/me"), second_captain.delete("/me"))
+
+    assert await list_roles(player) == ["captain"]
+
+
+async def test_preview_names_group_without_another_active_account(club):
+    player = await club.add_player()
+    await club.captain.delete(f"/members/{player.member_id}")
+
+    preview = await club.captain.get("/me/deletion-preview")
+
+    assert preview["groupsToDelete"] == [{"id": club.group_id, "name": "Riverside Padel"}]
+
+
+async def test_preview_omits_group_with_another_account(club):
+    await club.add_player()
+
+    assert (await club.captain.get("/me/deletion-preview"))["groupsToDelete"] == []
+
+
+@pytest.mark.usefixtures("event_of_deleted_players")
+async def test_deletion_of_last_account_deletes_group_with_its_history(api, club):
+    await club.captain.delete("/me")
+
+    for text in ["Riverside Padel", "Riverside Club", "Winter League", "Former member", "Thanks"]:
+        assert await find_tables_containing(api, text) == []

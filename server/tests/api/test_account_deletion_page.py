@@ -1,0 +1,91 @@
+import pytest
+
+from tests.support.accounts import (
+    WRONG_CODE,
+    find_tables_containing,
+    get_group_messages_path,
+    receive_code,
+)
+
+
+async def post_form(api, path="", **fields):
+    return await api.client.post(f"/delete-account{path}", data=fields)
+
+
+async def request_credentials(api, user):
+    await post_form(api, email=user.email)
+    return {"email": user.email, "code": await receive_code(api, user.email)}
+
+
+async def test_first_page_asks_for_email(api):
+    response = await api.client.get("/delete-account")
+
+    assert 'name="email"' in response.text
+
+
+async def test_invalid_email_is_reported_and_kept_as_text(api):
+    response = await post_form(api, email="<b>ana")
+
+    assert "Enter a valid email address." in response.text
+    assert 'value="&lt;b&gt;ana"' in response.text
+
+
+async def test_code_page_is_same_for_known_and_unknown_email(api):
+    unknown_response = await post_form(api, email="ana@example.com")
+    await api.create_user(email="ana@example.com")
+
+    known_response = await post_form(api, email="ana@example.com")
+
+    assert known_response.text == unknown_response.text
+
+
+async def test_sixth_code_request_in_an_hour_shows_limit(api):
+    for _ in range(5):
+        await post_form(api, email="ana@example.com")
+
+    response = await post_form(api, email="ana@example.com")
+
+    assert 'role="alert">We can send 5 codes an hour' in response.text
+
+
+@pytest.mark.parametrize("path", ["/code", "/confirm"])
+async def test_wrong_code_shows_error(api, path):
+    credentials = await request_credentials(api, await api.create_user())
+
+    response = await post_form(api, path, **credentials | {"code": WRONG_CODE})
+
+    assert 'role="alert">That code is wrong or has expired.' in response.text
+
+
+async def test_reset_code_does_not_delete_account(api):
+    user = await api.create_user()
+    await api.anonymous.post("/auth/forgot-password", {"email": user.email})
+
+    await post_form(api, "/confirm", email=user.email, code=await receive_code(api, user.email))
+
+    assert (await user.get("/me"))["id"] == user.user_id
+
+
+async def test_confirmation_page_names_groups_that_would_be_deleted(api, club):
+    response = await post_form(api, "/code", **await request_credentials(api, club.captain))
+
+    assert "<li>Riverside Padel</li>" in response.text
+
+
+async def test_confirmation_deletes_account(api):
+    user = await api.create_user()
+    credentials = await request_credentials(api, user)
+    await post_form(api, "/code", **credentials)
+
+    await post_form(api, "/confirm", **credentials)
+
+    assert await find_tables_containing(api, user.email) == []
+
+
+async def test_confirmation_erases_messages_on_request(api, club):
+    player = await club.add_player()
+    await player.post(await get_group_messages_path(club), {"clientId": "1", "text": "See you"})
+
+    await post_form(api, "/confirm", **await request_credentials(api, player), erase_messages="on")
+
+    assert await find_tables_containing(api, "See you") == []

@@ -1,0 +1,13 @@
+import { createAuthServer } from '@dev/testing/createAuthServer';
+import { renderApp } from '@dev/testing/renderApp';
+import { screen, userEvent } from '@testing-library/react-native';
+
+test('shows an error at each empty field', async () => {
+  await renderApp('/sign-up', createAuthServer(), { user: null });
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Create account' }));
+
+  expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter a valid email address.')).toBeOnTheScreen();
+  expect(screen.getByText('Use at least 8 characters.')).toBeOnTheScreen();
+});
