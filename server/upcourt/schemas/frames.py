@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from upcourt.schemas.base import ClientId, ErrorResponse, RowId, Schema
+from upcourt.schemas.base import ClientId, RowId, Schema
 from upcourt.schemas.chat import MessageResponse, SendMessageRequest
 from upcourt.schemas.moderation import ReportRequest
 
@@ -43,12 +43,14 @@ class AckFrame(ServerFrame):
     message: MessageResponse | None = None
 
 
-class ErrorFrame(ErrorResponse):
+class ErrorFrame(ServerFrame):
     """`status` is an HTTP status. `clientId` is null if the refused frame had none."""
 
-    type: Literal["error"]
+    type: Literal["error"] = "error"
     client_id: str | None
     status: int
+    code: str
+    message: str
 
 
 class NewMessageFrame(ServerFrame):
@@ -70,12 +72,12 @@ class GroupChangedFrame(ServerFrame):
     group_id: int
 
 
-RequestFrame = SendMessageFrame | ReportMessageFrame
+ClientFrame = AuthFrame | SendMessageFrame | ReportMessageFrame
 ThreadFrame = NewMessageFrame | MessagesRemovedFrame
 
 
 class SocketProtocol(Schema):
     """The frames that each side sends."""
 
-    client_frame: AuthFrame | RequestFrame
+    client_frame: ClientFrame
     server_frame: ReadyFrame | AckFrame | ErrorFrame | ThreadFrame | GroupChangedFrame

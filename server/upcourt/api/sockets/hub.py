@@ -1,0 +1,115 @@
+"""Routes the broker's broadcasts to the connections of this process."""
+
+import asyncio
+from collections.abc import AsyncIterator, Iterable
+from contextlib import asynccontextmanager
+
+import structlog
+from fastapi import status
+from pydantic import TypeAdapter
+from sqlalchemy.exc import SQLAlchemyError
+
+from upcourt.api.sockets.connection import Connection
+from upcourt.errors import InvalidTokenError
+from upcourt.schemas.broadcasts import AccessChanged, Broadcast, GroupChanged, ThreadChanged
+from upcourt.schemas.frames import GroupChangedFrame, ServerFrame
+from upcourt.services.accounts.tokens import Caller
+from upcourt.services.chat import presence
+from upcourt.services.context import open_transaction
+from upcourt.services.runtime import Runtime
+
+logger = structlog.get_logger()
+
+BROADCAST_ADAPTER = TypeAdapter[Broadcast](Broadcast)
+
+
+class ConnectionIndex:
+    """A multimap from ids to connections."""
+
+    def __init__(self) -> None:
+        self._connections: dict[int, set[Connection]] = {}
+
+    def add(self, keys: Iterable[int], connection: Connection) -> None:
+        for key in keys:
+            self._connections.setdefault(key, set()).add(connection)
+
+    def remove(self, keys: Iterable[int], connection: Connection) -> None:
+        for key in keys:
+            self._connections[key].remove(connection)
+            if not self._connections[key]:
+                del self._connections[key]
+
+    def find_connections(self, keys: Iterable[int]) -> list[Connection]:
+        return [connection for key in keys for connection in self._connections.get(key, ())]
+
+
+class SocketHub:
+    def __init__(self, runtime: Runtime) -> None:
+        self.runtime = runtime
+        self._presence_ids: set[int] = set()
+        self._by_user = ConnectionIndex()
+        self._by_group = ConnectionIndex()
+
+    @asynccontextmanager
+    async def register_connection(self, caller: Caller) -> AsyncIterator[Connection]:
+        async with open_transaction(self.runtime) as context:
+            connection = Connection(caller, await presence.create_presence(context, caller.user_id))
+        self._presence_ids.add(connection.presence_id)
+        # Indexing precedes the first read of its access, so that no change falls between the two.
+        self._by_user.add([caller.user_id], connection)
+        try:
+            await self._reload_access(connection)
+            yield connection
+        finally:
+            connection.request_close(status.WS_1000_NORMAL_CLOSURE)
+            self._presence_ids.remove(connection.presence_id)
+            self._by_user.remove([caller.user_id], connection)
+            self._by_group.remove(connection.group_ids, connection)
+            async with open_transaction(self.runtime) as context:
+                await presence.delete_presence(context, connection.presence_id)
+
+    async def handle_broadcast(self, payload: str) -> None:
+        match BROADCAST_ADAPTER.validate_json(payload):
+            case ThreadChanged(user_ids=user_ids, frame=frame):
+                _deliver_frame(frame, self._by_user.find_connections(user_ids))
+            case GroupChanged(group_id=group_id):
+                connections = self._by_group.find_connections([group_id])
+                _deliver_frame(GroupChangedFrame(group_id=group_id), connections)
+            case AccessChanged(user_id=user_id):
+                for connection in self._by_user.find_connections([user_id]):
+                    for group_id in await self._reload_access(connection):
+                        _deliver_frame(GroupChangedFrame(group_id=group_id), [connection])
+
+    async def renew_presences_periodically(self) -> None:
+        while True:
+            await asyncio.sleep(presence.PRESENCE_RENEWAL_INTERVAL.total_seconds())
+            try:
+                async with open_transaction(self.runtime) as context:
+                    await presence.delete_expired_presences(context)
+                    await presence.renew_presences(context, list(self._presence_ids))
+            except SQLAlchemyError as error:
+                logger.warning("presence_renewal_failed", cause=type(error).__name__)
+
+    async def _reload_access(self, connection: Connection) -> set[int]:
+        """Return the groups joined or left. Close `connection` unless its access is confirmed."""
+        async with connection.access_lock:
+            try:
+                async with open_transaction(self.runtime) as context:
+                    token_id = connection.caller.token_id
+                    group_ids = await presence.load_token_group_ids(context, token_id)
+            except InvalidTokenError:
+                connection.request_close(status.WS_1008_POLICY_VIOLATION)
+            except SQLAlchemyError:
+                connection.request_close(status.WS_1013_TRY_AGAIN_LATER)
+            if connection.close_code.done():
+                return set()
+            previous_ids, connection.group_ids = connection.group_ids, group_ids
+            self._by_group.remove(previous_ids, connection)
+            self._by_group.add(group_ids, connection)
+            return previous_ids ^ group_ids
+
+
+def _deliver_frame(frame: ServerFrame, connections: Iterable[Connection]) -> None:
+    text = frame.model_dump_json()
+    for connection in connections:
+        connection.queue_frame(text)
