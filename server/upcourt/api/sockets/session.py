@@ -83,7 +83,9 @@ async def _handle_request(context: Context, user_id: int, frame: ClientFrame) ->
     match frame:
         case SendMessageFrame():
             thread_access = await load_thread_access(context, frame.thread_id, user_id)
-            message = await send_message(context, thread_access.resource, thread_access.member, frame)
+            message = await send_message(
+                context, thread_access.resource, thread_access.member, frame
+            )
             return AckFrame(client_id=frame.client_id, message=message)
         case ReportMessageFrame():
             access = await load_message_access(context, frame.message_id, user_id)

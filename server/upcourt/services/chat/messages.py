@@ -14,6 +14,7 @@ from upcourt.services.chat.recipients import load_recipients, queue_frame
 from upcourt.services.chat.threads import load_other_members, lock_thread
 from upcourt.services.chat.visibility import is_message_visible_to
 from upcourt.services.context import Context
+from upcourt.services.notifications.queue import queue_chat_pushes
 from upcourt.services.rate_limits import RateLimit, consume_attempts
 
 PAGE_SIZE = 50
@@ -60,6 +61,8 @@ async def send_message(
         context, thread, ~has_blocked(Membership.user_id, sender.user_id)
     )
     queue_frame(context, recipients, NewMessageFrame(group_id=thread.group_id, message=response))
+    push_ids = {recipient.member_id for recipient in recipients if recipient.needs_push}
+    await queue_chat_pushes(context, message.id, push_ids - {sender.id})
     return response
 
 
