@@ -9,9 +9,13 @@ import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { getMapView } from '@/services/native/MapView';
 import { createPushClient } from '@/services/native/pushClient';
 import { shareText } from '@/services/native/shareText';
+import { createSocketOpener } from '@/utils/textSocket';
+
+const apiUrl = getConfiguredApiUrl();
 
 const services: Services = {
-  httpClient: createHttpClient(getConfiguredApiUrl()),
+  httpClient: createHttpClient(apiUrl),
+  openSocket: createSocketOpener(apiUrl),
   crashReporter: createCrashReporter(),
   DateTimePicker,
   MapView: getMapView(),

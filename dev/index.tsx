@@ -9,6 +9,7 @@ import { App } from '@/App';
 import type { Services } from '@/services';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { shareText } from '@/services/native/shareText';
+import { createSocketOpener } from '@/utils/textSocket';
 
 import { getDevApiUrl } from './services/apiUrl';
 import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
@@ -20,8 +21,11 @@ import { createDevPushClient } from './services/pushClient';
 
 const isBrowser = Platform.OS === 'web';
 
+const apiUrl = getDevApiUrl();
+
 const services: Services = {
-  httpClient: createHttpClient(getDevApiUrl()),
+  httpClient: createHttpClient(apiUrl),
+  openSocket: createSocketOpener(apiUrl),
   crashReporter: consoleCrashReporter,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
   MapView: isBrowser ? BrowserMapView : DeviceMapView,

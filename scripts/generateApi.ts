@@ -40,6 +40,8 @@ async function generateClient(document: OpenApiDocument): Promise<string> {
     exportName: 'generatedApi',
     hooks: true,
     useUnknown: true,
+    // RTK Query caches no mutation. The chat slice stores pages, and drops removed messages.
+    endpointOverrides: [{ pattern: 'listMessages', type: 'mutation' }],
   });
   const source = `// Generated from ${schemaPath} by \`npm run generate:api\`. Do not edit.
     ${endpoints}

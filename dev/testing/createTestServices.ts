@@ -6,12 +6,14 @@ import { DateTimePicker } from '@/services/native/DateTimePicker';
 
 import { FakePushClient } from '../services/FakePushClient';
 import type { FakeServer } from './FakeServer';
+import { FakeSocketServer } from './FakeSocketServer';
 
 export function createTestServices(server: FakeServer): Services {
   const httpClient = createHttpClient('http://localhost');
   httpClient.defaults.adapter = (config) => server.handleRequest(config);
   return {
     httpClient,
+    openSocket: new FakeSocketServer().openSocket,
     crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
     DateTimePicker,
     MapView: () => null,

@@ -3,10 +3,12 @@ import type { AxiosInstance } from 'axios';
 
 import { type ApiError, convertToApiError } from './errors';
 import { buildAuthHeaders } from './httpClient';
+import type { SocketClient } from './SocketClient';
 
 /** What the store passes to every request, as the thunk middleware's extra argument. */
 export interface RequestDependencies {
   httpClient: AxiosInstance;
+  socketClient: SocketClient;
   getToken: () => string | null;
   onTokenRejected: () => void;
 }

@@ -13,7 +13,7 @@ const timeoutError: ApiError = {
   message: 'Upcourt is taking too long to answer. Please try again.',
 };
 
-const unreachableError: ApiError = {
+export const unreachableError: ApiError = {
   status: null,
   code: 'unreachable',
   message: 'We can’t reach Upcourt. Check your connection and try again.',

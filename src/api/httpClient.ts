@@ -1,6 +1,6 @@
 import axios, { type AxiosInstance } from 'axios';
 
-const requestTimeoutMs = 15_000;
+export const requestTimeoutMs = 15_000;
 
 export function createHttpClient(apiUrl: string): AxiosInstance {
   return axios.create({

@@ -6,3 +6,4 @@ export { generatedApi as api } from './generated';
 export { createHttpClient } from './httpClient';
 export { type Cursor, cursorPagingOptions, type Page } from './paging';
 export * from './recordPages';
+export { type ClientFrame, type ServerFrame, SocketClient } from './SocketClient';

@@ -64,4 +64,5 @@ export * from './Toast';
 export * from './Touchable';
 export * from './UiProvider';
 export * from './useAnnouncement';
+export * from './useInputStyles';
 export * from './useRefreshControl';

@@ -1,6 +1,8 @@
 import type { AxiosInstance } from 'axios';
 import { type ComponentType, createContext, useContext } from 'react';
 
+import type { OpenSocket } from '@/utils/textSocket';
+
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { MapViewProps } from './map';
@@ -10,6 +12,7 @@ import type { ShareText } from './shareText';
 /** The server connection and the device capabilities, whose implementations an entry point chooses. */
 export interface Services {
   httpClient: AxiosInstance;
+  openSocket: OpenSocket;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null when this build cannot show a map. */

@@ -9,10 +9,12 @@ import {
 import { isApiError } from '@/api';
 
 export const appForegrounded = createAction('connectivity/appForegrounded');
+export const appBackgrounded = createAction('connectivity/appBackgrounded');
+export const socketConnected = createAction('connectivity/socketConnected');
 
 export const connectivitySlice = createSlice({
   name: 'connectivity',
-  initialState: { hasNetwork: true, isServerReachable: true },
+  initialState: { hasNetwork: true, isServerReachable: true, isInForeground: true },
   reducers: {
     networkChanged(state, action: PayloadAction<boolean>) {
       state.hasNetwork = action.payload;
@@ -20,6 +22,12 @@ export const connectivitySlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
+      .addCase(appForegrounded, (state) => {
+        state.isInForeground = true;
+      })
+      .addCase(appBackgrounded, (state) => {
+        state.isInForeground = false;
+      })
       .addMatcher(isFulfilled, (state) => {
         state.isServerReachable = true;
       })
@@ -29,9 +37,11 @@ export const connectivitySlice = createSlice({
   },
   selectors: {
     selectHasNetwork: (state) => state.hasNetwork,
+    selectIsInForeground: (state) => state.isInForeground,
     selectIsOffline: (state) => !state.hasNetwork || !state.isServerReachable,
   },
 });
 
 export const { networkChanged } = connectivitySlice.actions;
-export const { selectHasNetwork, selectIsOffline } = connectivitySlice.selectors;
+export const { selectHasNetwork, selectIsInForeground, selectIsOffline } =
+  connectivitySlice.selectors;

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { buffers, type EventChannel, eventChannel, type SagaIterator } from 'redux-saga';
 import { put, take } from 'redux-saga/effects';
 
-import { appForegrounded, networkChanged } from './connectivity';
+import { appBackgrounded, appForegrounded, networkChanged } from './connectivity';
 
 function createConnectivityChannel(): EventChannel<Action> {
   // By default NetInfo polls a third-party address to test the internet connection.
@@ -15,6 +15,7 @@ function createConnectivityChannel(): EventChannel<Action> {
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') emit(appForegrounded());
+      if (appState === 'background') emit(appBackgrounded());
     });
     return () => {
       removeNetworkListener();

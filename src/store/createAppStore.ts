@@ -2,7 +2,7 @@ import { configureStore, type Store } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 import createSagaMiddleware, { type Task } from 'redux-saga';
 
-import { api, type RequestDependencies } from '@/api';
+import { api, type RequestDependencies, SocketClient } from '@/api';
 import type { Services } from '@/services';
 
 import { rootReducer } from './reducer';
@@ -17,8 +17,10 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   const sagaMiddleware = createSagaMiddleware({
     onError: (error) => services.crashReporter.recordError(error),
   });
+  const socketClient = new SocketClient(services.openSocket);
   const extraArgument: RequestDependencies = {
     httpClient: services.httpClient,
+    socketClient,
     getToken: () => selectToken(store.getState()),
     onTokenRejected: () => store.dispatch(tokenRejected()),
   };
@@ -38,6 +40,7 @@ export async function createAppStore(services: Services): Promise<AppStore> {
   });
   const sagaTask = sagaMiddleware.run(runSagas, {
     services,
+    socketClient,
     dispatch: store.dispatch,
     flushStorage,
   });

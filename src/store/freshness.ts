@@ -8,12 +8,22 @@ import {
 
 import { api } from '@/api';
 
-import { appForegrounded, networkChanged } from './connectivity';
+import { appForegrounded, networkChanged, socketConnected } from './connectivity';
 
 export const serverDataChanged = createAction('freshness/serverDataChanged');
 
-function isMutationFulfilled(action: UnknownAction): boolean {
-  return action.type === `${api.reducerPath}/executeMutation/fulfilled`;
+/** These mutations make no query stale, because the chat slice holds their effect. */
+const isChatRequestFulfilled = isAnyOf(
+  api.endpoints.listMessages.matchFulfilled,
+  api.endpoints.sendMessage.matchFulfilled,
+  api.endpoints.markThreadRead.matchFulfilled,
+);
+
+function isWriteFulfilled(action: UnknownAction): boolean {
+  return (
+    action.type === `${api.reducerPath}/executeMutation/fulfilled` &&
+    !isChatRequestFulfilled(action)
+  );
 }
 
 function isNetworkRestored(action: UnknownAction): boolean {
@@ -37,8 +47,8 @@ export const freshnessSlice = createSlice({
       .addMatcher(isPending, (state, action) => {
         state.requestIds.push(action.meta.requestId);
       })
-      .addMatcher(isAnyOf(serverDataChanged, appForegrounded), () => initialState)
-      .addMatcher(isMutationFulfilled, () => initialState)
+      .addMatcher(isAnyOf(serverDataChanged, appForegrounded, socketConnected), () => initialState)
+      .addMatcher(isWriteFulfilled, () => initialState)
       .addMatcher(isNetworkRestored, () => initialState);
   },
   selectors: {

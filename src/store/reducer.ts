@@ -2,6 +2,8 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from '@/api';
 
+import { chatPersistOptions } from './chat/persistence';
+import { chatSlice } from './chat/slice';
 import { connectivitySlice } from './connectivity';
 import { freshnessSlice } from './freshness';
 import { inviteLinkSlice } from './inviteLink';
@@ -16,6 +18,7 @@ export const rootReducer = combineReducers({
   outbox: createPersistedReducer('outbox', outboxSlice.reducer),
   push: createPersistedReducer('push', pushSlice.reducer, pushPersistOptions),
   inviteLink: createPersistedReducer('inviteLink', inviteLinkSlice.reducer),
+  chat: createPersistedReducer('chat', chatSlice.reducer, chatPersistOptions),
   connectivity: connectivitySlice.reducer,
   freshness: freshnessSlice.reducer,
 });

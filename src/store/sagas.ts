@@ -1,11 +1,13 @@
 import type { SagaIterator } from 'redux-saga';
 import { all, fork } from 'redux-saga/effects';
 
+import { watchChat } from './chat/saga';
 import { watchConnectivity } from './connectivitySaga';
 import { watchMemberships } from './membershipSaga';
 import { drainOutbox } from './outbox/saga';
 import { watchPushRegistration } from './pushSaga';
 import { watchSession } from './sessionSaga';
+import { watchSocket } from './socketSaga';
 import type { SagaDependencies } from './types';
 
 export function* runSagas(dependencies: SagaDependencies): SagaIterator {
@@ -13,6 +15,8 @@ export function* runSagas(dependencies: SagaDependencies): SagaIterator {
     fork(watchConnectivity),
     fork(watchSession, dependencies),
     fork(watchMemberships, dependencies),
+    fork(watchSocket, dependencies),
+    fork(watchChat, dependencies),
     fork(drainOutbox, dependencies),
     fork(watchPushRegistration, dependencies),
   ]);

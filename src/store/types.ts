@@ -1,6 +1,6 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
-import type { RequestDependencies } from '@/api';
+import type { RequestDependencies, SocketClient } from '@/api';
 import type { Services } from '@/services';
 
 import type { rootReducer } from './reducer';
@@ -16,6 +16,7 @@ export type AppThunk<Result = void> = ThunkAction<
 
 export interface SagaDependencies {
   services: Services;
+  socketClient: SocketClient;
   dispatch: AppDispatch;
   /** Resolves once the persisted state has been written. */
   flushStorage: () => Promise<unknown>;

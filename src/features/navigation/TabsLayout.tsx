@@ -2,7 +2,10 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { TabBar } from '@/components';
+import { useGroup } from '@/hooks/useGroup';
 import { useRsvpRefusalToast } from '@/hooks/useRsvpRefusalToast';
+import { selectUnreadCount } from '@/store/chat/selectors';
+import { useAppSelector } from '@/store/hooks';
 
 const icons = {
   index: 'home',
@@ -15,6 +18,8 @@ const icons = {
 export function TabsLayout(): ReactNode {
   // The tabs stay mounted below every other screen of the group.
   useRsvpRefusalToast();
+  const group = useGroup();
+  const unreadCount = useAppSelector((state) => selectUnreadCount(state, group));
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
@@ -23,7 +28,7 @@ export function TabsLayout(): ReactNode {
       <Tabs.Screen name="index" options={{ title: 'Home' }} />
       <Tabs.Screen name="schedule" options={{ title: 'Schedule' }} />
       <Tabs.Screen name="standings" options={{ title: 'Standings' }} />
-      <Tabs.Screen name="chat" options={{ title: 'Chat' }} />
+      <Tabs.Screen name="chat" options={{ title: 'Chat', tabBarBadge: unreadCount }} />
       <Tabs.Screen name="me" options={{ title: 'Me' }} />
     </Tabs>
   );

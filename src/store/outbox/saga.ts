@@ -4,7 +4,12 @@ import { call, delay, put, race, select, take } from 'redux-saga/effects';
 import { isRefusal } from '@/api';
 import { computeBackoffMs } from '@/utils/backoff';
 
-import { appForegrounded, networkChanged, selectHasNetwork } from '../connectivity';
+import {
+  appForegrounded,
+  networkChanged,
+  selectHasNetwork,
+  socketConnected,
+} from '../connectivity';
 import { serverDataChanged } from '../freshness';
 import { selectToken, signedIn } from '../session';
 import type { AppDispatch, RootState, SagaDependencies } from '../types';
@@ -27,6 +32,7 @@ const sendTriggers = [
   itemDiscarded,
   networkChanged,
   appForegrounded,
+  socketConnected,
   signedIn,
 ].map(({ type }) => type);
 

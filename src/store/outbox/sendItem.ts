@@ -1,3 +1,4 @@
+import { sendMessage } from '../chat/requests';
 import type { AppThunk } from '../types';
 import { sendResult } from './results';
 import { sendAdvanceRsvp, sendRsvp } from './rsvps';
@@ -12,5 +13,7 @@ export function sendItem({ id, command, createdAt }: OutboxItem): AppThunk<Promi
       return sendAdvanceRsvp(command, createdAt);
     case 'result':
       return sendResult(command, id);
+    case 'message':
+      return sendMessage(command, { clientId: id, text: command.text });
   }
 }

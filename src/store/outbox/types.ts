@@ -18,8 +18,15 @@ export interface ResultCommand {
   request: Omit<SubmitResultRequest, 'clientId'>;
 }
 
+export interface MessageCommand {
+  kind: 'message';
+  groupId: number;
+  threadId: number;
+  text: string;
+}
+
 /** A write that works offline. Commands are stored on the phone: a new shape needs a migration. */
-export type OutboxCommand = RsvpCommand | AdvanceRsvpCommand | ResultCommand;
+export type OutboxCommand = RsvpCommand | AdvanceRsvpCommand | ResultCommand | MessageCommand;
 
 export interface OutboxItem<Command extends OutboxCommand = OutboxCommand> {
   /** Also the `clientId` with which the server recognizes a repeated request. */

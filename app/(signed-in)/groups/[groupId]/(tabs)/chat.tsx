@@ -1,1 +1,2 @@
-export { TabHeader as default } from '@/widgets/TabHeader';
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { ChatScreen as default } from '@/features/chat/ChatScreen';

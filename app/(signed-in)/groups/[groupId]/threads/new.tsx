@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { NewMessageScreen as default } from '@/features/chat/NewMessageScreen';

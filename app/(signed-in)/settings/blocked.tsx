@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { BlockedUsersScreen as default } from '@/features/moderation/BlockedUsersScreen';

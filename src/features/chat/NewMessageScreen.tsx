@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { type MemberSummary, useListContactsQuery } from '@/api';
+import {
+  EmptyState,
+  ListCardItem,
+  ListRow,
+  ListSkeleton,
+  Screen,
+  SearchField,
+  Spinner,
+} from '@/components';
+import { useDirectThread } from '@/hooks/useDirectThread';
+import { useGroup } from '@/hooks/useGroup';
+import { gutter } from '@/theme';
+import { matchesSearch } from '@/utils/search';
+import { AppHeader } from '@/widgets/AppHeader';
+import { QueryScreen } from '@/widgets/QueryScreen';
+
+const noMatchText = { title: 'No one by that name', message: 'Check the spelling and try again.' };
+const noContactsText = {
+  title: 'No one to message yet',
+  message: 'Players appear here once they join the group.',
+};
+
+function ContactList({ contacts }: { contacts: MemberSummary[] }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const [searchText, setSearchText] = useState('');
+  const { openThread, pendingMemberId } = useDirectThread((path) => router.replace(path));
+  const matches = contacts.filter(({ displayName }) => matchesSearch(displayName, searchText));
+
+  return (
+    <>
+      <View style={{ padding: gutter }}>
+        <SearchField label="Search members" value={searchText} onChange={setSearchText} />
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={({ id }) => String(id)}
+        renderItem={({ item: { id, displayName }, index }) => (
+          <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
+            <ListRow
+              title={displayName}
+              avatar={{ id, name: displayName }}
+              trailing={pendingMemberId === id && <Spinner />}
+              onPress={() => openThread(id)}
+            />
+          </ListCardItem>
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="people-outline"
+            {...(contacts.length > 0 ? noMatchText : noContactsText)}
+          />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter + insets.bottom }}
+      />
+    </>
+  );
+}
+
+export function NewMessageScreen(): ReactNode {
+  const query = useListContactsQuery({ groupId: useGroup().id });
+  const header = <AppHeader title="New message" />;
+  return (
+    <QueryScreen query={query} header={header} skeleton={<ListSkeleton />}>
+      {({ items }) => (
+        <Screen header={header}>
+          <ContactList contacts={items} />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
