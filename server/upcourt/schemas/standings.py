@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from upcourt.domain.enums import PlayType, SeriesFormat, SeriesStatus
+from upcourt.domain.enums import SeriesFormat, SeriesStatus
 from upcourt.schemas.base import Schema
 
 
@@ -33,7 +33,6 @@ class StandingsSeries(Schema):
     id: int
     name: str
     format: SeriesFormat
-    play_type: PlayType
     status: SeriesStatus
     latest_week_number: int | None = Field(description="The last week with an approved result.")
 

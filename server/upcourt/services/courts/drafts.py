@@ -75,7 +75,6 @@ async def load_draft_layout(context: Context, planning: PlanningData) -> CourtLa
         .join(DraftSlot)
         .where(
             CourtAssignment.event_id == planning.event.id,
-            CourtAssignment.court_number <= planning.event.court_count,
             DraftSlot.member_id.not_in(locked_member_ids),
         )
         .order_by(DraftSlot.id)

@@ -70,7 +70,6 @@ async def _list_series(context: Context, group_id: int) -> list[StandingsSeries]
             Series.id,
             Series.name,
             Series.format,
-            Series.play_type,
             Series.status,
             progress.c.latest_week_number,
         )
