@@ -6,13 +6,14 @@ import { useEventMessages } from '@/hooks/useEventMessages';
 import { createStyles, spacing } from '@/theme';
 import { formatEventDateTime } from '@/utils/eventTimes';
 
-import { describePartialCourts } from './boardLabels';
+import { describePartialCourts, describeWithdrawals } from './boardLabels';
 import { useEditor } from './EditorContext';
 import {
   countAutoFilledSlots,
   getPublishedBoard,
   isBoardPublished,
   listPartialCourts,
+  listWithdrawnPlayers,
 } from './editorSelectors';
 
 function PublicationBanner(): ReactNode {
@@ -26,6 +27,17 @@ function PublicationBanner(): ReactNode {
       icon="eye-off-outline"
       message="Changes not published"
       action={{ label: 'Revert', onPress: () => dispatch({ type: 'boardReplaced', board }) }}
+    />
+  );
+}
+
+function WithdrawalBanner(): ReactNode {
+  const players = listWithdrawnPlayers(useEditor().state);
+  if (players.length === 0) return null;
+  return (
+    <Banner
+      tone="error"
+      message={`${describeWithdrawals(players)}. Swap them or take them off court.`}
     />
   );
 }
@@ -71,6 +83,7 @@ export function BoardSummary({ onPropose }: { onPropose: () => void }): ReactNod
         <Banner message="This event has started, so you can put anyone who played on a court." />
       )}
       <PublicationBanner />
+      <WithdrawalBanner />
       <PartialCourtBanner />
     </View>
   );

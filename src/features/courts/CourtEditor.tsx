@@ -7,6 +7,7 @@ import { DiscardPrompt } from '@/widgets/DiscardPrompt';
 
 import { BoardFooter } from './BoardFooter';
 import { BoardSummary } from './BoardSummary';
+import { ConflictBanner } from './ConflictBanner';
 import { CourtList } from './CourtList';
 import { DragArea } from './drag/DragArea';
 import { EditorContext } from './EditorContext';
@@ -38,6 +39,7 @@ export function CourtEditor({ title, draft, onRefresh }: CourtEditorProps): Reac
   return (
     <EditorContext value={editor}>
       <Screen header={<AppHeader title={title} right={undoButton} />}>
+        <ConflictBanner />
         <DragArea>
           <CourtList header={<BoardSummary onPropose={proposeDraft} />} onRefresh={onRefresh} />
           <PlayerTray />

@@ -46,7 +46,7 @@ export function describeWithdrawals(players: DraftPlayer[]): string {
 
 export function describeAutoFill(slotCount: number): string {
   return slotCount === 1
-    ? 'Publishing gives one open spot to the player off court who is first in line.'
+    ? 'Publishing gives an open spot to the first player in line off court.'
     : `Publishing gives ${slotCount} open spots to the players off court, in waitlist order.`;
 }
 

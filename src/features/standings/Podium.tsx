@@ -11,7 +11,7 @@ const badgeSize = 22;
 
 function PodiumEntry({ standing }: { standing: StandingResponse | undefined }): ReactNode {
   const styles = useStyles();
-  if (!standing || standing.played === 0) return <View style={styles.entry} />;
+  if (!standing) return <View style={styles.entry} />;
 
   const isLeader = standing.rank === 1;
   return (

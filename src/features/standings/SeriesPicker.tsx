@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import type { StandingsSeries } from '@/api';
 import { BottomSheet, Icon, ListCard, ListRow, Row, Text, Touchable } from '@/components';
 import { createStyles, gutter, maxFontScale, minTouchTarget, radii, spacing } from '@/theme';
-import { formatLabels, playTypeLabels } from '@/utils/labels';
+import { formatLabels } from '@/utils/labels';
 
 import { describeProgress } from './standingLabels';
 
@@ -52,6 +52,7 @@ export function SeriesPicker({ options, selected, onSelect }: SeriesPickerProps)
           variant="caption"
           color="onSurfaceVariant"
           maxFontSizeMultiplier={maxFontScale.compact}
+          style={styles.progress}
         >
           {describeProgress(selected)}
         </Text>
@@ -64,7 +65,7 @@ export function SeriesPicker({ options, selected, onSelect }: SeriesPickerProps)
               role="radio"
               aria-checked={series.id === selected.id}
               title={series.name}
-              subtitle={`${formatLabels[series.format]} · ${playTypeLabels[series.playType]} · ${describeProgress(series)}`}
+              subtitle={`${formatLabels[series.format]} · ${describeProgress(series)}`}
               icon={series.status === 'finished' ? 'trophy-outline' : 'podium-outline'}
               iconTone={series.status === 'finished' ? 'neutral' : 'success'}
               trailing={
@@ -93,4 +94,5 @@ const useStyles = createStyles(() => ({
     borderRadius: radii.control,
   },
   title: { flexShrink: 1 },
+  progress: { flexShrink: 0 },
 }));

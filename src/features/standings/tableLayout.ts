@@ -6,7 +6,7 @@ import { formatStats, type StandingStats } from './standingLabels';
 export const rowPadding = spacing.md;
 
 const minNameWidth = 96;
-const cellPadding = spacing.sm;
+const cellPadding = 10;
 /** Upper bounds for the width of one character at the font size of each kind of cell. */
 const characterWidths = { stat: 7.6, rank: 10, points: 11 };
 

@@ -31,7 +31,7 @@ export function DragArea({ children }: PropsWithChildren): ReactNode {
 
   return (
     <DragContext value={dragState}>
-      <GestureDetector gesture={gesture} touchAction="manipulation">
+      <GestureDetector gesture={gesture}>
         <View ref={areaRef} collapsable={false} style={styles.area}>
           {children}
           <Animated.View aria-hidden style={[styles.overlay, positionStyle]}>

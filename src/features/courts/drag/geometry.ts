@@ -12,7 +12,7 @@ export interface Rect {
 
 const edgeHeight = 64;
 /** Points per millisecond. */
-export const maxScrollSpeed = 0.9;
+const maxScrollSpeed = 0.9;
 
 export function containsPoint(rect: Rect, { x, y }: Point, margin = 0): boolean {
   return (
