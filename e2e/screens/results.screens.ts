@@ -24,7 +24,7 @@ test('result entry', async ({ club, openApp }) => {
   await captureScreen(page, 'result-entry-tiebreak');
 
   await page.getByRole('radio', { name: 'Retired' }).click();
-  await page.getByRole('radio', { name: 'You & Marco B.' }).click();
+  await page.getByRole('radio', { name: 'You & Marco' }).click();
   await captureScreen(page, 'result-entry-retired');
 });
 

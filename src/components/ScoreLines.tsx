@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, maxFontScale, spacing } from '@/theme';
+import { getOpposingSide } from '@/utils/scores';
 
 import type { CourtSide } from './CourtDiagram';
 import { Row } from './Row';
@@ -23,10 +24,6 @@ interface ScoreLinesProps {
   topSide?: CourtSide;
 }
 
-function getOpponent(side: CourtSide): CourtSide {
-  return side === 'a' ? 'b' : 'a';
-}
-
 function getRegularSets({ sets, tiebreak }: ScoreLinesProps): readonly SetScore[] {
   return tiebreak ? sets.slice(0, -1) : sets;
 }
@@ -40,7 +37,7 @@ function describeResult(props: ScoreLinesProps): string {
   const { sideAName, sideBName, tiebreak, winner } = props;
   const names = { a: sideAName, b: sideBName };
   const side = winner ?? 'a';
-  const opponent = getOpponent(side);
+  const opponent = getOpposingSide(side);
   const parts = [
     `${names[side]} ${winner ? 'beat' : 'against'} ${names[opponent]}`,
     ...getRegularSets(props).map((set) => `${set[side]}–${set[opponent]}`),
@@ -56,7 +53,7 @@ export function ScoreLines(props: ScoreLinesProps): ReactNode {
 
   return (
     <View accessible role="group" aria-label={describeResult(props)} style={styles.lines}>
-      {[topSide, getOpponent(topSide)].map((side) => (
+      {[topSide, getOpposingSide(topSide)].map((side) => (
         <Row key={side} gap="xs">
           <Text variant="bodySmall" {...getEmphasis(side === winner)} style={styles.name}>
             {side === 'a' ? sideAName : sideBName}
@@ -66,7 +63,7 @@ export function ScoreLines(props: ScoreLinesProps): ReactNode {
               key={index}
               tabular
               align="center"
-              {...getEmphasis(set[side] > set[getOpponent(side)])}
+              {...getEmphasis(set[side] > set[getOpposingSide(side)])}
               style={{ width: setColumnWidth * columnScale }}
             >
               {set[side]}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { EventHeader, PublishedCourt, ResultResponse } from '@/api';
-import { Banner, Button, Pill, Row, Text, TextLink } from '@/components';
+import { Banner, Button, Divider, Pill, Row, Text, TextLink } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useAppSelector } from '@/store/hooks';
 import { selectResultItem, selectVisibleResult } from '@/store/outbox/results';
@@ -44,6 +44,17 @@ export function CourtResult({ event, court }: CourtResultProps): ReactNode {
 
   return (
     <View style={{ gap: spacing.sm }}>
+      {item && (
+        <>
+          <MatchScore {...scoreProps} score={item.command.request} />
+          <Row justify="space-between" wrap>
+            <OutboxStatus item={item} />
+            {action && editLink}
+          </Row>
+          {item.refusalMessage ? <Banner tone="error" message={item.refusalMessage} /> : null}
+        </>
+      )}
+      {item && result && <Divider />}
       {result && (
         <>
           <MatchScore {...scoreProps} score={result} />
@@ -52,16 +63,6 @@ export function CourtResult({ event, court }: CourtResultProps): ReactNode {
             {!item && action && action !== 'enter' && editLink}
           </Row>
           {result.rejectReason ? <Banner tone="warning" message={result.rejectReason} /> : null}
-        </>
-      )}
-      {item && (
-        <>
-          {item.refusalMessage ? <Banner tone="error" message={item.refusalMessage} /> : null}
-          <MatchScore {...scoreProps} score={item.command.request} />
-          <Row justify="space-between" wrap>
-            <OutboxStatus item={item} />
-            {action && editLink}
-          </Row>
         </>
       )}
       {!item && action === 'enter' && (

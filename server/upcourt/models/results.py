@@ -5,7 +5,6 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from upcourt.domain.enums import MatchOutcome, ResultState
 from upcourt.domain.score import SetScore
-from upcourt.domain.totals import compute_win_percentage
 from upcourt.models.base import Base
 from upcourt.models.courts import CourtAssignment
 from upcourt.models.groups import GroupEntity, Membership
@@ -92,13 +91,3 @@ class Standing(Base):
     movement: Mapped[int]
     court_movement: Mapped[int]
     next_court_number: Mapped[int | None]
-
-    member: Mapped[Membership] = relationship(lazy="raise", innerjoin=True)
-
-    @property
-    def display_name(self) -> str:
-        return self.member.display_name
-
-    @property
-    def win_percentage(self) -> float | None:
-        return compute_win_percentage(self.won, self.played)

@@ -37,7 +37,7 @@ class ApproveResultsRequest(Schema):
 
 class ApproveResultsResponse(Schema):
     approved_count: int
-    skipped_count: int = Field(description="Results that were rejected, replaced or cancelled.")
+    skipped_count: int = Field(description="Results that were rejected or replaced.")
 
 
 class UpdateSlotRequest(Schema):

@@ -7,6 +7,8 @@ import { Avatar, IconButton, Row, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { spacing } from '@/theme';
 
+const maxHeadlineLength = 20;
+
 interface ProfileRowProps {
   member: MemberSummary;
   subtitle: string;
@@ -18,7 +20,10 @@ export function ProfileRow({ member, subtitle }: ProfileRowProps): ReactNode {
     <Row gap="md">
       <Avatar id={member.id} name={member.displayName} size={64} />
       <View style={{ flex: 1 }}>
-        <Text role="heading" variant="headline">
+        <Text
+          role="heading"
+          variant={member.displayName.length > maxHeadlineLength ? 'heading' : 'headline'}
+        >
           {member.displayName}
         </Text>
         <Text variant="bodySmall" color="onSurfaceVariant">

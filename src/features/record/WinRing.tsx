@@ -31,7 +31,7 @@ export function WinRing({ percentage }: { percentage: number }): ReactNode {
           />
         )}
       </Svg>
-      <Text variant="title" allowFontScaling={false}>
+      <Text variant={percentage < 100 ? 'title' : 'heading'} allowFontScaling={false}>
         {label}
       </Text>
       <Text variant="caption" color="onSurfaceVariant" allowFontScaling={false}>

@@ -92,3 +92,12 @@ async def test_approved_result_cannot_be_rejected(club, match):
     error = await club.captain.post(path, REJECTION, expected_status=409)
 
     assert error["code"] == "result_decided"
+
+
+async def test_result_of_cancelled_event_cannot_be_approved(club, match):
+    result = await club.submit_result(match.court)
+    await club.captain.post(f"/events/{match.event['id']}/cancel", {"reason": "Rain"})
+
+    error = await club.captain.post(f"/results/{result['id']}/approve", expected_status=409)
+
+    assert error["code"] == "result_decided"

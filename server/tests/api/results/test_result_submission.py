@@ -157,3 +157,11 @@ async def test_another_player_resubmits_after_rejection(club, match):
 
     stored = await match.get_stored_result()
     assert (stored["state"], stored["sets"]) == ("pending", build_sets("3-6"))
+
+
+async def test_cancelled_event_takes_no_result(club, match):
+    await club.captain.post(f"/events/{match.event['id']}/cancel", {"reason": "Rain"})
+
+    error = await club.captain.post("/results", build_result_body(match.court), expected_status=409)
+
+    assert error["code"] == "event_cancelled"

@@ -66,3 +66,11 @@ async def test_sub_cannot_mark_own_slot(match):
     error = await match.players["D"].patch(path, {"countsInStandings": True}, expected_status=403)
 
     assert error["code"] == "captain_required"
+
+
+async def test_clearing_roster_flag_does_not_count_earlier_match(club, match):
+    await club.record_result(match.court)
+
+    await club.captain.patch(f"/members/{match.players['D'].member_id}", {"isSub": False})
+
+    assert (await match.get_standing("D"))["played"] == 0

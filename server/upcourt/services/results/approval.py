@@ -6,7 +6,7 @@ from operator import attrgetter
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import joinedload
 
-from upcourt.domain.enums import EventState, ResultState
+from upcourt.domain.enums import ResultState
 from upcourt.errors import ConflictError, NotFoundError
 from upcourt.models.courts import CourtAssignment
 from upcourt.models.events import Event
@@ -25,7 +25,6 @@ from upcourt.services.results.submission import (
     load_court,
     load_court_results,
 )
-from upcourt.services.schedule.event_checks import check_not_cancelled
 from upcourt.services.schedule.series_status import update_series_status
 
 
@@ -33,7 +32,6 @@ async def approve_result(context: Context, result: Result, captain: Membership) 
     await _lock_result(context, result)
     if result.state is not ResultState.APPROVED:
         _check_pending(result)
-        check_not_cancelled(result.assignment.event)
         await _apply_approvals(context, [result], captain)
     return ResultResponse.model_validate(result)
 
@@ -47,12 +45,7 @@ async def approve_results(
     results = (await context.db.scalars(select_matches().where(is_requested))).unique().all()
     if len(results) < len(result_ids):
         raise NotFoundError
-    pending_results = [
-        result
-        for result in results
-        if result.state is ResultState.PENDING
-        and result.assignment.event.state is not EventState.CANCELLED
-    ]
+    pending_results = [result for result in results if result.state is ResultState.PENDING]
     await _apply_approvals(context, pending_results, captain)
     approved_count = sum(result.state is ResultState.APPROVED for result in results)
     return ApproveResultsResponse(
@@ -84,7 +77,6 @@ async def correct_result(
             return ResultResponse.model_validate(stored)
     if result.state is ResultState.REJECTED:
         raise ConflictError("result_replaced", "This score has changed since you opened it.")
-    check_not_cancelled(result.assignment.event)
 
     correction = build_pending_result(context, result.assignment, captain, request)
     if correction.has_same_score(result):

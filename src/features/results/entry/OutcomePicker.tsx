@@ -1,8 +1,11 @@
 import type { Dispatch, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { ChipGroup, Row, Text } from '@/components';
+import { Button, ButtonRow, ChipGroup, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
+import { spacing } from '@/theme';
 import { getSidePlayers, listPlayerNames, type MatchSides } from '@/utils/matchSides';
+import { getFirstName } from '@/utils/names';
 import { getOpposingSide } from '@/utils/scores';
 
 import type { EntryAction, EntryState } from './entryReducer';
@@ -23,10 +26,6 @@ interface OutcomePickerProps {
 
 export function OutcomePicker({ sides, entry, dispatch }: OutcomePickerProps): ReactNode {
   const { myMemberId } = useGroup();
-  const sideOptions = [entry.topSide, getOpposingSide(entry.topSide)].map((side) => ({
-    value: side,
-    label: listPlayerNames(getSidePlayers(sides, side), myMemberId).join(' & '),
-  }));
   return (
     <>
       <ChipGroup
@@ -36,17 +35,29 @@ export function OutcomePicker({ sides, entry, dispatch }: OutcomePickerProps): R
         onChange={(outcome) => dispatch({ type: 'outcomeSelected', outcome })}
       />
       {entry.outcome !== 'completed' && (
-        <Row wrap>
-          <Text variant="bodySmall" weight="semibold">
+        <View
+          role="radiogroup"
+          aria-label={sideQuestions[entry.outcome]}
+          style={{ gap: spacing.xs }}
+        >
+          <Text variant="caption" weight="semibold" color="onSurfaceVariant">
             {sideQuestions[entry.outcome]}
           </Text>
-          <ChipGroup
-            label={sideQuestions[entry.outcome]}
-            options={sideOptions}
-            value={entry.forfeitingSide}
-            onChange={(side) => dispatch({ type: 'forfeitingSideSelected', side })}
-          />
-        </Row>
+          <ButtonRow>
+            {[entry.topSide, getOpposingSide(entry.topSide)].map((side) => (
+              <Button
+                key={side}
+                label={listPlayerNames(getSidePlayers(sides, side), myMemberId, getFirstName).join(
+                  ' & ',
+                )}
+                variant={side === entry.forfeitingSide ? 'primary' : 'tonal'}
+                selected={side === entry.forfeitingSide}
+                compact
+                onPress={() => dispatch({ type: 'forfeitingSideSelected', side })}
+              />
+            ))}
+          </ButtonRow>
+        </View>
       )}
     </>
   );

@@ -37,7 +37,7 @@ export function ScoreCell({
       style={[styles.cell, isWon && styles.won, isSelected && styles.selected]}
     >
       <Text
-        variant="headline"
+        variant={column.isTiebreak ? 'heading' : 'headline'}
         color={isSelected ? 'onSurface' : unselectedColor}
         tabular
         numberOfLines={1}

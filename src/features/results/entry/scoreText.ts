@@ -21,5 +21,6 @@ export function describeWinner(sets: ScorePair[], sides: MatchSides, myMemberId:
   const players = getSidePlayers(sides, winner);
   const names = listPlayerNames(players, myMemberId, getFirstName).join(' and ');
   const verb = players.length === 1 && players[0]?.id !== myMemberId ? 'wins' : 'win';
-  return `${names} ${verb} ${countSetsWon(sets, winner)}–${countSetsWon(sets, getOpposingSide(winner))}`;
+  const lostSetCount = countSetsWon(sets, getOpposingSide(winner));
+  return `${names} ${verb} ${countSetsWon(sets, winner)}–${lostSetCount}`;
 }
