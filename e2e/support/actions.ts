@@ -25,7 +25,11 @@ export async function setOffline(page: Page, isOffline: boolean) {
 }
 
 /** The app writes its state asynchronously: wait for the write before restarting it. */
-export function waitForStoredText(page: Page, key: 'session' | 'outbox' | 'cache', text: string) {
+export function waitForStoredText(
+  page: Page,
+  key: 'session' | 'outbox' | 'cache' | 'chat',
+  text: string,
+) {
   return expect
     .poll(() => page.evaluate((name) => localStorage.getItem(name), `persist:${key}`))
     .toContain(text);

@@ -10,6 +10,7 @@ from tzlocal import get_localzone_name
 from dev.clock import AdjustableClock
 from dev.fakes import Fakes
 from dev.seed.accounts import create_confirmed_user, read_demo_accounts
+from dev.seed.chat import seed_conversations
 from dev.seed.season import SeasonSimulator
 from dev.settings import build_dev_settings
 from upcourt.domain.enums import AssignRule, PlayType, RsvpAnswer, SeriesFormat, Sport
@@ -62,6 +63,7 @@ async def _seed_demo(context: Context, clock: AdjustableClock) -> None:
         member.is_sub = account.role == "sub"
     await _seed_mixer(padel)
     await _seed_ladder(padel)
+    await seed_conversations(padel)
     await _seed_singles(await _create_group(context, clock, TENNIS_GROUP, users[:6]))
 
     # The demo's past counts as delivered, and all but its last week as read.
