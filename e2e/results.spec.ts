@@ -35,7 +35,7 @@ test('a player resubmits a score that the captain rejected', async ({ club, open
   await pressButton(captainPage, 'Reject score');
   await expect(findText(captainPage, 'All caught up')).toBeVisible();
 
-  const page = await openApp(`${eventPath}/results`, players[0]);
+  const page = await openApp(eventPath, players[0]);
   await expect(findText(page, 'The second set was 6–2')).toBeVisible();
   await pressButton(page, 'Enter score');
   await typeScore(page, '6-3 6-2');

@@ -26,6 +26,10 @@ test('result entry', async ({ club, openApp }) => {
   await page.getByRole('radio', { name: 'Retired' }).click();
   await page.getByRole('radio', { name: 'You & Marco' }).click();
   await captureScreen(page, 'result-entry-retired');
+
+  await page.getByRole('radio', { name: 'Walkover' }).click();
+  await page.getByRole('radio', { name: 'Jonas & Lucía' }).click();
+  await captureScreen(page, 'result-entry-walkover');
 });
 
 test('unsent result', async ({ club, openApp }) => {

@@ -1,5 +1,7 @@
 import { getShortName } from './names';
 
+export const courtSizes = { singles: 2, doubles: 4 } as const;
+
 interface Player {
   id: number;
   displayName: string;

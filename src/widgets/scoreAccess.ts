@@ -1,6 +1,5 @@
 import type { EventHeader, GroupListItem, PublishedCourt } from '@/api';
-
-const courtSizes = { singles: 2, doubles: 4 };
+import { courtSizes } from '@/utils/matchSides';
 
 /** `enter` and `replace` submit a score for approval. `correct` approves it at once. */
 export type ScoreAction = 'enter' | 'replace' | 'correct';

@@ -12,15 +12,17 @@ import { TotalsCard } from './TotalsCard';
 interface RecordOverviewProps {
   record: RecordSummary;
   isOwn: boolean;
+  memberActions: ReactNode;
 }
 
 /** The statistics above the match history. */
-export function RecordOverview({ record, isOwn }: RecordOverviewProps): ReactNode {
+export function RecordOverview({ record, isOwn, memberActions }: RecordOverviewProps): ReactNode {
   const ladder = record.ranks.find(({ ladderWeeks }) => ladderWeeks.length > 0);
   const possessive = isOwn ? 'Your' : `${getFirstName(record.member.displayName)}’s`;
   return (
     <>
       <TotalsCard record={record} />
+      {memberActions}
       {ladder && <LadderChart title={`${possessive} climb`} series={ladder} />}
       <RankList ranks={record.ranks} />
       <PairList title="Best partners" icon="people-outline" pairs={record.bestPartners} />

@@ -70,3 +70,19 @@ test('keeps Settings reachable when the record fails to load', async () => {
   await screen.findByRole('button', { name: 'Retry' });
   expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
 });
+
+test.each([
+  { isActive: true, expectedCount: 1 },
+  { isActive: false, expectedCount: 0 },
+])(
+  'shows $expectedCount Message actions when isActive is $isActive',
+  async ({ isActive, expectedCount }) => {
+    const record = buildRecord({ member: { ...buildRecord().member, id: 3, isActive } });
+    const server = createServerWithGroup().setReply('GET /members/3/record', record);
+
+    await renderApp('/groups/1/members/3', server);
+
+    await screen.findByText('Match history');
+    expect(screen.queryAllByText('Message')).toHaveLength(expectedCount);
+  },
+);

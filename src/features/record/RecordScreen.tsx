@@ -9,6 +9,7 @@ import { useGroup } from '@/hooks/useGroup';
 import { usePagingProps } from '@/hooks/usePagingProps';
 import { createStyles, gutter, spacing } from '@/theme';
 import { MatchCard } from '@/widgets/MatchCard';
+import { MemberActions } from '@/widgets/MemberActions';
 import { QueryContent } from '@/widgets/QueryContent';
 
 import { EmptyRecord } from './EmptyRecord';
@@ -33,16 +34,14 @@ export function RecordScreen({ memberId, header, fallbackProfile }: RecordScreen
   function renderRecord({ pages }: { pages: RecordPage[] }): ReactNode {
     const record = pages[0]?.summary;
     if (!record) return null;
-    const profile = (
-      <>
-        <ProfileRow member={record.member} subtitle={describeMember(record)} />
-      </>
-    );
+    const profile = <ProfileRow member={record.member} subtitle={describeMember(record)} />;
+    const memberActions = record.member.isActive && <MemberActions member={record.member} />;
     if (record.totals.played === 0) {
       return (
         <ScrollScreen header={header} onRefresh={query.refetch}>
           {profile}
           <EmptyRecord isOwn={isOwn} />
+          {memberActions}
         </ScrollScreen>
       );
     }
@@ -60,7 +59,7 @@ export function RecordScreen({ memberId, header, fallbackProfile }: RecordScreen
           ListHeaderComponent={
             <View style={styles.block}>
               {profile}
-              <RecordOverview record={record} isOwn={isOwn} />
+              <RecordOverview record={record} isOwn={isOwn} memberActions={memberActions} />
             </View>
           }
           contentContainerStyle={{ padding: gutter, paddingBottom: gutter + insets.bottom }}
