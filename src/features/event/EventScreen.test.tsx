@@ -1,0 +1,69 @@
+import { buildEventDetail, buildRsvp } from '@dev/testing/builders/events';
+import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
+import { act, screen, userEvent } from '@testing-library/react-native';
+
+async function renderEvent(event, myRole = 'player') {
+  const server = createServerWithGroup({ myRole }).setReply(
+    'GET /events/1',
+    buildEventDetail(event),
+  );
+  await renderApp('/groups/1/events/1', server);
+  await screen.findByText('Riverside Club');
+}
+
+test.each([
+  ['captain', 1],
+  ['player', 0],
+])('shows a %s %i Assign courts buttons', async (myRole, expectedCount) => {
+  await renderEvent({}, myRole);
+
+  expect(screen.queryAllByRole('button', { name: 'Assign courts' })).toHaveLength(expectedCount);
+});
+
+test('closes the answers when the event starts while it is on screen', async () => {
+  await renderEvent({ startsAt: new Date(Date.now() + 30_000).toISOString() });
+  expect(screen.getByRole('radio', { name: 'In' })).toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+  expect(screen.getByText('Answers are closed')).toBeOnTheScreen();
+});
+
+test('shows the reason of a cancelled event in place of its actions', async () => {
+  await renderEvent({ state: 'cancelled', cancelReason: 'Flooded courts' }, 'captain');
+
+  expect(screen.getByText('Flooded courts')).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: 'In' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Assign courts' })).toBeNull();
+});
+
+test('draws the open spots of a partial court', async () => {
+  const players = [{ id: 1, displayName: 'Ana Ruiz' }];
+  const court = { id: 1, courtNumber: 1, sideA: [1], sideB: [], players, result: null };
+
+  await renderEvent({ state: 'assigned', courts: [court] });
+
+  expect(screen.getAllByText('Open spot')).toHaveLength(3);
+});
+
+test('lists the names by answer', async () => {
+  const rsvps = [
+    { answer: 'in' },
+    { answer: 'in' },
+    { answer: 'in', waitlistPosition: 1 },
+    { answer: 'in', isStandby: true },
+    { answer: 'out' },
+  ];
+  const attendees = rsvps.map((rsvp, id) => ({ id, displayName: 'Sam', rsvp: buildRsvp(rsvp) }));
+  await renderEvent({ attendees });
+
+  await userEvent.press(screen.getByRole('button', { name: /No answer/ }));
+
+  const headings = await screen.findAllByText(/ · \d$/);
+  expect(headings.map(({ children }) => children.join(''))).toEqual([
+    'In · 2',
+    'Waitlist · 1',
+    'On standby · 1',
+    'Out · 1',
+  ]);
+});
