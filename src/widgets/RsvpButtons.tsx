@@ -14,7 +14,7 @@ const buttonVariants = {
     out: { in: 'onHeroTranslucent', out: 'onHero' },
   },
   footer: {
-    none: { in: 'primary', out: 'neutral' },
+    none: { in: 'tonal', out: 'neutral' },
     in: { in: 'primary', out: 'neutral' },
     out: { in: 'neutral', out: 'dangerTonal' },
   },

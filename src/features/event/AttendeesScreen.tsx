@@ -60,6 +60,7 @@ export function AttendeesScreen(): ReactNode {
             data={buildAttendeeItems(attendees)}
             keyExtractor={({ attendee }) => String(attendee.id)}
             renderItem={({ item }) => <AttendeeRow {...item} />}
+            maintainVisibleContentPosition={{ disabled: true }}
             refreshControl={refreshControl}
             contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom }}
           />

@@ -4,6 +4,7 @@ import { type ComponentProps, type ReactNode, useState } from 'react';
 import type { EventDetail } from '@/api';
 import { Button, Card, Icon, Row, Text } from '@/components';
 import { useEventMessages } from '@/hooks/useEventMessages';
+import { createStyles, spacing } from '@/theme';
 import { CancelEventSheet } from '@/widgets/CancelEventSheet';
 
 import { type CaptainAction, getNextStep, listCaptainActions } from './captainSteps';
@@ -14,6 +15,7 @@ interface CaptainActionsProps {
 }
 
 export function CaptainActions({ event, currentTime }: CaptainActionsProps): ReactNode {
+  const styles = useStyles();
   const { callSubs, isCallingSubs, remindMembers, isReminding } = useEventMessages(event.id);
   const [isCancelling, setIsCancelling] = useState(false);
   const nextStep = getNextStep(event, currentTime);
@@ -52,20 +54,20 @@ export function CaptainActions({ event, currentTime }: CaptainActionsProps): Rea
     <Card aria-label="Captain’s actions">
       <Row>
         <Icon name="shield-checkmark-outline" size={18} color="primary" />
-        <Text variant="bodySmall" weight="semibold" style={{ flex: 1 }}>
+        <Text variant="bodySmall" weight="semibold" style={styles.hint}>
           {nextStep.hint}
         </Text>
       </Row>
       {nextStep.action && <Button {...buttons[nextStep.action]} />}
-      <Row wrap>
+      <Row wrap style={styles.grid}>
         {otherActions.map((action) => (
           <Button
             key={action}
-            variant="neutral"
+            variant="tonal"
             {...buttons[action]}
             icon={undefined}
             compact
-            style={{ flexGrow: 1, minWidth: '40%' }}
+            style={styles.gridButton}
           />
         ))}
       </Row>
@@ -77,3 +79,9 @@ export function CaptainActions({ event, currentTime }: CaptainActionsProps): Rea
     </Card>
   );
 }
+
+const useStyles = createStyles(() => ({
+  hint: { flex: 1 },
+  grid: { alignItems: 'stretch' },
+  gridButton: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
+}));

@@ -44,7 +44,7 @@ export function RsvpFooter({
         </Row>
       )}
       {isOpen && queueStatus && (
-        <Text variant="bodySmall" weight="medium" color="warning">
+        <Text variant="caption" weight="medium" color="warning" align="center">
           {queueStatus}
         </Text>
       )}

@@ -2,16 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { NextEvent } from '@/api';
-import {
-  Banner,
-  HeroCard,
-  Icon,
-  type IconName,
-  ProgressBar,
-  Row,
-  Text,
-  Touchable,
-} from '@/components';
+import { Banner, HeroCard, Icon, ProgressBar, Row, Text, Touchable } from '@/components';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useGroup } from '@/hooks/useGroup';
 import { useRsvp } from '@/hooks/useRsvp';
@@ -23,18 +14,6 @@ import { describeQueueStatus } from '@/widgets/queueStatus';
 import { RsvpButtons } from '@/widgets/RsvpButtons';
 
 import { describeMatchup, formatHeadline } from './nextEventText';
-
-function DetailLine({ icon, text }: { icon: IconName; text: string }): ReactNode {
-  const styles = useStyles();
-  return (
-    <Row gap="xs">
-      <Icon name={icon} size={16} color="onHero" />
-      <Text variant="bodySmall" color="onHero" style={styles.wrappingText}>
-        {text}
-      </Text>
-    </Row>
-  );
-}
 
 export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
   const styles = useStyles();
@@ -53,7 +32,7 @@ export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
         style={styles.summary}
         onPress={() => router.push(`/groups/${event.groupId}/events/${event.id}`)}
       >
-        <Row gap="xs" justify="space-between">
+        <Row gap="xs">
           <Text variant="display" color="onHero" style={styles.wrappingText}>
             {formatHeadline(event.startsAt, currentTime)}
           </Text>
@@ -62,7 +41,12 @@ export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
         <Text variant="bodySmall" color="onHero">
           {event.seriesName} · week {event.weekNumber} of {event.weekCount}
         </Text>
-        <DetailLine icon="location-outline" text={event.venue.name} />
+        <Row gap="xs">
+          <Icon name="location-outline" size={16} color="onHero" />
+          <Text variant="bodySmall" color="onHero" style={styles.wrappingText}>
+            {event.venue.name}
+          </Text>
+        </Row>
       </Touchable>
       <ProgressBar
         label="Spots taken"
@@ -113,7 +97,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingTop: spacing.xs,
     borderRadius: radii.control,
   },
-  wrappingText: { flexShrink: 1 },
+  wrappingText: { flex: 1 },
   // As tall as the outbox badge, so that its appearance does not move the buttons.
   statusRow: { minHeight: 24, alignContent: 'center', marginTop: -2 },
   panel: {

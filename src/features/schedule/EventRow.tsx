@@ -67,7 +67,7 @@ export const EventRow = memo(function EventRow({ event, phase, isNext }: EventRo
             >
               {event.seriesName}
             </Text>
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            <Text variant="caption" color="onSurfaceVariant" numberOfLines={needsAnswer ? 1 : 2}>
               {event.cancelReason || `${formatEventTime(event.startsAt)} · ${event.venue.name}`}
             </Text>
             {needsAnswer && (

@@ -31,6 +31,8 @@ describe('Schedule', () => {
   test('appends the next page under its month', async () => {
     await renderApp('/groups/1/schedule', createServer([januaryEvent], [februaryEvent]));
 
+    await pressByRole('button', 'Show more');
+
     expect(await screen.findByText('February')).toBeOnTheScreen();
     expect(screen.getAllByTestId('event-row')).toHaveLength(2);
   });

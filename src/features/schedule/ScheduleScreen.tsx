@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactNode, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type EventPage, type EventPeriod, useListEventPagesInfiniteQuery } from '@/api';
 import {
@@ -24,6 +24,8 @@ import { TabHeader } from '@/widgets/TabHeader';
 
 import { EventRow } from './EventRow';
 import { buildScheduleItems } from './scheduleItems';
+
+const minWidthForLinkIcon = 360;
 
 const periodOptions = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -71,6 +73,8 @@ function EventList({ query, pages, period }: EventListProps): ReactNode {
           )}
         </View>
       )}
+      // Otherwise a newly scheduled earlier event would be inserted above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={emptyStates[period]}
       contentContainerStyle={styles.list}
     />
@@ -80,15 +84,16 @@ function EventList({ query, pages, period }: EventListProps): ReactNode {
 export function ScheduleScreen(): ReactNode {
   const styles = useStyles();
   const groupId = useGroup().id;
+  const isNarrow = useWindowDimensions().width < minWidthForLinkIcon;
   const [period, setPeriod] = useState<EventPeriod>('upcoming');
   const query = useListEventPagesInfiniteQuery({ groupId, period });
   return (
     <Screen header={<TabHeader />}>
-      <Row justify="space-between" wrap style={styles.toolbar}>
+      <Row gap="xs" justify="space-between" wrap style={styles.toolbar}>
         <ChipGroup label="Period" options={periodOptions} value={period} onChange={setPeriod} />
         <TextLink
           label="Answer ahead"
-          icon="checkbox-outline"
+          icon={isNarrow ? undefined : 'checkbox-outline'}
           onPress={() => router.push(`/groups/${groupId}/answer-ahead`)}
         />
       </Row>

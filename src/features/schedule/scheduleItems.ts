@@ -2,7 +2,7 @@ import type { EventSummary } from '@/api';
 import { type EventPhase, getEventPhase } from '@/utils/eventPhase';
 import { formatEventMonth } from '@/utils/eventTimes';
 
-export type ScheduleItem =
+type ScheduleItem =
   | { type: 'month'; title: string }
   | { type: 'event'; event: EventSummary; phase: EventPhase; isNext: boolean };
 
