@@ -7,9 +7,20 @@ import type { api } from '@/api';
 
 type ApiState = ReturnType<typeof api.reducer>;
 type QueryEntries = ApiState['queries'];
+type QueryEntry = QueryEntries[string];
 
-/** Android cannot read an entry over 2 MB, and one UTF-16 code unit takes up to 3 bytes. */
-const maxCacheLength = 600_000;
+/** Android cannot read a storage entry over 2 MB. */
+const maxCacheBytes = 1_500_000;
+
+/** The endpoints that offline use needs, from the least to the most important. */
+const offlineEndpointNames = [
+  'getEvent',
+  'getGroupStandings',
+  'listEventPages',
+  'listThreads',
+  'getHome',
+  'listGroups',
+];
 
 /** Each part of the state has its own storage `key`, so that an unreadable part costs no other. */
 export function createPersistedReducer<State>(
@@ -24,18 +35,29 @@ export function createPersistedReducer<State>(
   );
 }
 
-/** Keeps the most recently fetched entries that fit into `maxCacheLength`. */
-export function selectEntriesToPersist(queries: QueryEntries): QueryEntries {
-  const newestFirst = Object.entries(queries).sort(
-    ([, first], [, second]) => (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0),
+function getPriority(entry: QueryEntry): number {
+  return offlineEndpointNames.indexOf(entry?.endpointName ?? '');
+}
+
+/** redux-persist stores each value as a JSON string inside a JSON object. */
+function measureStoredBytes(entry: QueryEntry): number {
+  return new TextEncoder().encode(JSON.stringify(JSON.stringify(entry))).length;
+}
+
+/** Keeps the entries that fit into `maxCacheBytes`, by priority and then newest first. */
+function selectEntriesToPersist(queries: QueryEntries): QueryEntries {
+  const candidates = Object.entries(queries).sort(
+    ([, first], [, second]) =>
+      getPriority(second) - getPriority(first) ||
+      (second?.fulfilledTimeStamp ?? 0) - (first?.fulfilledTimeStamp ?? 0),
   );
   const entries: QueryEntries = {};
-  let remainingLength = maxCacheLength;
-  for (const [cacheKey, entry] of newestFirst) {
+  let remainingBytes = maxCacheBytes;
+  for (const [cacheKey, entry] of candidates) {
     if (entry?.fulfilledTimeStamp === undefined) continue;
-    const { length } = JSON.stringify(entry);
-    if (length > remainingLength) continue;
-    remainingLength -= length;
+    const byteCount = measureStoredBytes(entry);
+    if (byteCount > remainingBytes) continue;
+    remainingBytes -= byteCount;
     // An entry that was restored as `pending` would never be fetched again.
     const { data, fulfilledTimeStamp } = entry;
     entries[cacheKey] = {

@@ -5,6 +5,7 @@ import { watchChat } from './chat/saga';
 import { watchConnectivity } from './connectivitySaga';
 import { watchMemberships } from './membershipSaga';
 import { drainOutbox } from './outbox/saga';
+import { watchPrefetch } from './prefetchSaga';
 import { watchPushRegistration } from './pushSaga';
 import { watchSession } from './sessionSaga';
 import { watchSocket } from './socketSaga';
@@ -17,6 +18,7 @@ export function* runSagas(dependencies: SagaDependencies): SagaIterator {
     fork(watchMemberships, dependencies),
     fork(watchSocket, dependencies),
     fork(watchChat, dependencies),
+    fork(watchPrefetch, dependencies),
     fork(drainOutbox, dependencies),
     fork(watchPushRegistration, dependencies),
   ]);
