@@ -7,8 +7,9 @@ import {
   useDismissReportMutation,
   useRemoveReportedMessageMutation,
 } from '@/api';
-import { Banner, Button, ConfirmSheet, Row, useToast } from '@/components';
+import { Banner, Button, Row, useToast } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
+import { ConfirmRequestSheet } from '@/widgets/ConfirmRequestSheet';
 
 const buttonStyle = { flexGrow: 1 };
 
@@ -17,13 +18,17 @@ export function ReportActions({ report }: { report: ReportResponse }): ReactNode
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [dismissReport, dismissal] = useDismissReportMutation();
-  const [removeMessage, removal] = useRemoveReportedMessageMutation();
+  const [removeMessage] = useRemoveReportedMessageMutation();
 
-  async function sendDecision(request: typeof dismissReport, successText: string): Promise<void> {
-    const { error } = await request({ reportId: report.id });
-    setIsConfirming(false);
+  async function requestDismissal(): Promise<void> {
+    const { error } = await dismissReport({ reportId: report.id });
     if (error) showToast(getErrorMessage(error), { tone: 'error' });
-    else showToast(successText);
+    else showToast('Report dismissed');
+  }
+
+  async function requestRemoval(): Promise<void> {
+    await removeMessage({ reportId: report.id }).unwrap();
+    showToast('The message has been removed');
   }
 
   if (!report.canDecide) {
@@ -36,7 +41,7 @@ export function ReportActions({ report }: { report: ReportResponse }): ReactNode
         variant="neutral"
         loading={dismissal.isLoading}
         style={buttonStyle}
-        onPress={() => sendDecision(dismissReport, 'Report dismissed')}
+        onPress={requestDismissal}
       />
       {report.message ? (
         <Button
@@ -53,14 +58,13 @@ export function ReportActions({ report }: { report: ReportResponse }): ReactNode
           onPress={() => router.push(`/groups/${group.id}/roster`)}
         />
       )}
-      <ConfirmSheet
+      <ConfirmRequestSheet
         visible={isConfirming}
         title="Remove this message?"
         message="It disappears for everyone in the conversation. This can’t be undone."
         confirmLabel="Remove"
         destructive
-        loading={removal.isLoading}
-        onConfirm={() => sendDecision(removeMessage, 'The message has been removed')}
+        onConfirm={requestRemoval}
         onClose={() => setIsConfirming(false)}
       />
     </Row>

@@ -1,0 +1,139 @@
+import {
+  buildMessage,
+  buildMessagePage,
+  buildThread,
+  buildThreadList,
+} from '@dev/testing/builders/chat';
+import { createChatServer } from '@dev/testing/createChatServer';
+import { createTestStore } from '@dev/testing/createTestStore';
+import { FakeServer } from '@dev/testing/FakeServer';
+import { FakeSocketServer } from '@dev/testing/FakeSocketServer';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { commandQueued, selectOutboxItems } from '../outbox/slice';
+import { groupOpened, membershipEnded, signedOut, tokenRejected } from '../session';
+import { loadPage } from './requests';
+import { selectVisibleMessages } from './selectors';
+import { selectHistory } from './slice';
+
+const threadKey = { groupId: 1, threadId: 1 };
+
+async function openGroup(server = createChatServer([buildMessage(1)])) {
+  const socketServer = new FakeSocketServer();
+  const { store } = await createTestStore(server, {
+    services: { openSocket: socketServer.openSocket },
+  });
+  store.dispatch(groupOpened(1));
+  await jest.advanceTimersByTimeAsync(2_000);
+  return { store, server, socketServer };
+}
+
+function listTexts(store) {
+  return selectVisibleMessages(store.getState(), 1, 1).map(({ text }) => text);
+}
+
+function queueMessage(store) {
+  return store.dispatch(commandQueued({ kind: 'message', ...threadKey, text: 'Hello' })).payload;
+}
+
+test('fetches missed messages and removals after a reconnect', async () => {
+  const { store, server, socketServer } = await openGroup();
+  const lastMessage = buildMessage(3);
+  server
+    .setReply('GET /groups/1/threads', buildThreadList([buildThread({ lastMessage })]))
+    .setReply('GET /threads/1/messages', buildMessagePage([lastMessage], { removedIds: [1] }));
+
+  socketServer.dropConnections();
+  await jest.advanceTimersByTimeAsync(2_000);
+
+  expect(server.listRequests('GET /threads/1/messages').at(-1).params).toEqual({
+    afterSequence: 1,
+  });
+  expect(listTexts(store)).toEqual(['Message 3']);
+});
+
+test('hides a message that the server delivers from a blocked sender', async () => {
+  const server = createChatServer().setReply(
+    'GET /groups/1/threads',
+    buildThreadList([buildThread()], [2]),
+  );
+  const { store, socketServer } = await openGroup(server);
+
+  socketServer.sendFrame({ type: 'message:new', groupId: 1, message: buildMessage(1) });
+
+  expect(listTexts(store)).toEqual([]);
+});
+
+test('repeats a message over REST with the same clientId when its ack is lost', async () => {
+  const { store, server, socketServer } = await openGroup();
+  server.setReply('POST /threads/1/messages', buildMessage(2));
+  socketServer.mode = 'silent';
+  const item = queueMessage(store);
+  await jest.advanceTimersByTimeAsync(0);
+
+  socketServer.mode = 'unreachable';
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(socketServer.receivedFrames.at(-1)).toMatchObject({ clientId: item.id });
+  expect(server.listRequests('POST /threads/1/messages')).toMatchObject([
+    { body: { clientId: item.id } },
+  ]);
+});
+
+test('keeps the text and the reason of a message that the socket refuses', async () => {
+  const { store, socketServer } = await openGroup();
+  socketServer.error = { status: 403, message: 'You can’t message this member.' };
+
+  queueMessage(store);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectOutboxItems(store.getState())).toMatchObject([
+    { command: { text: 'Hello' }, refusalMessage: 'You can’t message this member.' },
+  ]);
+});
+
+test('restores the history of a thread that was never opened after a restart', async () => {
+  await openGroup();
+
+  const { store } = await createTestStore(new FakeServer(), { user: null });
+
+  expect(listTexts(store)).toEqual(['Message 1']);
+});
+
+test('stores only the latest of 10,000 messages, with a cursor for the rest', async () => {
+  const text = '🎾'.repeat(2000);
+  await openGroup(
+    createChatServer(
+      Array.from({ length: 10_000 }, (_, index) => buildMessage(index + 1, { text })),
+    ),
+  );
+
+  const { store } = await createTestStore(new FakeServer(), { user: null });
+
+  const { messages, olderCursor } = selectHistory(store.getState(), 1);
+  expect(messages.map(({ sequence }) => sequence)).toEqual([9998, 9999, 10_000]);
+  expect(olderCursor).toBe(9998);
+});
+
+test.each([signedOut(), tokenRejected(), membershipEnded(1)])(
+  'deletes stored messages on $type',
+  async (action) => {
+    const { store } = await openGroup();
+
+    store.dispatch(action);
+    await jest.advanceTimersByTimeAsync(2_000);
+
+    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    expect(JSON.stringify(entries)).not.toContain('Message 1');
+  },
+);
+
+test('drops a page that arrives after sign-out', async () => {
+  const { store } = await openGroup();
+  const request = store.dispatch(loadPage(threadKey, {}));
+
+  store.dispatch(signedOut());
+  await Promise.allSettled([request]);
+
+  expect(listTexts(store)).toEqual([]);
+});
