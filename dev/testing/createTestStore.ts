@@ -21,6 +21,8 @@ beforeEach(() => {
 
 afterEach(async () => {
   for (const store of runningStores.splice(0)) store.sagaTask.cancel();
+  // Stores share the write timers of redux-persist, which never restarts one that was cleared.
+  await jest.advanceTimersByTimeAsync(1_000);
   jest.clearAllTimers();
   await AsyncStorage.clear();
 });
