@@ -1,2 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { StackLayout } from '@/features/navigation/StackLayout';
+import { PushResponseHandler } from '@/features/notifications/PushResponseHandler';
+
 export { ErrorFallback as ErrorBoundary } from '@/components';
-export { StackLayout as default } from '@/features/navigation/StackLayout';
+
+export default function SignedInLayout(): ReactNode {
+  return (
+    <>
+      <StackLayout />
+      <PushResponseHandler />
+    </>
+  );
+}

@@ -9,7 +9,6 @@ export class FakePushClient implements PushClient {
   private token: PushToken | null = { platform: 'ios', token: `fake-${nanoid()}` };
   private tokenListener: (() => void) | null = null;
   private responseListener: ((response: PushResponse) => void) | null = null;
-  private launchResponse: PushResponse | null = null;
 
   constructor(public permission: PushPermission = 'requestable') {}
 
@@ -37,13 +36,11 @@ export class FakePushClient implements PushClient {
 
   addResponseListener(listener: (response: PushResponse) => void): () => void {
     this.responseListener = listener;
-    if (this.launchResponse) listener(this.launchResponse);
-    this.launchResponse = null;
     return () => (this.responseListener = null);
   }
 
   async clearPushes(): Promise<void> {
-    this.launchResponse = null;
+    // Nothing is ever delivered to this client.
   }
 
   changeToken(token: PushToken | null): void {
@@ -51,9 +48,7 @@ export class FakePushClient implements PushClient {
     this.tokenListener?.();
   }
 
-  /** Before the app listens, `response` counts as the one that launched it. */
   emitResponse(response: PushResponse): void {
-    if (this.responseListener) this.responseListener(response);
-    else this.launchResponse = response;
+    this.responseListener?.(response);
   }
 }

@@ -6,14 +6,14 @@ from ipaddress import ip_address
 from fastapi import APIRouter, Depends
 from pydantic import AwareDatetime
 
-from dev.fakes import Fakes
+from dev.fakes import Fakes, SentPush
 from upcourt.api.dependencies import IpAddress
 from upcourt.errors import NotFoundError
 from upcourt.gateways.mail import Email
+from upcourt.jobs.scheduler import INTERVAL_MINUTES_BY_JOB
 from upcourt.schemas.base import Schema
 from upcourt.services.notifications.deliveries import send_due_deliveries
 from upcourt.services.runtime import Runtime
-from upcourt.services.schedule.series_status import finish_ended_series
 
 
 class ClockRequest(Schema):
@@ -34,13 +34,18 @@ def create_dev_router(runtime: Runtime, fakes: Fakes) -> APIRouter:
     async def list_mail() -> dict[str, list[Email]]:
         return {"items": fakes.mail.sent_emails}
 
+    @router.get("/pushes")
+    async def list_pushes() -> dict[str, list[SentPush]]:
+        return {"items": fakes.push.sent_pushes}
+
     @router.post("/clock", status_code=HTTPStatus.NO_CONTENT)
     async def set_clock(body: ClockRequest) -> None:
         fakes.clock.set_current_time(body.current_time)
 
     @router.post("/jobs/run", status_code=HTTPStatus.NO_CONTENT)
     async def run_jobs() -> None:
-        await finish_ended_series(runtime)
+        for run_job in INTERVAL_MINUTES_BY_JOB:
+            await run_job(runtime)
         await send_due_deliveries(runtime)
 
     return router

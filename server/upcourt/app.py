@@ -6,7 +6,7 @@ from fastapi import FastAPI
 from upcourt.api.body_limit import BodyLimitMiddleware
 from upcourt.api.error_handlers import register_error_handlers
 from upcourt.api.router import router
-from upcourt.jobs.scheduler import run_scheduler
+from upcourt.jobs.scheduler import run_background_jobs
 from upcourt.services.runtime import Runtime
 
 API_TITLE = "Upcourt API"
@@ -16,7 +16,7 @@ API_VERSION = "1.0.0"
 def create_app(runtime: Runtime) -> FastAPI:
     @asynccontextmanager
     async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-        with run_scheduler(runtime):
+        async with run_background_jobs(runtime):
             yield
         await runtime.close_connections()
 

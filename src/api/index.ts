@@ -4,6 +4,7 @@ export * from './eventPages';
 export * from './generated';
 export { generatedApi as api } from './generated';
 export { createHttpClient } from './httpClient';
+export * from './notificationPages';
 export { type Cursor, cursorPagingOptions, type Page } from './paging';
 export * from './recordPages';
 export { type ClientFrame, type ServerFrame, SocketClient } from './SocketClient';

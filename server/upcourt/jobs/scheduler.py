@@ -1,21 +1,34 @@
-from collections.abc import Iterator
-from contextlib import contextmanager
-from datetime import UTC
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import UTC, datetime
 
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
-from upcourt.services.notifications.deliveries import send_due_deliveries
+from upcourt.jobs.delivery_workers import run_delivery_workers
+from upcourt.services.accounts.cleanup import delete_expired_account_data
+from upcourt.services.notifications.automatic_messages import queue_automatic_messages
+from upcourt.services.notifications.inbox import delete_old_notifications
 from upcourt.services.runtime import Runtime
 from upcourt.services.schedule.series_status import finish_ended_series
 
+INTERVAL_MINUTES_BY_JOB = {
+    queue_automatic_messages: 15,
+    finish_ended_series: 15,
+    delete_expired_account_data: 60,
+    delete_old_notifications: 60,
+}
 
-@contextmanager
-def run_scheduler(runtime: Runtime) -> Iterator[None]:
+
+@asynccontextmanager
+async def run_background_jobs(runtime: Runtime) -> AsyncIterator[None]:
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
-    scheduler.add_job(send_due_deliveries, "interval", args=[runtime], seconds=1)
-    scheduler.add_job(finish_ended_series, "interval", args=[runtime], minutes=15)
+    # The first run is immediate, which catches up after downtime.
+    start_time = datetime.now(UTC)
+    for job, minutes in INTERVAL_MINUTES_BY_JOB.items():
+        scheduler.add_job(job, "interval", [runtime], minutes=minutes, next_run_time=start_time)
     scheduler.start()
     try:
-        yield
+        async with run_delivery_workers(runtime):
+            yield
     finally:
         scheduler.shutdown()

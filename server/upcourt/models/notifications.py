@@ -17,6 +17,7 @@ class NotificationKind(StrEnum):
     EVENT_CHANGED = "eventChanged"
     EVENT_CANCELLED = "eventCancelled"
     SERIES_CHANGED = "seriesChanged"
+    SERIES_SHORTENED = "seriesShortened"
     COURTS_PUBLISHED = "courtsPublished"
     SPOT_GIVEN = "spotGiven"
     SPOT_LOST = "spotLost"

@@ -7,8 +7,10 @@ from upcourt.models.notifications import Notification
 from upcourt.services.context import Context
 
 
-def is_active_membership_of(user_id: int) -> ColumnElement[bool]:
-    return and_(Membership.user_id == user_id, Membership.removed_at.is_(None))
+def is_addressed_to(user_id: int) -> ColumnElement[bool]:
+    """Excludes the groups that the user is no longer in."""
+    member_ids = select(Membership.id).filter_by(user_id=user_id, removed_at=None)
+    return Notification.member_id.in_(member_ids)
 
 
 async def count_unread_notifications(context: Context, user_id: int) -> int:
@@ -27,5 +29,4 @@ async def mark_notifications_read(context: Context, user_id: int, last_id: int) 
 
 
 def _is_unread_by(user_id: int) -> ColumnElement[bool]:
-    member_ids = select(Membership.id).where(is_active_membership_of(user_id))
-    return and_(Notification.member_id.in_(member_ids), Notification.read_at.is_(None))
+    return and_(is_addressed_to(user_id), Notification.read_at.is_(None))

@@ -1,0 +1,49 @@
+import { findText, pressButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { runJobsBefore, waitForEmail } from '../support/notifications';
+import { captureDataStates, captureScreen } from '../support/screenshots';
+
+const longName = 'Maximiliana Wolfeschlegelsteinhausen-Lee';
+
+test('notifications', async ({ server, openApp }) => {
+  const page = await openApp('/notifications', await server.signInDemoUser('captain'));
+  await expect(findText(page, 'Today')).toBeVisible();
+  await captureDataStates(page, 'notifications', '/notifications');
+});
+
+test('notification settings', async ({ club, openApp }) => {
+  const page = await openApp('/notifications?pushPermission=requestable', club.captain);
+  await expect(findText(page, 'Nothing here yet')).toBeVisible();
+  await captureScreen(page, 'notifications-empty');
+
+  await pressButton(page, 'Notification settings');
+  await page.getByLabel('Last calls').first().click();
+  await captureScreen(page, 'notification-settings');
+
+  await pressButton(page, 'Not now');
+  await captureScreen(page, 'notification-settings-email-only');
+});
+
+test('league emails and their pages', async ({ server, club, page }) => {
+  const [event] = await club.createEvents({ weeks: 1, startsInDays: 6 });
+  await runJobsBefore(server, event, 120);
+  const invite = await waitForEmail(server, club.captain, 'Are you in?');
+  await page.setContent(invite.html);
+  await captureScreen(page, 'email-invite');
+
+  await page.getByRole('link', { name: 'I’m in' }).click();
+  await captureScreen(page, 'page-rsvp');
+  await pressButton(page, 'Yes, I’m in');
+  await captureScreen(page, 'page-rsvp-saved');
+
+  await page.goto(invite.unsubscribe_url);
+  await captureScreen(page, 'page-unsubscribe');
+  await pressButton(page, 'Unsubscribe');
+  await captureScreen(page, 'page-unsubscribed');
+  await page.goto(`${server.url}/rsvp/incomplete`);
+  await captureScreen(page, 'page-link-error');
+
+  await club.publishCourts(event, await club.addPlayers([longName, 'Mei Lin', 'Tom Walsh']));
+  await page.setContent((await waitForEmail(server, club.captain, 'Your court is set')).html);
+  await captureScreen(page, 'email-court');
+});

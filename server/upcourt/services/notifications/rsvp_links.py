@@ -1,0 +1,55 @@
+"""Links with which one member answers one event from an email."""
+
+from dataclasses import dataclass
+
+from sqlalchemy import select
+from sqlalchemy.orm import joinedload
+
+from upcourt.errors import NotFoundError
+from upcourt.models.events import Event
+from upcourt.models.groups import Group, Membership
+from upcourt.schemas.rsvps import RsvpStatus
+from upcourt.services.context import Context
+from upcourt.services.notifications.link_tokens import read_payload, sign_payload
+from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
+from upcourt.services.schedule.event_summaries import load_event_summaries
+from upcourt.settings import Settings
+
+TOKEN_PURPOSE = "rsvp"
+
+
+@dataclass(frozen=True)
+class RsvpLink:
+    member: Membership
+    group: Group
+    event: Event
+
+
+def build_rsvp_url(settings: Settings, member_id: int, event_id: int) -> str:
+    token = sign_payload(settings, TOKEN_PURPOSE, f"{member_id}-{event_id}")
+    return settings.build_public_url(f"/rsvp/{token}")
+
+
+async def resolve_rsvp_link(context: Context, token: str) -> RsvpLink:
+    """Raise an AppError unless `token` names an active member and an event that takes answers."""
+    member_id, event_id = map(int, read_payload(context.settings, TOKEN_PURPOSE, token).split("-"))
+    rows = await context.db.execute(
+        select(Membership, Group, Event)
+        .join(Group, Group.id == Membership.group_id)
+        .join(Event, Event.group_id == Group.id)
+        .where(Membership.id == member_id, Membership.removed_at.is_(None), Event.id == event_id)
+        .options(joinedload(Event.series), joinedload(Event.venue))
+    )
+    row = rows.first()
+    if row is None:
+        raise NotFoundError("You are no longer in this group, or the event was deleted.")
+    link = RsvpLink(*row)
+    check_not_cancelled(link.event)
+    check_not_started(link.event, context.get_current_time())
+    return link
+
+
+async def load_rsvp_status(context: Context, link: RsvpLink) -> RsvpStatus:
+    event_query = select(Event).where(Event.id == link.event.id)
+    [summary] = await load_event_summaries(context, link.member, event_query)
+    return summary.my_rsvp
