@@ -1,4 +1,5 @@
-import { findText, pressButton } from '../support/actions';
+import { fillField, findText, pressButton } from '../support/actions';
+import { createClub } from '../support/club';
 import { expect, test } from '../support/fixtures';
 import { captureDataStates, captureScreen } from '../support/screenshots';
 
@@ -25,4 +26,49 @@ test('group switcher', async ({ server, openApp }) => {
   await pressButton(page, /switch group/);
   await expect(findText(page, 'Oak Hill Tennis')).toBeVisible();
   await captureScreen(page, 'group-switcher');
+});
+
+test('invitation and removal notice', async ({ server, club, openApp }) => {
+  const [player] = await club.addPlayers(['Ben Carter']);
+  const otherClub = await createClub(server, {
+    name: 'Wolverhampton Wednesday Night Racketeers',
+    sport: 'tennis',
+    captainName: 'Maximiliana Featherstonehaugh-Cholmondel',
+  });
+  const emails = [player.session.user.email];
+  await otherClub.captain.post(`${otherClub.path}/invitations`, { emails });
+  const page = await openApp('/groups', player);
+  await expect(findText(page, 'Accept')).toBeVisible();
+  await captureScreen(page, 'groups-invitation');
+
+  await club.captain.delete(`/members/${player.memberId}`);
+  await page.reload();
+  await expect(findText(page, 'You are no longer in this group')).toBeVisible();
+  await captureScreen(page, 'removal-notice');
+});
+
+test('invite link', async ({ server, openApp }) => {
+  const page = await openApp('/join/K7M4QX', await server.createUser('Ana Ruiz'));
+  await expect(findText(page, 'You’re invited')).toBeVisible();
+  await captureScreen(page, 'join');
+
+  await pressButton(page, 'Join group');
+  await expect(findText(page, 'No group found for that code.')).toBeVisible();
+  await captureScreen(page, 'join-invalid');
+
+  await page.goto(`${server.url}/join/K7M4QX`);
+  await captureScreen(page, 'invite-page');
+});
+
+test('manage group', async ({ server, openApp }) => {
+  const page = await openApp('/groups/1/manage', await server.signInDemoUser('captain'));
+  await pressButton(page, 'QR code');
+  await captureScreen(page, 'manage-qr-code');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Get a new code');
+  await captureScreen(page, 'manage-new-code');
+  await pressButton(page, 'Cancel');
+
+  await captureDataStates(page, 'manage', '/groups/1/overview');
 });

@@ -1,0 +1,52 @@
+import { fillField, findText, pressButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { captureDataStates, captureScreen } from '../support/screenshots';
+
+test('roster', async ({ server, openApp }) => {
+  const page = await openApp('/groups/1/roster', await server.signInDemoUser('captain'));
+  await expect(findText(page, 'Ben Carter')).toBeVisible();
+  await captureDataStates(page, 'roster', '/groups/1/members');
+});
+
+test('roster of a player', async ({ server, openApp }) => {
+  const page = await openApp('/groups/1/roster', await server.signInDemoUser('player'));
+  await pressButton(page, /\(you\)/);
+  await captureScreen(page, 'roster-player');
+
+  await pressButton(page, 'Leave group');
+  await captureScreen(page, 'roster-leave');
+});
+
+test('member sheets', async ({ club, openApp }) => {
+  const [player] = await club.addPlayers(['Maximiliana Featherstonehaugh-Cholmondel']);
+  await club.captain.patch(`/members/${player.memberId}`, { isSub: true, rankingPoints: 120 });
+  const page = await openApp(`${club.path}/roster`, club.captain);
+  await pressButton(page, /Maximiliana/);
+  await captureScreen(page, 'roster-member');
+
+  const actions = { points: /Ranking points/, promote: /Make captain/, remove: /Remove from/ };
+  for (const [name, label] of Object.entries(actions)) {
+    await pressButton(page, label);
+    await captureScreen(page, `roster-${name}`);
+    await pressButton(page, 'Close');
+  }
+});
+
+test('invitations', async ({ club, openApp }) => {
+  await club.addPlayers(['Maximiliana Featherstonehaugh-Cholmondel']);
+  const page = await openApp(`${club.path}/roster`, club.captain);
+  await page.getByRole('radio', { name: 'Invited' }).click();
+  await captureScreen(page, 'roster-empty');
+
+  await pressButton(page, 'Invite by email');
+  await fillField(page, 'Email addresses', 'mia@example.com, leopold.vanderbilt@club.example.com');
+  await captureScreen(page, 'invite');
+
+  await pressButton(page, 'Send invitations');
+  await page.getByRole('radio', { name: 'All' }).click();
+  await expect(findText(page, '2 pending invitations')).toBeVisible();
+  await captureScreen(page, 'roster-invited');
+
+  await pressButton(page, /leopold/);
+  await captureScreen(page, 'roster-invitation');
+});
