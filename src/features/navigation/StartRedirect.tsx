@@ -1,18 +1,31 @@
-import { Redirect } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useIsFocused, useRouter } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 
 import { useAppSelector } from '@/store/hooks';
 import { selectPendingInviteCode } from '@/store/inviteLink';
 import { selectLastGroupId, selectUser, selectWasTokenRejected } from '@/store/session';
+import type { RootState } from '@/store/types';
+
+function selectStartPath(state: RootState): string {
+  const user = selectUser(state);
+  const inviteCode = selectPendingInviteCode(state);
+  const lastGroupId = selectLastGroupId(state);
+  if (selectWasTokenRejected(state)) return '/sign-in';
+  if (!user) return '/welcome';
+  if (!user.emailVerified) return '/confirm-email';
+  if (inviteCode) return `/groups/join?code=${inviteCode}`;
+  return lastGroupId === null ? '/groups' : `/groups/${lastGroupId}`;
+}
 
 export function StartRedirect(): ReactNode {
-  const user = useAppSelector(selectUser);
-  const wasTokenRejected = useAppSelector(selectWasTokenRejected);
-  const lastGroupId = useAppSelector(selectLastGroupId);
-  const inviteCode = useAppSelector(selectPendingInviteCode);
-  if (wasTokenRejected) return <Redirect href="/sign-in" withAnchor />;
-  if (!user) return <Redirect href="/welcome" />;
-  if (!user.emailVerified) return <Redirect href="/confirm-email" />;
-  if (inviteCode) return <Redirect href={`/groups/join?code=${inviteCode}`} />;
-  return <Redirect href={lastGroupId === null ? '/groups' : `/groups/${lastGroupId}`} />;
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const startPath = useAppSelector(selectStartPath);
+
+  // <Redirect> misses its focus event when a guard substitutes this route, and never navigates.
+  useEffect(() => {
+    if (isFocused) router.replace(startPath, { withAnchor: startPath === '/sign-in' });
+  }, [router, isFocused, startPath]);
+
+  return null;
 }
