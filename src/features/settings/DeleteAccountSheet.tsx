@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 
-import { getErrorMessage, type GroupToDelete, useDeleteAccountMutation } from '@/api';
-import { Banner, ConfirmSheet, useToast } from '@/components';
+import { type GroupToDelete, useDeleteAccountMutation } from '@/api';
+import { Banner, useToast } from '@/components';
 import { useAppDispatch } from '@/store/hooks';
 import { signedOut } from '@/store/session';
-import { playErrorHaptic } from '@/utils/haptics';
 import { formatCount } from '@/utils/numbers';
+import { ConfirmRequestSheet } from '@/widgets/ConfirmRequestSheet';
 
 interface DeleteAccountSheetProps {
   visible: boolean;
@@ -22,28 +22,22 @@ export function DeleteAccountSheet({
 }: DeleteAccountSheetProps): ReactNode {
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();
+  const [deleteAccount] = useDeleteAccountMutation();
 
   async function confirmDeletion(): Promise<void> {
-    const result = await deleteAccount({ body: { eraseMessages } });
-    if (result.error) {
-      playErrorHaptic();
-      return;
-    }
+    await deleteAccount({ body: { eraseMessages } }).unwrap();
     dispatch(signedOut());
     showToast('Your account is deleted');
   }
 
   return (
-    <ConfirmSheet
+    <ConfirmRequestSheet
       visible={visible}
       title="Delete your account?"
       message="This happens straight away and can’t be undone."
       confirmLabel="Delete for good"
       cancelLabel="Keep my account"
       destructive
-      loading={isLoading}
-      error={error && getErrorMessage(error)}
       onConfirm={confirmDeletion}
       onClose={onClose}
     >
@@ -54,6 +48,6 @@ export function DeleteAccountSheet({
           message={groupsToDelete.map(({ name }) => name).join('\n')}
         />
       )}
-    </ConfirmSheet>
+    </ConfirmRequestSheet>
   );
 }
