@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { getErrorMessage } from '@/api';
-import { Button, useToast } from '@/components';
+import { Button, Text, useToast } from '@/components';
 
 import { useCountdown } from './useCountdown';
 
@@ -16,7 +16,6 @@ export function ResendCodeButton({ onResend }: ResendCodeButtonProps): ReactNode
   const showToast = useToast();
   const { remainingSeconds, restartCountdown } = useCountdown(resendDelaySeconds);
   const [isSending, setIsSending] = useState(false);
-  const isWaiting = remainingSeconds > 0;
 
   async function resendCode(): Promise<void> {
     setIsSending(true);
@@ -30,14 +29,14 @@ export function ResendCodeButton({ onResend }: ResendCodeButtonProps): ReactNode
     setIsSending(false);
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text variant="bodySmall" color="onSurfaceVariant" align="center" tabular>
+        Resend code in {remainingSeconds} s
+      </Text>
+    );
+  }
   return (
-    <Button
-      label={isWaiting ? `Resend code in ${remainingSeconds} s` : 'Resend code'}
-      variant={isWaiting ? 'textNeutral' : 'text'}
-      compact
-      disabled={isWaiting}
-      loading={isSending}
-      onPress={resendCode}
-    />
+    <Button label="Resend code" variant="text" compact loading={isSending} onPress={resendCode} />
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useSignInMutation } from '@/api';
-import { Banner, Button, PasswordField } from '@/components';
+import { Banner, Button, PasswordField, Row, TextLink } from '@/components';
 import { useApiForm } from '@/hooks/useApiForm';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectWasTokenRejected, signedIn } from '@/store/session';
@@ -68,13 +68,10 @@ export function SignInScreen(): ReactNode {
           />
         )}
       </FormField>
+      <Row justify="flex-end">
+        <TextLink label="Forgot your password?" onPress={openPasswordReset} />
+      </Row>
       <SubmitButton form={form} label="Sign in" />
-      <Button
-        label="Forgot your password?"
-        variant="textNeutral"
-        compact
-        onPress={openPasswordReset}
-      />
     </AuthScreen>
   );
 }

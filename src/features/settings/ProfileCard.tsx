@@ -12,7 +12,7 @@ export function ProfileCard({ user }: { user: UserResponse }): ReactNode {
       <Row gap="md">
         <Avatar id={user.id} name={user.displayName} size={56} />
         <View style={styles.text}>
-          <Text variant="title" color="onHero">
+          <Text variant="heading" color="onHero">
             {user.displayName}
           </Text>
           <Text variant="bodySmall" color="onHero">
