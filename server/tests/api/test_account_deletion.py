@@ -3,25 +3,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.accounts import (
-    find_tables_containing,
-    get_group_messages_path,
-    record_access_changes,
-)
-from upcourt.models.invitations import Invitation
-from upcourt.services.context import open_transaction
-
-
-async def insert_invitation(club, email):
-    async with open_transaction(club.api.runtime) as context:
-        context.db.add(
-            Invitation(
-                group_id=club.group_id,
-                email=email,
-                invited_by_id=club.captain.member_id,
-                sent_at=context.get_current_time(),
-            )
-        )
+from tests.support.accounts import find_tables_containing, record_access_changes
+from tests.support.chat import get_group_thread, get_page, send_message
+from tests.support.roster import invite_emails, remove_member
 
 
 async def list_roles(*users):
@@ -40,8 +24,7 @@ async def event_of_deleted_players(club, players):
     result = await club.submit_result(court, "6-2", submitter=players[0])
     await club.captain.post(f"/results/{result['id']}/approve")
     for player in players:
-        await player.post(await get_group_messages_path(club), {"clientId": "1", "text": "Thanks"})
-        await insert_invitation(club, player.email)
+        await send_message(player, await get_group_thread(club), "Thanks")
         await player.delete("/me")
     return event
 
@@ -68,7 +51,7 @@ async def test_no_table_keeps_email_or_name_of_deleted_players(api, players):
 
 async def test_deletion_anonymizes_ended_membership(api, club):
     player = await club.add_player("Ana Ruiz")
-    await club.captain.delete(f"/members/{player.member_id}")
+    await remove_member(club, player)
 
     await player.delete("/me")
 
@@ -85,8 +68,17 @@ async def test_deletion_revokes_tokens(api):
     assert len(access_changes) == 1
 
 
+async def test_deletion_removes_pending_invitation_to_its_address(api, club):
+    user = await api.create_user()
+    await invite_emails(club, [user.email])
+
+    await user.delete("/me")
+
+    assert await find_tables_containing(api, user.email) == []
+
+
 async def test_deletion_of_unconfirmed_account_keeps_invitation_to_its_address(api, club):
-    await insert_invitation(club, "ana@example.com")
+    await invite_emails(club, ["ana@example.com"])
     user = await api.sign_up("ana@example.com")
 
     await user.delete("/me")
@@ -126,18 +118,18 @@ async def test_join_code_does_not_restore_deleted_membership(api, club):
 
 async def test_deletion_keeps_messages_as_former_member(club):
     player = await club.add_player()
-    messages_path = await get_group_messages_path(club)
-    await player.post(messages_path, {"clientId": "1", "text": "See you there"})
+    thread = await get_group_thread(club)
+    await send_message(player, thread, "See you there")
 
     await player.delete("/me")
 
-    [message] = (await club.captain.get(messages_path))["items"]
+    [message] = (await get_page(club.captain, thread))["items"]
     assert (message["sender"]["displayName"], message["text"]) == ("Former member", "See you there")
 
 
 async def test_deletion_erases_messages_on_request(api, club):
     player = await club.add_player()
-    await player.post(await get_group_messages_path(club), {"clientId": "1", "text": "See you"})
+    await send_message(player, await get_group_thread(club), "See you")
 
     await player.delete("/me", {"eraseMessages": True})
 
@@ -146,7 +138,7 @@ async def test_deletion_erases_messages_on_request(api, club):
 
 async def test_deletion_of_last_captain_promotes_longest_standing_active_member(club):
     removed, earlier, later = await club.add_players("CBA")
-    await club.captain.delete(f"/members/{removed.member_id}")
+    await remove_member(club, removed)
 
     await club.captain.delete("/me")
 
@@ -173,7 +165,7 @@ async def test_simultaneous_deletion_of_both_captains_leaves_a_captain(club):
 
 async def test_preview_names_group_without_another_active_account(club):
     player = await club.add_player()
-    await club.captain.delete(f"/members/{player.member_id}")
+    await remove_member(club, player)
 
     preview = await club.captain.get("/me/deletion-preview")
 

@@ -1,11 +1,7 @@
 import pytest
 
-from tests.support.accounts import (
-    WRONG_CODE,
-    find_tables_containing,
-    get_group_messages_path,
-    receive_code,
-)
+from tests.support.accounts import WRONG_CODE, find_tables_containing, receive_code
+from tests.support.chat import get_group_thread, send_message
 
 
 async def post_form(api, path="", **fields):
@@ -84,7 +80,7 @@ async def test_confirmation_deletes_account(api):
 
 async def test_confirmation_erases_messages_on_request(api, club):
     player = await club.add_player()
-    await player.post(await get_group_messages_path(club), {"clientId": "1", "text": "See you"})
+    await send_message(player, await get_group_thread(club), "See you")
 
     await post_form(api, "/confirm", **await request_credentials(api, player), erase_messages="on")
 

@@ -53,8 +53,3 @@ async def find_tables_containing(api, text):
             if any(text in str(value) for row in rows for value in row):
                 table_names.append(table.name)
     return table_names
-
-
-async def get_group_messages_path(club):
-    threads = await club.captain.get(f"/groups/{club.group_id}/threads")
-    return f"/threads/{threads['items'][0]['id']}/messages"
