@@ -1,5 +1,5 @@
 import type { StandingResponse, StandingsSeries } from '@/api';
-import { formatCount, formatOrdinal } from '@/utils/numbers';
+import { formatCount, formatOrdinal, formatWinPercentage } from '@/utils/numbers';
 
 export function describeProgress({ status, latestWeekNumber }: StandingsSeries): string {
   if (status === 'finished') return 'Finished';
@@ -14,12 +14,11 @@ export interface StandingStats {
 }
 
 export function formatStats(standing: StandingResponse): StandingStats {
-  const { winPercentage } = standing;
   return {
     matches: `${standing.won}–${standing.lost}`,
     sets: `${standing.setsWon}–${standing.setsLost}`,
     games: `${standing.gamesWon}–${standing.gamesLost}`,
-    winPercentage: winPercentage === null ? '—' : `${winPercentage.toFixed(1)}%`,
+    winPercentage: formatWinPercentage(standing.winPercentage),
   };
 }
 
