@@ -1,4 +1,5 @@
 import socket
+from dataclasses import replace
 from email import message_from_bytes, policy
 
 import pytest
@@ -38,11 +39,11 @@ def handler():
     return RecordingHandler()
 
 
-async def send_email(port, **overrides):
+async def send_email(port, email=EMAIL, **overrides):
     settings = SmtpSettings(
         smtp_host=HOST, smtp_port=port, mail_from="Upcourt <mail@example.com>", **overrides
     )
-    await SmtpMailGateway(settings).send(EMAIL)
+    await SmtpMailGateway(settings).send(email)
 
 
 @pytest.mark.parametrize("security", ["starttls", "tls", "none"])
@@ -62,6 +63,16 @@ async def test_long_unsubscribe_url_stays_intact(handler, pem_file):
     lines = handler.messages[0].decode().splitlines()
     assert f"List-Unsubscribe: <{EMAIL.unsubscribe_url}>" in lines
     assert "List-Unsubscribe-Post: List-Unsubscribe=One-Click" in lines
+
+
+async def test_encoded_word_in_subject_stays_text(handler, pem_file):
+    email = replace(EMAIL, subject="Cup =?utf-8?q?a=0AX-Extra:_1?=")
+
+    async with run_smtp_server(handler, "starttls", pem_file) as port:
+        await send_email(port, email)
+
+    message = message_from_bytes(handler.messages[0], policy=policy.default)
+    assert message["Subject"] == email.subject
 
 
 async def test_correct_login_is_accepted(handler, pem_file):

@@ -4,6 +4,7 @@ import ssl
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing, suppress
 from email import policy
+from email.header import Header
 from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from typing import Literal
@@ -15,8 +16,8 @@ from upcourt.gateways.errors import PermanentSendError, TemporarySendError
 from upcourt.gateways.mail import Email
 
 MAX_CONNECTIONS = 8
-# The default line length folds a long List-Unsubscribe URL into encoded words, which breaks it.
-MESSAGE_POLICY = policy.SMTP.clone(max_line_length=998)
+# Sends raw headers unchanged. Refolding would break a long List-Unsubscribe URL into encoded words.
+MESSAGE_POLICY = policy.SMTP.clone(refold_source="none")
 
 
 class SmtpSettings(BaseSettings):
@@ -72,19 +73,18 @@ class SmtpMailGateway:
 
 
 def _build_message(email: Email, sender: str) -> EmailMessage:
-    message = EmailMessage(policy.SMTP)
+    message = EmailMessage(MESSAGE_POLICY)
     message.set_content(email.text, cte="quoted-printable")
     message.add_alternative(email.html, subtype="html", cte="quoted-printable")
-    # Set after the bodies, whose encoded lines must stay within the default length.
-    message.policy = MESSAGE_POLICY
     message["From"] = sender
     message["To"] = email.recipient
-    message["Subject"] = email.subject
+    # An assignment would decode any encoded word in users' text, line breaks included.
+    message.set_raw("Subject", Header(email.subject, "utf-8", header_name="Subject").encode())
     message["Date"] = formatdate(usegmt=True)
     message["Message-ID"] = make_msgid(domain=parseaddr(sender)[1].rpartition("@")[2])
     message["Auto-Submitted"] = "auto-generated"
     if email.unsubscribe_url:
-        message["List-Unsubscribe"] = f"<{email.unsubscribe_url}>"
+        message.set_raw("List-Unsubscribe", f"<{email.unsubscribe_url}>")
         message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     return message
 

@@ -21,17 +21,13 @@ export function NotificationSettingsScreen(): ReactNode {
         <Banner message="We can’t notify this phone right now, so reminders will arrive by email." />
       )}
       <QueryContent query={query} skeleton={<ListSkeleton />}>
-        {({ disabledNames }) =>
+        {() =>
           settingSections.map(({ label, settings }) => (
             <Fragment key={label}>
               <SectionLabel>{label}</SectionLabel>
               <ListCard>
                 {settings.map((setting) => (
-                  <SettingSwitch
-                    key={setting.name}
-                    setting={setting}
-                    savedValue={!disabledNames.includes(setting.name)}
-                  />
+                  <SettingSwitch key={setting.name} setting={setting} />
                 ))}
               </ListCard>
             </Fragment>

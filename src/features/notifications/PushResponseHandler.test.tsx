@@ -16,16 +16,19 @@ beforeEach(() => {
   pushClient = new FakePushClient();
 });
 
-test('opens the event of the push that launched the app', async () => {
-  jest.spyOn(pushClient, 'addResponseListener').mockImplementationOnce((listener) => {
-    listener({ data: inviteData, answer: null });
-    return jest.fn();
-  });
+test.each(['/', '/groups/1', '/groups/2'])(
+  'opens the event of a push that launched %s',
+  async (url) => {
+    jest.spyOn(pushClient, 'addResponseListener').mockImplementationOnce((listener) => {
+      listener({ data: inviteData, answer: null });
+      return jest.fn();
+    });
 
-  const app = await renderApp('/', server, { services: { pushClient } });
+    const app = await renderApp(url, server, { services: { pushClient } });
 
-  await waitFor(() => expect(app.getPathname()).toBe('/groups/2/events/7'));
-});
+    await waitFor(() => expect(app.getPathname()).toBe('/groups/2/events/7'));
+  },
+);
 
 test('opens an event of another group than the open one', async () => {
   const app = await renderApp('/groups/1/edit', server, { services: { pushClient } });

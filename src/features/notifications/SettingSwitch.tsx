@@ -2,21 +2,22 @@ import { type ReactNode, useState } from 'react';
 
 import { api, getErrorMessage, useUpdateNotificationSettingMutation } from '@/api';
 import { SwitchRow, useToast } from '@/components';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import type { Setting } from './settingSections';
 
-interface SettingSwitchProps {
-  setting: Setting;
-  savedValue: boolean;
-}
+const selectSettings = api.endpoints.getNotificationSettings.select();
 
 /** Moves at once, and moves back if the change cannot be saved. */
-export function SettingSwitch({ setting, savedValue }: SettingSwitchProps): ReactNode {
+export function SettingSwitch({ setting }: { setting: Setting }): ReactNode {
   const { name, ...rowProps } = setting;
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [updateSetting] = useUpdateNotificationSettingMutation();
+  // As a prop, the saved value would arrive one frame after `pendingValue` is cleared.
+  const savedValue = useAppSelector(
+    (state) => !selectSettings(state).data?.disabledNames.includes(name),
+  );
   const [pendingValue, setPendingValue] = useState<boolean | null>(null);
 
   async function saveValue(isEnabled: boolean): Promise<void> {

@@ -54,7 +54,9 @@ async def load_details(
         .outerjoin(Result, Result.id == model.result_id)
         .outerjoin(SubjectMembership, SubjectMembership.id == model.subject_member_id)
         .options(
-            joinedload(Event.series, innerjoin=False), joinedload(Event.venue, innerjoin=False)
+            joinedload(Event.series, innerjoin=False),
+            joinedload(Event.venue, innerjoin=False),
+            joinedload(Result.submitted_by),
         )
         .where(condition)
         .order_by(model.id.desc())

@@ -33,7 +33,7 @@ KINDS_WITH_RSVP_LINK = (
 
 
 async def compose_email(context: Context, delivery: Delivery) -> Email | None:
-    """Return None if `delivery` is outdated or unwanted."""
+    """Return None if `delivery` is outdated, muted or addressed to an unsubscribed recipient."""
     if delivery.email_code_id is not None:
         return await compose_code_email(context, delivery.email_code_id)
     if delivery.invitation_id is not None:

@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from upcourt.domain.enums import CourtSide
+from upcourt.domain.enums import CourtSide, ResultState
 from upcourt.models.events import Event
 from upcourt.models.notifications import NotificationKind
 from upcourt.models.results import Result
@@ -82,8 +82,8 @@ def _list_result_texts(
     own_score = _format_score(result, details.matchup.side if details.matchup else CourtSide.A)
     return {
         NotificationKind.RESULT_SUBMITTED: (
-            "Result to approve",
-            f"{_format_score(result, CourtSide.A)} was sent for approval.",
+            "Result to approve" if result.state is ResultState.PENDING else "Result entered",
+            f"{result.submitted_by.display_name} entered {_format_score(result, CourtSide.A)}.",
         ),
         NotificationKind.RESULT_APPROVED: ("Result approved", f"The score was {own_score}."),
         NotificationKind.RESULT_REJECTED: (
