@@ -21,6 +21,13 @@ jest.mock(
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
+// The Android build requires its native module at import.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'SystemPicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 // A fixed locale keeps formatted dates the same on every machine.
 jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-GB', regionCode: 'GB' }]),

@@ -7,12 +7,6 @@ import { ServicesContext } from '@/services';
 
 import { DateTimePicker } from './DateTimePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: 'SystemPicker',
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 jest.useFakeTimers();
 
 async function pickDate(label, date) {
