@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import select, update
+from sqlalchemy import select
 
 from upcourt.domain.enums import EventState, ResultState
 from upcourt.errors import ConflictError
@@ -46,15 +46,10 @@ async def cancel_events(
 
 
 async def _reject_pending_results(context: Context, event: Event, captain: Membership) -> None:
-    assignment_ids = select(CourtAssignment.id).where(CourtAssignment.event_id == event.id)
-    await context.db.execute(
-        update(Result)
-        .where(Result.assignment_id.in_(assignment_ids), Result.state == ResultState.PENDING)
-        .values(
-            state=ResultState.REJECTED,
-            reject_reason="The event was cancelled.",
-            decided_by_id=captain.id,
-            decided_at=context.get_current_time(),
-        ),
-        execution_options={"synchronize_session": False},
+    pending_results = await context.db.scalars(
+        select(Result)
+        .join(Result.assignment)
+        .where(CourtAssignment.event_id == event.id, Result.state == ResultState.PENDING)
     )
+    for result in pending_results:
+        result.mark_rejected(captain, context.get_current_time(), "The event was cancelled.")

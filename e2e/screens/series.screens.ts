@@ -1,0 +1,69 @@
+import type { Page } from '@playwright/test';
+
+import { fillField, findText, pressButton } from '../support/actions';
+import { expect, test } from '../support/fixtures';
+import { captureDataStates, captureScreen } from '../support/screenshots';
+
+function scrollToSection(page: Page, name: string) {
+  return page
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView());
+}
+
+test('series list', async ({ club, openApp }) => {
+  await club.createEvents({ name: 'Autumn League', startsInDays: -90 });
+  await club.createEvents({ name: 'Wednesday Evening Intermediate Mixed Cup' });
+  await club.createEvents({
+    name: 'Winter Ladder',
+    format: 'ladder',
+    startsInDays: -25,
+    weeks: 10,
+  });
+  const page = await openApp(`${club.path}/series`, club.captain);
+  await pressButton(page, 'Finish Winter Ladder');
+  await captureScreen(page, 'series-finish');
+  await pressButton(page, 'Keep playing');
+
+  await pressButton(page, 'Edit Winter Ladder');
+  await expect(findText(page, /Answers are kept/)).toBeVisible();
+  await captureScreen(page, 'series-edit');
+  await pressButton(page, 'Back');
+  await captureDataStates(page, 'series', `${club.path}/series`);
+});
+
+test('first series', async ({ club, openApp }) => {
+  const page = await openApp(`${club.path}/series`, club.captain);
+  await expect(findText(page, 'Plan your season once')).toBeVisible();
+  await captureScreen(page, 'series-empty');
+
+  await pressButton(page, 'New series');
+  await pressButton(page, 'Create series');
+  await expect(findText(page, 'Give your series a name.')).toBeVisible();
+  await captureScreen(page, 'series-new-invalid');
+  for (const section of ['When', 'Where', 'Messages']) {
+    await scrollToSection(page, section);
+    await captureScreen(page, `series-new-${section.toLowerCase()}`);
+  }
+
+  await findText(page, 'Round robin').click();
+  await captureScreen(page, 'series-new-formats');
+  await findText(page, 'Ladder').click();
+  await expect(findText(page, 'Ranking')).toBeVisible();
+  await fillField(page, 'Series name', 'Winter Ladder');
+  await page.route(`**${club.path}/series`, () => undefined);
+  await pressButton(page, 'Create series');
+  await captureScreen(page, 'series-saving');
+});
+
+test('change and cancel an event', async ({ club, openApp }) => {
+  const [event] = await club.createEvents({ playType: 'singles', courts: 2 });
+  await club.answerEvent(event, await club.addPlayers(['Ana Ruiz', 'Ben Cole', 'Cy Park']));
+  const page = await openApp(`${club.path}/events/${event.id}`, club.captain);
+  await pressButton(page, 'Cancel event');
+  await captureScreen(page, 'event-cancel');
+  await pressButton(page, 'Keep event');
+
+  await pressButton(page, 'Change event');
+  await pressButton(page, 'Decrease Number of courts');
+  await captureScreen(page, 'event-change');
+});
