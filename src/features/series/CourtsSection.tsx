@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { VenueResponse } from '@/api';
-import { SelectField } from '@/components';
+import { Banner, SelectField } from '@/components';
 import { FormField } from '@/widgets/FormField';
 
 import { CourtCountField } from './CourtCountField';
@@ -14,6 +14,7 @@ export function CourtsSection({
   values,
   venue,
 }: SeriesSectionProps & { venue?: VenueResponse }): ReactNode {
+  const isDecidedByMovement = values.format !== 'roundRobin' && values.assignRule !== 'manual';
   return (
     <FormSection title="Courts" icon="grid-outline">
       <FormField form={form} name="courts">
@@ -22,6 +23,9 @@ export function CourtsSection({
       <FormField form={form} name="assignRule">
         {(field) => <SelectField {...field} label="Assignment rule" options={assignRuleOptions} />}
       </FormField>
+      {isDecidedByMovement && (
+        <Banner message="This rule sets the first week’s courts. After that, results decide who moves up and down." />
+      )}
       <FormField form={form} name="waitlistPolicy">
         {(field) => (
           <SelectField {...field} label="When too many are In" options={waitlistPolicyOptions} />

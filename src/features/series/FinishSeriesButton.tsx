@@ -1,15 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { type SeriesListItem, useFinishSeriesMutation } from '@/api';
-import { Button, ConfirmSheet } from '@/components';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { Button, useToast } from '@/components';
+import { ConfirmRequestSheet } from '@/widgets/ConfirmRequestSheet';
 
 export function FinishSeriesButton({ series }: { series: SeriesListItem }): ReactNode {
   const [finishSeries] = useFinishSeriesMutation();
-  const { openSheet, sheetProps } = useConfirmation(
-    () => finishSeries({ seriesId: series.id }).unwrap(),
-    'Series finished',
-  );
+  const [isConfirming, setIsConfirming] = useState(false);
+  const showToast = useToast();
+
+  async function confirmFinish(): Promise<void> {
+    await finishSeries({ seriesId: series.id }).unwrap();
+    showToast('Series finished');
+  }
 
   return (
     <>
@@ -19,15 +22,17 @@ export function FinishSeriesButton({ series }: { series: SeriesListItem }): Reac
         icon="flag-outline"
         variant="neutral"
         compact
-        onPress={openSheet}
+        onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
-        {...sheetProps}
+      <ConfirmRequestSheet
+        visible={isConfirming}
         title={`Finish ${series.name}?`}
         message="We’ll cancel the weeks still to come and tell the players. Results and standings are kept. This can’t be undone."
         confirmLabel="Finish series"
         cancelLabel="Keep playing"
         destructive
+        onConfirm={confirmFinish}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

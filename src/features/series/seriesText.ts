@@ -1,8 +1,9 @@
 import type { EventDetail, PlayType, SeriesUpdateResponse } from '@/api';
+import { courtSizes } from '@/utils/matchSides';
 import { formatCount } from '@/utils/numbers';
 
 export function countSpots(courtCount: number, playType: PlayType): number {
-  return courtCount * (playType === 'singles' ? 2 : 4);
+  return courtCount * courtSizes[playType];
 }
 
 export function describeSeriesUpdate({

@@ -1,15 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useDeleteVenueMutation, type VenueResponse } from '@/api';
-import { ConfirmSheet, IconButton } from '@/components';
-import { useConfirmation } from '@/hooks/useConfirmation';
+import { IconButton, useToast } from '@/components';
+import { ConfirmRequestSheet } from '@/widgets/ConfirmRequestSheet';
 
 export function DeleteVenueButton({ venue }: { venue: VenueResponse }): ReactNode {
   const [deleteVenue] = useDeleteVenueMutation();
-  const { openSheet, sheetProps } = useConfirmation(
-    () => deleteVenue({ venueId: venue.id }).unwrap(),
-    'Venue deleted',
-  );
+  const [isConfirming, setIsConfirming] = useState(false);
+  const showToast = useToast();
+
+  async function confirmDeletion(): Promise<void> {
+    await deleteVenue({ venueId: venue.id }).unwrap();
+    showToast('Venue deleted');
+  }
 
   return (
     <>
@@ -17,15 +20,17 @@ export function DeleteVenueButton({ venue }: { venue: VenueResponse }): ReactNod
         icon="trash-outline"
         label={`Delete ${venue.name}`}
         color="onSurfaceVariant"
-        onPress={openSheet}
+        onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
-        {...sheetProps}
+      <ConfirmRequestSheet
+        visible={isConfirming}
         title={`Delete ${venue.name}?`}
         message="You won’t be able to choose it for a series or an event."
         confirmLabel="Delete venue"
         cancelLabel="Keep venue"
         destructive
+        onConfirm={confirmDeletion}
+        onClose={() => setIsConfirming(false)}
       />
     </>
   );

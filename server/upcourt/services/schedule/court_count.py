@@ -5,9 +5,31 @@ from collections.abc import Collection, Sequence
 from sqlalchemy import delete, func, insert, select
 
 from upcourt.domain.waitlist import Lineup
+from upcourt.errors import InvalidFieldError
 from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event
+from upcourt.models.notifications import NotificationKind
 from upcourt.services.context import Context
+from upcourt.services.courts.spots import fill_open_slots
+from upcourt.services.notifications.queue import notify_members
+
+
+async def resize_event(
+    context: Context,
+    event: Event,
+    court_count: int,
+    previous_lineup: Lineup,
+    locked_court_numbers: Collection[int],
+) -> None:
+    """Set the court count of an event whose courts may be published."""
+    if max(locked_court_numbers, default=0) > court_count:
+        message = f"Court {max(locked_court_numbers)} has a score, so it can’t be dropped."
+        raise InvalidFieldError("courtCount", message)
+    previous_slots = await _load_slots(context, event)
+    await set_court_count(context, [event], court_count)
+    if event.published_at and event.is_open(context.get_current_time()):
+        await _free_slots_over_capacity(context, event, previous_lineup, locked_court_numbers)
+        await _refill_slots(context, event, previous_slots)
 
 
 async def set_court_count(context: Context, events: Sequence[Event], court_count: int) -> None:
@@ -38,7 +60,7 @@ async def set_court_count(context: Context, events: Sequence[Event], court_count
         await context.db.execute(insert(CourtAssignment), missing_rows)
 
 
-async def free_slots_over_capacity(
+async def _free_slots_over_capacity(
     context: Context, event: Event, previous_lineup: Lineup, locked_court_numbers: Collection[int]
 ) -> None:
     """Free the slots of the players last in the queue, for those whose court was deleted.
@@ -64,3 +86,20 @@ async def free_slots_over_capacity(
             CourtSlot.event_id == event.id, CourtSlot.member_id.in_(surplus_ids)
         )
     )
+
+
+async def _refill_slots(
+    context: Context, event: Event, previous_slots: dict[int, CourtSlot]
+) -> None:
+    """Fill the open slots. A player who only changes court keeps the flags of their old slot."""
+    moved_ids = previous_slots.keys() & await fill_open_slots(context, event)
+    slots = await _load_slots(context, event)
+    for member_id in moved_ids:
+        slots[member_id].is_sub = previous_slots[member_id].is_sub
+        slots[member_id].counts_in_standings = previous_slots[member_id].counts_in_standings
+    await notify_members(context, NotificationKind.COURTS_PUBLISHED, moved_ids, event_id=event.id)
+
+
+async def _load_slots(context: Context, event: Event) -> dict[int, CourtSlot]:
+    slots = await context.db.scalars(select(CourtSlot).where(CourtSlot.event_id == event.id))
+    return {slot.member_id: slot for slot in slots}

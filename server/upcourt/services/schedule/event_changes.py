@@ -1,12 +1,10 @@
 """Changing the date, time, venue or court count of one event."""
 
-from collections.abc import Collection
-from datetime import datetime, timedelta
+from datetime import datetime
 from zoneinfo import ZoneInfo
 
 from upcourt.domain.enums import EventState, ResultState
 from upcourt.domain.recurrence import convert_to_utc
-from upcourt.domain.waitlist import Lineup
 from upcourt.errors import InvalidFieldError
 from upcourt.models.events import Event
 from upcourt.models.notifications import NotificationKind
@@ -16,12 +14,11 @@ from upcourt.services.courts.assignments import load_result_states, update_event
 from upcourt.services.courts.spots import fill_open_slots
 from upcourt.services.groups.venues import check_venue_has_courts
 from upcourt.services.locks import lock_series_and_event
-from upcourt.services.notifications.queue import notify_members
 from upcourt.services.results.standings_cache import rebuild_standings
 from upcourt.services.schedule.change_notifications import notify_respondents, notify_spot_changes
-from upcourt.services.schedule.court_count import free_slots_over_capacity, set_court_count
+from upcourt.services.schedule.court_count import resize_event
 from upcourt.services.schedule.event_checks import check_not_cancelled
-from upcourt.services.schedule.lineups import load_lineup
+from upcourt.services.schedule.lineups import get_subs_open_time, load_lineup
 from upcourt.services.schedule.series_status import update_series_status
 
 
@@ -44,13 +41,14 @@ async def change_event(context: Context, event: Event, request: ChangeEventReque
         _check_move(context, event, starts_at, has_result=bool(result_states))
         _move_event(context, event, starts_at)
     if request.court_count != event.court_count:
-        await _resize_event(context, event, request.court_count, previous_lineup, result_states)
+        await resize_event(context, event, request.court_count, previous_lineup, result_states)
 
     current_time = context.get_current_time()
     if has_new_time_or_venue and current_time < event.ends_at:
         await notify_respondents(context, NotificationKind.EVENT_CHANGED, [event])
     if current_time < event.starts_at:
-        await _reallocate_spots(context, event, previous_lineup)
+        await fill_open_slots(context, event)
+        await notify_spot_changes(context, [event], {event.id: previous_lineup})
     if ResultState.APPROVED in result_states.values():
         await update_event_state(context, event)
         await rebuild_standings(context, event.series)
@@ -69,9 +67,9 @@ def _check_move(context: Context, event: Event, starts_at: datetime, *, has_resu
 
 def _move_event(context: Context, event: Event, starts_at: datetime) -> None:
     # Once spots are open to subs they stay open, so that a later date takes no sub's spot away.
-    last_call_at = event.starts_at - timedelta(hours=event.series.last_call_hours_before)
-    if last_call_at <= context.get_current_time():
-        event.subs_opened_at = min(last_call_at, event.subs_opened_at or last_call_at)
+    subs_open_at = get_subs_open_time(event)
+    if subs_open_at <= context.get_current_time():
+        event.subs_opened_at = subs_open_at
 
     time_zone = ZoneInfo(event.series.time_zone)
     if starts_at.astimezone(time_zone).date() != event.starts_at.astimezone(time_zone).date():
@@ -86,24 +84,3 @@ def _reset_automatic_messages(event: Event) -> None:
     event.last_call_sent_at = None
     if event.state is EventState.INVITING:
         event.state = EventState.SCHEDULED
-
-
-async def _resize_event(
-    context: Context,
-    event: Event,
-    court_count: int,
-    previous_lineup: Lineup,
-    locked_court_numbers: Collection[int],
-) -> None:
-    if max(locked_court_numbers, default=0) > court_count:
-        message = f"Court {max(locked_court_numbers)} has a score, so it can’t be dropped."
-        raise InvalidFieldError("courtCount", message)
-    await set_court_count(context, [event], court_count)
-    if event.published_at and context.get_current_time() < event.starts_at:
-        await free_slots_over_capacity(context, event, previous_lineup, locked_court_numbers)
-
-
-async def _reallocate_spots(context: Context, event: Event, previous_lineup: Lineup) -> None:
-    moved_ids = set(await fill_open_slots(context, event)) & set(previous_lineup.playing)
-    await notify_members(context, NotificationKind.COURTS_PUBLISHED, moved_ids, event_id=event.id)
-    await notify_spot_changes(context, [event], {event.id: previous_lineup})

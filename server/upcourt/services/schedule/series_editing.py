@@ -35,7 +35,7 @@ async def update_series(
 ) -> SeriesUpdateResponse:
     events = await _lock_series_and_events(context, series)
     await _check_request(context, series, request)
-    previous_lineups = await load_lineups(context, _filter_future_events(context, events))
+    previous_lineups = await load_lineups(context, _filter_open_events(context, events))
     if request.play_type is not series.play_type:
         await _delete_drafts(context, events)
     for field_name, value in request.model_dump(by_alias=False, exclude={"weekday"}).items():
@@ -44,7 +44,7 @@ async def update_series(
     updated_events = await update_weeks(context, series, events)
     cancelled_events = await cancel_surplus_weeks(context, series, events)
     added_count = await add_missing_weeks(context, series, events)
-    await notify_spot_changes(context, _filter_future_events(context, events), previous_lineups)
+    await notify_spot_changes(context, _filter_open_events(context, events), previous_lineups)
     await update_series_status(context, series)
     await rebuild_standings(context, series)
     context.mark_group_changed(series.group_id)
@@ -59,18 +59,18 @@ async def update_series(
 async def finish_series(context: Context, series: Series) -> SeriesResponse:
     """Finish `series`, and cancel its future events that have no pending or approved result."""
     events = await _lock_series_and_events(context, series)
-    future_events = _filter_future_events(context, events)
+    open_events = _filter_open_events(context, events)
     scored_event_ids = set(
         await context.db.scalars(
             select(CourtAssignment.event_id)
             .join(Result)
             .where(
-                CourtAssignment.event_id.in_([event.id for event in future_events]),
+                CourtAssignment.event_id.in_([event.id for event in open_events]),
                 Result.state != ResultState.REJECTED,
             )
         )
     )
-    unplayed_events = [event for event in future_events if event.id not in scored_event_ids]
+    unplayed_events = [event for event in open_events if event.id not in scored_event_ids]
     await cancel_events(
         context, unplayed_events, "The series finished early", NotificationKind.EVENT_CANCELLED
     )
@@ -109,10 +109,6 @@ async def _delete_drafts(context: Context, events: Sequence[Event]) -> None:
             await delete_draft(context, event)
 
 
-def _filter_future_events(context: Context, events: Sequence[Event]) -> list[Event]:
+def _filter_open_events(context: Context, events: Sequence[Event]) -> list[Event]:
     current_time = context.get_current_time()
-    return [
-        event
-        for event in events
-        if event.state is not EventState.CANCELLED and event.starts_at > current_time
-    ]
+    return [event for event in events if event.is_open(current_time)]
