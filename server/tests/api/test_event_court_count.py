@@ -121,3 +121,19 @@ async def test_answers_during_court_count_change_fill_every_slot(club):
     )
 
     assert [len(names) for names in await list_court_names(club, event)] == [2, 2]
+
+
+async def test_sub_of_dropped_court_still_counts_in_standings(club):
+    event, players, _ = await publish_singles(club, 2, "AB")
+    sub = await club.add_player("S", is_sub=True)
+    await club.answer_event(event, [sub])
+    _, court = (await get_event(club, event))["courts"]
+    slot_path = f"/assignments/{court['id']}/slots/{sub.member_id}"
+    await club.captain.patch(slot_path, {"countsInStandings": True})
+    await club.answer_event(event, [players["B"]], "out")
+
+    await change_event(club, event, courtCount=1)
+
+    [court] = (await get_event(club, event))["courts"]
+    counts = {player["displayName"]: player["countsInStandings"] for player in court["players"]}
+    assert counts == {"A": True, "S": True}
