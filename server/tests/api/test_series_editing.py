@@ -98,7 +98,7 @@ async def test_shortening_notifies_each_member_once(club):
     await edit_series(club, first_event, weeks=1)
 
     expected_notifications = [(club.captain.member_id, second_event["id"])]
-    assert await list_notified(club, "eventCancelled") == expected_notifications
+    assert await list_notified(club, "seriesShortened") == expected_notifications
 
 
 async def test_lengthening_restores_and_adds_weeks(club):

@@ -72,7 +72,7 @@ async def finish_series(context: Context, series: Series) -> SeriesResponse:
     )
     unplayed_events = [event for event in open_events if event.id not in scored_event_ids]
     await cancel_events(
-        context, unplayed_events, "The series finished early", NotificationKind.EVENT_CANCELLED
+        context, unplayed_events, "The series finished early", NotificationKind.SERIES_SHORTENED
     )
     series.is_finished_by_captain = True
     await update_series_status(context, series)

@@ -72,7 +72,7 @@ async def cancel_surplus_weeks(
         if event.week_number > series.weeks and _is_editable(event, current_time)
     ]
     await cancel_events(
-        context, surplus_events, "The series was shortened", NotificationKind.EVENT_CANCELLED
+        context, surplus_events, "The series was shortened", NotificationKind.SERIES_SHORTENED
     )
     return surplus_events
 
