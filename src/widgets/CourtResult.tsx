@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { EventHeader, PublishedCourt, ResultResponse } from '@/api';
-import { Banner, Button, Divider, Pill, Row, Text, TextLink } from '@/components';
+import { Banner, Button, Divider, Pill, Row, TextLink } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useAppSelector } from '@/store/hooks';
 import { selectResultItem, selectVisibleResult } from '@/store/outbox/results';

@@ -1,4 +1,5 @@
-from tests.support.results import build_correction_body
+from tests.support.results import build_correction_body, list_notified_member_ids
+from upcourt.models.notifications import NotificationKind
 
 
 async def correct_result(club, result, score, expected_status=200):
@@ -53,3 +54,10 @@ async def test_invalid_correction_keeps_approved_result(club, match):
     await correct_result(club, result, "6-6", expected_status=422)
 
     assert await match.get_stored_result() == result
+
+
+async def test_correction_notifies_players(club, match):
+    await correct_result(club, await club.record_result(match.court, "6-3"), "3-6")
+
+    notified_ids = await list_notified_member_ids(club, NotificationKind.RESULT_CORRECTED)
+    assert notified_ids == [player.member_id for player in match.players.values()]

@@ -84,7 +84,7 @@ async def correct_result(
     result.mark_rejected(captain, context.get_current_time(), "Corrected by a captain.")
     context.db.add(correction)
     await context.db.flush()
-    await _apply_approvals(context, [correction], captain)
+    await _apply_approvals(context, [correction], captain, NotificationKind.RESULT_CORRECTED)
     return ResultResponse.model_validate(correction)
 
 
@@ -111,12 +111,15 @@ async def _lock_result_events(context: Context, result_filter: ColumnElement[boo
 
 
 async def _apply_approvals(
-    context: Context, results: Sequence[Result], captain: Membership
+    context: Context,
+    results: Sequence[Result],
+    captain: Membership,
+    notification_kind: NotificationKind = NotificationKind.RESULT_APPROVED,
 ) -> None:
     """The caller holds the locks of the series and events of `results`."""
     for result in results:
         result.mark_approved(captain, context.get_current_time())
-        await _notify_players(context, NotificationKind.RESULT_APPROVED, result, captain)
+        await _notify_players(context, notification_kind, result, captain)
     events = {result.assignment.event for result in results}
     for event in events:
         await update_event_state(context, event)
