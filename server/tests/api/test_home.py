@@ -140,7 +140,7 @@ async def test_standing_follows_an_approved_result(club, player, court):
 
 async def test_last_match_is_the_latest_approved_one(club, events, player, court):
     await club.record_result(court)
-    [later_court] = await club.publish_courts(events[1], [player, club.captain])
+    later_court, _ = await club.publish_courts(events[1], [player, club.captain])
     await club.record_result(later_court)
 
     assert (await get_home(club, player))["lastMatch"]["event"]["weekNumber"] == 2

@@ -1,6 +1,6 @@
 """Everything that the Home screen shows, in one reply."""
 
-from sqlalchemy import and_, exists, or_, select
+from sqlalchemy import exists, or_, select
 
 from upcourt.domain.enums import EventState, RsvpAnswer, SeriesStatus
 from upcourt.models.events import Event, Rsvp
@@ -35,13 +35,13 @@ async def get_home(context: Context, member: Membership) -> HomeResponse:
 async def _find_next_event(context: Context, member: Membership) -> NextEvent | None:
     """An event in progress remains the next event only for the members who are In."""
     current_time = context.get_current_time()
-    is_attending = and_(Event.ends_at > current_time, Rsvp.answer == RsvpAnswer.IN)
     query = (
         select(Event)
         .where(
             Event.group_id == member.group_id,
             Event.state.not_in([EventState.CANCELLED, EventState.PLAYED]),
-            or_(Event.starts_at > current_time, is_attending),
+            Event.ends_at > current_time,
+            or_(Event.starts_at > current_time, Rsvp.answer == RsvpAnswer.IN),
         )
         .order_by(Event.starts_at, Event.id)
         .limit(1)
