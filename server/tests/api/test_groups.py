@@ -1,5 +1,6 @@
 import re
 
+from tests.support.chat import get_group_thread, send_message
 from tests.support.roster import insert_members, invite_emails, remove_member
 
 
@@ -37,6 +38,14 @@ async def test_list_groups_shows_next_event_in_series_time_zone(club):
     groups = await club.captain.get("/groups")
 
     assert groups["items"][0]["nextEventStartsAt"] == "2027-01-12T19:00:00+01:00"
+
+
+async def test_list_groups_counts_unread_messages(club):
+    await send_message(await club.add_player(), await get_group_thread(club))
+
+    groups = await club.captain.get("/groups")
+
+    assert groups["items"][0]["unreadCount"] == 1
 
 
 async def test_join_group_ignores_case_and_spaces(api, club):

@@ -27,7 +27,9 @@ test('shows the empty state after the only invitation is declined', async () => 
 
 test('shows why an invitation could not be accepted', async () => {
   const message = 'A group can have up to 500 members.';
-  const server = createServerWithInvitation().setError('POST /invitations/5/accept', 409, { message });
+  const server = createServerWithInvitation().setError('POST /invitations/5/accept', 409, {
+    message,
+  });
   await renderApp('/groups', server);
 
   await userEvent.press(await screen.findByRole('button', { name: 'Accept' }));

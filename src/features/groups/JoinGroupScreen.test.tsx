@@ -1,6 +1,7 @@
 import { buildGroup } from '@dev/testing/builders/groups';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 async function submitCode(code) {
   await userEvent.paste(screen.getByLabelText('Invite code'), code);
@@ -28,6 +29,20 @@ test('an invite link fills in the code', async () => {
   await renderApp('/join/k7m4qx', createServerWithGroup());
 
   expect(await screen.findByLabelText('Invite code')).toHaveDisplayValue('K7M4QX');
+});
+
+test('joining through a link while the app is open leaves only the group in the history', async () => {
+  await renderApp(
+    '/groups/1/edit',
+    createServerWithGroup().setReply('POST /groups/join', buildGroup()),
+  );
+  await screen.findByLabelText('Group name');
+  await act(() => router.navigate('/join/K7M4QX'));
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Join group' }));
+
+  expect(await screen.findByLabelText('Riverside Padel, switch group')).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('going back from an invite link leads to Groups', async () => {

@@ -41,7 +41,7 @@ export function EmptyRoster({ filter, searchText }: EmptyRosterProps): ReactNode
     <EmptyState
       icon="mail-outline"
       title="No pending invitations"
-      message="People you invite are listed here until they join."
+      message="Players you invite by email are listed here until they join the group."
       action={{
         label: 'Invite by email',
         onPress: () => router.push(`/groups/${group.id}/invite`),

@@ -4,7 +4,10 @@ import { screen, userEvent } from '@testing-library/react-native';
 const inviteRoute = 'POST /groups/1/invitations';
 
 async function submitEmails(text) {
-  const server = createServerWithGroup().setReply(inviteRoute, { invitedCount: 2, skippedCount: 1 });
+  const server = createServerWithGroup().setReply(inviteRoute, {
+    invitedCount: 2,
+    skippedCount: 1,
+  });
   await renderApp('/groups/1/invite', server);
   await userEvent.paste(await screen.findByLabelText('Email addresses'), text);
   await userEvent.press(screen.getByRole('button', { name: 'Send invitations' }));

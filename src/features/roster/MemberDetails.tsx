@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { RosterMember } from '@/api';
-import { Avatar, ListCard, ListRow, Row, Text } from '@/components';
+import { Avatar, ListCard, ListRow, Pill, Row, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { createStyles, spacing } from '@/theme';
 import { formatDateWithYear } from '@/utils/dates';
+import { roleLabels } from '@/utils/labels';
 
 import { MemberPills } from './MemberPills';
 import { SubSwitchRow } from './SubSwitchRow';
@@ -41,6 +42,7 @@ export function MemberDetails({ member, onAction, onClose }: MemberDetailsProps)
             </Text>
           )}
           <Row wrap>
+            {member.role === 'player' && <Pill label={roleLabels.player} />}
             <MemberPills member={member} />
             <Text variant="caption" color="onSurfaceVariant">
               Joined {formatDateWithYear(member.joinedAt)}

@@ -59,7 +59,10 @@ test('resets the sub switch when saving fails', async () => {
 
 test('shows why the last captain cannot leave', async () => {
   const message = 'A group needs a captain.';
-  await renderApp('/groups/1/roster', createServer().setError('DELETE /members/1', 409, { message }));
+  await renderApp(
+    '/groups/1/roster',
+    createServer().setError('DELETE /members/1', 409, { message }),
+  );
 
   await pressTexts('Ana Ruiz (you)', 'Leave group', 'Leave');
 

@@ -4,7 +4,12 @@ import { buildRosterRows, getRowKey } from './rosterRows';
 
 const roster = {
   items: [
-    buildRosterMember({ id: 1, displayName: 'Ana Ruiz', role: 'captain', email: 'ar@club.example' }),
+    buildRosterMember({
+      id: 1,
+      displayName: 'Ana Ruiz',
+      role: 'captain',
+      email: 'ar@club.example',
+    }),
     buildRosterMember({ id: 2, displayName: 'Lucía Ferrer', isSub: true }),
   ],
   invitations: [{ id: 1, email: 'mia@club.example', sentAt: '2027-01-08T10:00:00Z' }],

@@ -4,6 +4,7 @@ from upcourt.gateways.mail import Email
 from upcourt.models.invitations import Invitation
 from upcourt.services.context import Context
 from upcourt.services.groups.groups import build_invite_url
+from upcourt.services.notifications.subscriptions import build_unsubscribe_url
 from upcourt.services.templating import render_email
 
 
@@ -22,4 +23,5 @@ async def compose_invitation_email(context: Context, invitation_id: int) -> Emai
         inviter_name=inviter_name,
         group=group,
         invite_url=build_invite_url(context, group),
+        unsubscribe_url=build_unsubscribe_url(context.settings, invitation.email),
     )
