@@ -1,4 +1,4 @@
-import { fillField, findText, pressButton } from '../support/actions';
+import { findText, pressButton } from '../support/actions';
 import { createClub } from '../support/club';
 import { expect, test } from '../support/fixtures';
 import { captureDataStates, captureScreen } from '../support/screenshots';

@@ -1,9 +1,10 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useEffect } from 'react';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback } from 'react';
 
 import { codeLength } from '@/components';
 import { useAppDispatch } from '@/store/hooks';
 import { inviteLinkOpened } from '@/store/inviteLink';
+import { resetHistory } from '@/utils/navigation';
 
 function sanitizeCode(linkedCode: string): string {
   return linkedCode
@@ -17,9 +18,13 @@ export function InviteLinkRedirect(): ReactNode {
   const dispatch = useAppDispatch();
   const { code } = useLocalSearchParams<{ code: string }>();
 
-  useEffect(() => {
-    dispatch(inviteLinkOpened(sanitizeCode(code)));
-  }, [dispatch, code]);
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(inviteLinkOpened(sanitizeCode(code)));
+      // A plain redirect would mount a second copy of the app's stack above the open one.
+      resetHistory('/');
+    }, [dispatch, code]),
+  );
 
-  return <Redirect href="/" />;
+  return null;
 }
