@@ -37,7 +37,10 @@ function selectHistoriesToPersist({ histories, openGroupId }: ChatState): ChatSt
 export const chatPersistOptions: Partial<PersistConfig<ChatState>> = {
   whitelist: ['histories'],
   transforms: [
-    createTransform((_histories, _key, state: ChatState) => selectHistoriesToPersist(state)),
+    // Without its own whitelist, a transform also rewrites redux-persist's `_persist` key.
+    createTransform((_histories, _key, state: ChatState) => selectHistoriesToPersist(state), null, {
+      whitelist: ['histories'],
+    }),
   ],
   throttle: 250,
 };
