@@ -68,7 +68,7 @@ function ThreadList({ onRefresh }: { onRefresh: () => unknown }): ReactNode {
         <EmptyState
           icon="chatbubbles-outline"
           title="No direct messages yet"
-          message="Find a partner, arrange a lift or set up a friendly."
+          message="Find a partner or arrange a lift."
           action={newMessageAction}
         />
       }

@@ -50,7 +50,7 @@ export function MessageBubble({
   );
 
   return (
-    <View style={[styles.container, startsRun && styles.runStart]}>
+    <View style={styles.container}>
       {startsDay && <Pill label={formatDayHeading(sentAt)} style={styles.day} />}
       <View style={[styles.row, isMine && styles.myRow]}>
         {sender && (
@@ -97,7 +97,6 @@ export function MessageBubble({
 
 const useStyles = createStyles(({ colors }) => ({
   container: { paddingHorizontal: gutter, paddingTop: 2 },
-  runStart: { paddingTop: spacing.sm },
   day: { alignSelf: 'center', marginTop: spacing.xs, marginBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
   myRow: { justifyContent: 'flex-end' },
@@ -124,7 +123,7 @@ const useStyles = createStyles(({ colors }) => ({
   otherContinuation: { borderTopLeftRadius: spacing.xs },
   pressed: { opacity: 0.75 },
   link: { textDecorationLine: 'underline' },
-  status: { paddingTop: spacing.xs },
+  status: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
   indented: { paddingLeft: avatarSize + spacing.sm },
   time: { paddingHorizontal: spacing.xs },
 }));

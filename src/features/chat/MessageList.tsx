@@ -3,7 +3,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Spinner } from '@/components';
-import { createStyles, minTouchTarget, spacing } from '@/theme';
+import { createStyles, minTouchTarget } from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import type { Bubble } from './bubbles';
@@ -25,6 +25,8 @@ export function MessageList({ bubbles, showsSenders, loader, ref }: MessageListP
   const styles = useStyles();
   const [selection, setSelection] = useState<MessageSelection | null>(null);
   const { hasOlderPage, isLoading, loadMore } = loader;
+  // The oldest bubble's headings depend on the page before it. Losing them would shift the list.
+  const listedBubbles = hasOlderPage && bubbles.length > 1 ? bubbles.slice(1) : bubbles;
 
   function openOptions(bubble: Bubble): void {
     playSelectionHaptic();
@@ -32,32 +34,29 @@ export function MessageList({ bubbles, showsSenders, loader, ref }: MessageListP
   }
 
   // The button covers a failed request, and a start that was reached during another request.
-  const olderPageControl = (
-    <View style={styles.olderPage}>
-      {isLoading ? (
-        <Spinner />
-      ) : (
-        <Button label="Show earlier messages" variant="text" compact onPress={loadMore} />
-      )}
-    </View>
+  const olderPageControl = isLoading ? (
+    <Spinner />
+  ) : (
+    <Button label="Show earlier messages" variant="text" compact onPress={loadMore} />
   );
 
   return (
     <>
       <FlashList
         ref={ref}
-        data={bubbles}
+        data={listedBubbles}
         keyExtractor={({ key }) => key}
         renderItem={({ item }) => (
           <MessageBubble bubble={item} showsSenders={showsSenders} onOpenOptions={openOptions} />
         )}
-        ListHeaderComponent={hasOlderPage ? olderPageControl : null}
+        ListHeaderComponent={
+          <View style={styles.olderPage}>{hasOlderPage && olderPageControl}</View>
+        }
         onStartReached={hasOlderPage ? loadMore : undefined}
         onStartReachedThreshold={1}
         maintainVisibleContentPosition={scrollAnchoring}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
-        contentContainerStyle={styles.content}
       />
       {selection && <MessageOptions {...selection} onChange={setSelection} />}
     </>
@@ -65,6 +64,5 @@ export function MessageList({ bubbles, showsSenders, loader, ref }: MessageListP
 }
 
 const useStyles = createStyles(() => ({
-  content: { paddingBottom: spacing.md },
   olderPage: { minHeight: minTouchTarget, justifyContent: 'center' },
 }));
