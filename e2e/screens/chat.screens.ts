@@ -1,0 +1,98 @@
+import { fillField, findText, pressButton, setOffline } from '../support/actions';
+import { getGroupThread, longPressMessage, postMessage, sendFromComposer } from '../support/chat';
+import { expect, test } from '../support/fixtures';
+import { captureDataStates, captureScreen } from '../support/screenshots';
+
+const longName = 'Maximiliana Wolfeschlegelsteinhausen-Roy';
+
+test('chat tab', async ({ server, openApp }) => {
+  const captain = await server.signInDemoUser('captain');
+  const [{ id }] = (await captain.get('/groups')).items;
+  const page = await openApp(`/groups/${id}/threads/new`, captain);
+  await expect(findText(page, 'Ben Carter')).toBeVisible();
+  await captureScreen(page, 'chat-new-message');
+
+  await page.goto(`/groups/${id}/chat`);
+  await expect(findText(page, 'Jonas Keller')).toBeVisible();
+  await captureDataStates(page, 'chat', `/groups/${id}/threads`);
+});
+
+test('thread', async ({ club, openApp }) => {
+  const [marco, max] = await club.addPlayers(['Marco Bianchi', longName]);
+  const thread = await getGroupThread(club);
+  const page = await openApp(`${club.path}/chat`, club.captain);
+  await expect(findText(page, 'No direct messages yet')).toBeVisible();
+  await captureScreen(page, 'chat-empty');
+  await pressButton(page, /Say hello/);
+  await expect(findText(page, 'No messages yet')).toBeVisible();
+  await captureScreen(page, 'thread-empty');
+
+  await postMessage(marco, thread, 'Great match! That last game went on forever.');
+  await postMessage(marco, thread, 'Rematch next week?');
+  await postMessage(club.captain, thread, 'Court 1, here we come');
+  await postMessage(max, thread, 'Photos: https://example.com/albums/riverside-winter-ladder-2027');
+  await expect(findText(page, longName)).toBeVisible();
+  await setOffline(page, true);
+  await sendFromComposer(page, 'I’ll bring three new tubes');
+  await captureScreen(page, 'thread-pending');
+  await setOffline(page, false);
+  await fillField(page, 'Message', 'A long story. '.repeat(150));
+  await captureScreen(page, 'thread-too-long');
+  await fillField(page, 'Message', '');
+
+  await pressButton(page, 'Conversation options');
+  await captureScreen(page, 'thread-options');
+  await pressButton(page, 'Close');
+  await longPressMessage(page, 'Rematch next week?');
+  await captureScreen(page, 'message-options');
+  await pressButton(page, 'Report');
+  await pressButton(page, 'Send report');
+  await captureScreen(page, 'message-report');
+  await pressButton(page, 'Close');
+  await longPressMessage(page, 'Rematch next week?');
+  await pressButton(page, 'Block sender');
+  await captureScreen(page, 'message-block');
+});
+
+test('direct thread', async ({ club, openApp }) => {
+  const [max] = await club.addPlayers([longName]);
+  const thread = await max.put(`/members/${club.captain.memberId}/thread`);
+  await postMessage(max, thread, 'Do you need a lift?');
+  await max.put(`/members/${club.captain.memberId}/block`);
+  const page = await openApp(`${club.path}/threads/${thread.id}`, club.captain);
+  await sendFromComposer(page, 'Yes please');
+  await expect(findText(page, 'Not sent')).toBeVisible();
+  await captureScreen(page, 'thread-not-sent');
+});
+
+test('reports', async ({ club, openApp }) => {
+  const [marco, max] = await club.addPlayers(['Marco Bianchi', longName]);
+  const page = await openApp(`${club.path}/reports`, club.captain);
+  await expect(findText(page, 'Nothing to review')).toBeVisible();
+  await captureScreen(page, 'reports-empty');
+
+  const message = await postMessage(max, await getGroupThread(club), 'Rackets at half price!');
+  await max.post(`/members/${marco.memberId}/reports`, { reason: 'Harassment: shouted at me' });
+  await marco.post(`/messages/${message.id}/reports`, { reason: 'Spam' });
+  await expect(findText(page, 'Spam')).toBeVisible();
+  await captureScreen(page, 'reports');
+  await pressButton(page, 'Remove message');
+  await captureScreen(page, 'reports-remove');
+  await pressButton(page, 'Remove');
+  await page.getByRole('radio', { name: 'Closed' }).click();
+  await expect(findText(page, 'Message removed')).toBeVisible();
+  await captureDataStates(page, 'reports-closed', `${club.path}/reports`);
+});
+
+test('blocked users', async ({ club, openApp }) => {
+  const page = await openApp('/settings/blocked', club.captain);
+  await expect(findText(page, 'You haven’t blocked anyone')).toBeVisible();
+  await captureScreen(page, 'blocked-users-empty');
+
+  for (const { memberId } of await club.addPlayers(['Marco Bianchi', longName])) {
+    await club.captain.put(`/members/${memberId}/block`);
+  }
+  await page.reload();
+  await expect(findText(page, 'Marco Bianchi')).toBeVisible();
+  await captureScreen(page, 'blocked-users');
+});
