@@ -56,6 +56,13 @@ async def change_event(context: Context, event: Event, request: ChangeEventReque
     context.mark_group_changed(event.group_id)
 
 
+def keep_spots_open_to_subs(event: Event, current_time: datetime) -> None:
+    """Call before the last call of `event` moves, so that a later one takes no sub's spot away."""
+    subs_open_at = get_subs_open_time(event)
+    if subs_open_at <= current_time:
+        event.subs_opened_at = subs_open_at
+
+
 def _check_move(context: Context, event: Event, starts_at: datetime, *, has_result: bool) -> None:
     if has_result:
         raise InvalidFieldError("date", "This event has a score, so it can’t be moved.")
@@ -66,11 +73,7 @@ def _check_move(context: Context, event: Event, starts_at: datetime, *, has_resu
 
 
 def _move_event(context: Context, event: Event, starts_at: datetime) -> None:
-    # Once spots are open to subs they stay open, so that a later date takes no sub's spot away.
-    subs_open_at = get_subs_open_time(event)
-    if subs_open_at <= context.get_current_time():
-        event.subs_opened_at = subs_open_at
-
+    keep_spots_open_to_subs(event, context.get_current_time())
     time_zone = ZoneInfo(event.series.time_zone)
     if starts_at.astimezone(time_zone).date() != event.starts_at.astimezone(time_zone).date():
         _reset_automatic_messages(event)
