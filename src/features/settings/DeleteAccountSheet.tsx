@@ -23,6 +23,9 @@ export function DeleteAccountSheet({
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const [deleteAccount] = useDeleteAccountMutation();
+  const messagesOutcome = eraseMessages
+    ? 'Your messages will be erased too.'
+    : 'Your messages will stay, from “Former member”.';
 
   async function confirmDeletion(): Promise<void> {
     await deleteAccount({ body: { eraseMessages } }).unwrap();
@@ -34,7 +37,7 @@ export function DeleteAccountSheet({
     <ConfirmRequestSheet
       visible={visible}
       title="Delete your account?"
-      message="This happens straight away and can’t be undone."
+      message={`This happens straight away and can’t be undone. ${messagesOutcome}`}
       confirmLabel="Delete for good"
       cancelLabel="Keep my account"
       destructive
