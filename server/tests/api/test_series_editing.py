@@ -198,3 +198,23 @@ async def test_fewer_courts_notify_member_who_loses_spot(club):
     await edit_series(club, event, courts=1)
 
     assert await list_notified(club, "spotLost") == [(players[2].member_id, event["id"])]
+
+
+async def test_later_last_call_keeps_spot_of_placed_sub(club, fakes):
+    event = await club.create_event(lastCallHoursBefore=24)
+    sub = await club.add_player(is_sub=True)
+    await club.answer_event(event, [sub])
+    fakes.clock.set_current_time(datetime(2027, 1, 11, 20, tzinfo=UTC))
+
+    await edit_series(club, event, lastCallHoursBefore=6)
+
+    assert (await sub.get(f"/events/{event['id']}"))["myRsvp"]["isStandby"] is False
+
+
+async def test_edit_that_moves_event_onto_published_one_is_refused(club):
+    event = await club.create_event(firstDate="2027-01-19")
+    await club.publish_courts(event, [club.captain])
+
+    error = await edit_series(club, event, firstDate="2027-01-12", expected_status=422)
+
+    assert error["message"].startswith("Week 2 would clash with week 1")

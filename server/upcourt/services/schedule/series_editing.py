@@ -20,6 +20,7 @@ from upcourt.services.locks import lock_series
 from upcourt.services.results.standings_cache import rebuild_standings
 from upcourt.services.schedule.change_notifications import notify_spot_changes
 from upcourt.services.schedule.event_cancellation import cancel_events
+from upcourt.services.schedule.event_changes import keep_spots_open_to_subs
 from upcourt.services.schedule.lineups import load_lineups
 from upcourt.services.schedule.series import has_published_courts
 from upcourt.services.schedule.series_status import update_series_status
@@ -38,6 +39,8 @@ async def update_series(
     previous_lineups = await load_lineups(context, _filter_open_events(context, events))
     if request.play_type is not series.play_type:
         await _delete_drafts(context, events)
+    for event in events:
+        keep_spots_open_to_subs(event, context.get_current_time())
     for field_name, value in request.model_dump(by_alias=False, exclude={"weekday"}).items():
         setattr(series, field_name, value)
 

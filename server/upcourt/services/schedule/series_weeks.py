@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from datetime import datetime, timedelta
+from itertools import product
 
 from sqlalchemy import insert
 
@@ -93,6 +94,7 @@ async def update_weeks(context: Context, series: Series, events: Sequence[Event]
                 rescheduled_events.append(event)
             if event.court_count != plan.court_count:
                 resized_events.append(event)
+    _check_start_times_differ(rescheduled_events, events)
     await set_court_count(context, resized_events, series.courts)
     await notify_respondents(context, NotificationKind.SERIES_CHANGED, rescheduled_events)
     return {*rescheduled_events, *resized_events}
@@ -134,3 +136,15 @@ def _reschedule_event(event: Event, plan: WeekPlan, current_time: datetime) -> N
     event.starts_at = plan.starts_at
     event.ends_at = plan.ends_at
     event.venue_id = plan.venue_id
+
+
+def _check_start_times_differ(rescheduled_events: Sequence[Event], events: Sequence[Event]) -> None:
+    """A rescheduled event must not land on one that the edit skipped."""
+    for event, other in product(rescheduled_events, events):
+        is_other_event = other is not event and other.state is not EventState.CANCELLED
+        if is_other_event and other.starts_at == event.starts_at:
+            message = (
+                f"Week {event.week_number} would clash with week {other.week_number}, "
+                "which this edit can’t move. Change that event first."
+            )
+            raise InvalidFieldError("firstDate", message)
