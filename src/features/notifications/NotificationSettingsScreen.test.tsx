@@ -17,6 +17,12 @@ function renderSettings(pushClient = new FakePushClient()) {
   return renderApp('/settings/notifications', server, { services: { pushClient } });
 }
 
+/** Testing Library recognizes only the iOS switch. Android's has the prop `on`. */
+function getSwitchValue(label: string) {
+  const { value, on } = screen.getByLabelText(label).props;
+  return value ?? on;
+}
+
 test('saves a toggle', async () => {
   server.setHandler('PUT /me/notification-settings/chat', ({ body }) => {
     const disabledNames = body.isEnabled ? [] : ['chat'];
@@ -24,21 +30,21 @@ test('saves a toggle', async () => {
   });
   await renderSettings();
 
-  await fireEvent(await screen.findByRole('switch', { name: 'Chat' }), 'valueChange', true);
+  await fireEvent(await screen.findByLabelText('Chat'), 'valueChange', true);
 
   expect(server.listRequests('PUT /me/notification-settings/chat')).toMatchObject([
     { body: { isEnabled: true } },
   ]);
-  expect(screen.getByRole('switch', { name: 'Chat' })).toBeChecked();
+  expect(getSwitchValue('Chat')).toBe(true);
 });
 
 test('moves a toggle back and says why when saving fails', async () => {
   await renderSettings();
 
-  await fireEvent(await screen.findByRole('switch', { name: 'Chat' }), 'valueChange', true);
+  await fireEvent(await screen.findByLabelText('Chat'), 'valueChange', true);
 
   await screen.findByText(/We can’t reach Upcourt/);
-  expect(screen.getByRole('switch', { name: 'Chat' })).not.toBeChecked();
+  expect(getSwitchValue('Chat')).toBe(false);
 });
 
 test('registers the device after the user turns notifications on', async () => {

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useServices } from '@/services';
@@ -11,6 +11,8 @@ import { getNotificationRoute, notificationTargetSchema } from './routes';
 export function PushResponseHandler(): null {
   const { pushClient } = useServices();
   const dispatch = useAppDispatch();
+  // The imported `router` throws in the effects of the first render, when a launch tap arrives.
+  const router = useRouter();
 
   useEffect(
     () =>
@@ -21,7 +23,7 @@ export function PushResponseHandler(): null {
         if (answer && eventId) dispatch(commandQueued({ kind: 'rsvp', eventId, answer }));
         router.push(getNotificationRoute(target));
       }),
-    [dispatch, pushClient],
+    [dispatch, pushClient, router],
   );
 
   return null;

@@ -6,7 +6,7 @@ import { selectIsOffline } from '@/store/connectivity';
 import { useAppSelector } from '@/store/hooks';
 
 /**
- * Marks `notifications` (newest first) as read. Returns the ids that were unread at any time since
+ * Marks `notifications` as read. Returns the ids that were unread at any time since
  * the screen opened, so that they stay highlighted while the user looks at them.
  */
 export function useMarkRead(notifications: NotificationResponse[]): ReadonlySet<number> {
@@ -18,9 +18,9 @@ export function useMarkRead(notifications: NotificationResponse[]): ReadonlySet<
   const unreadIds = notifications.filter(({ isRead }) => !isRead).map(({ id }) => id);
   if (unreadIds.some((id) => !newIds.has(id))) setNewIds(new Set([...newIds, ...unreadIds]));
 
-  const [lastId] = unreadIds;
+  const lastId = unreadIds.length > 0 ? Math.max(...unreadIds) : null;
   useEffect(() => {
-    if (lastId === undefined || !isFocused || isOffline) return;
+    if (lastId === null || !isFocused || isOffline) return;
     void markRead({ markNotificationsReadRequest: { lastId } });
   }, [lastId, isFocused, isOffline, markRead]);
 

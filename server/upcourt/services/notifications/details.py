@@ -59,7 +59,7 @@ async def load_details(
             joinedload(Result.submitted_by),
         )
         .where(condition)
-        .order_by(model.id.desc())
+        .order_by(model.created_at.desc(), model.id.desc())
     )
     rows = result_set.all()
     slot_keys = {

@@ -2,7 +2,8 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, tuple_
+from sqlalchemy.orm import aliased
 
 from upcourt.models.notifications import Notification
 from upcourt.schemas.notifications import NotificationEvent, NotificationPage, NotificationResponse
@@ -17,16 +18,23 @@ PAGE_SIZE = 20
 RETENTION_PERIOD = timedelta(days=90)
 DELETE_BATCH_SIZE = 1000
 
+CursorRow = aliased(Notification)
+
 
 async def list_notifications(
     context: Context, user_id: int, cursor: int | None
 ) -> NotificationPage:
-    id_query = select(Notification.id).where(is_addressed_to(user_id))
-    if cursor is not None:
-        id_query = id_query.where(Notification.id < cursor)
-    notification_ids = list(
-        await context.db.scalars(id_query.order_by(Notification.id.desc()).limit(PAGE_SIZE + 1))
+    id_query = (
+        select(Notification.id)
+        .where(is_addressed_to(user_id))
+        .order_by(Notification.created_at.desc(), Notification.id.desc())
     )
+    if cursor is not None:
+        id_query = id_query.join(CursorRow, CursorRow.id == cursor).where(
+            tuple_(Notification.created_at, Notification.id)
+            < tuple_(CursorRow.created_at, CursorRow.id)
+        )
+    notification_ids = list(await context.db.scalars(id_query.limit(PAGE_SIZE + 1)))
     page_ids = notification_ids[:PAGE_SIZE]
     details_by_row = await load_details(context, Notification, Notification.id.in_(page_ids))
     return NotificationPage(
