@@ -61,6 +61,7 @@ async def _seed_demo(context: Context, clock: AdjustableClock) -> None:
     padel = await _create_group(context, clock, PADEL_GROUP, users)
     for account, member in zip(demo.accounts, padel.members.values(), strict=True):
         member.is_sub = account.role == "sub"
+        member.ranking_points = 100 if account.role == "player" else 0
     await _seed_mixer(padel)
     await _seed_ladder(padel)
     await seed_conversations(padel)

@@ -25,7 +25,10 @@ from upcourt.services.schedule.rsvps import store_answer
 from upcourt.services.schedule.series import create_series
 
 SET_SCORES = [(6, 1), (6, 2), (6, 3), (6, 3), (6, 4), (6, 4), (7, 5), (7, 6)]
+# The side that wins each set. The last one wins the match.
 SET_WINNER_SEQUENCES = ["aa", "aa", "bb", "bb", "aba", "baa", "bab", "abb"]
+# The captain wins in every other week, and so climbs the ladder.
+CAPTAIN_DEFEAT_WEEK = 2
 
 
 @dataclass(frozen=True)
@@ -77,18 +80,26 @@ class SeasonSimulator:
 
         self.clock.set_current_time(event.ends_at)
         for court in courts:
-            result = await self._submit_score(court)
+            result = await self._submit_score(court, self._choose_set_winners(event, court))
             if is_approved:
                 await approve_result(self.context, result, self.captain)
         self.clock.set_current_time(current_time)
 
-    async def _submit_score(self, court: DraftCourt) -> Result:
+    def _choose_set_winners(self, event: Event, court: DraftCourt) -> str:
+        sequences = SET_WINNER_SEQUENCES
+        if self.captain.id in court.side_a + court.side_b:
+            captain_side, other_side = ("a", "b") if self.captain.id in court.side_a else ("b", "a")
+            winner = other_side if event.week_number == CAPTAIN_DEFEAT_WEEK else captain_side
+            sequences = [sequence for sequence in sequences if sequence.endswith(winner)]
+        return self.rng.choice(sequences)
+
+    async def _submit_score(self, court: DraftCourt, set_winners: str) -> Result:
         user_ids = {member.id: user_id for user_id, member in self.members.items()}
         request = SubmitResultRequest(
             assignment_id=court.id,
             side_a=court.side_a,
             side_b=court.side_b,
-            sets=[self._generate_set(winner) for winner in self.rng.choice(SET_WINNER_SEQUENCES)],
+            sets=[self._generate_set(winner) for winner in set_winners],
             client_id="demo",
         )
         submitted = await submit_result(self.context, user_ids[court.side_b[0]], request)

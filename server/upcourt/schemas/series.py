@@ -89,7 +89,7 @@ class CreateSeriesRequest(SeriesRequest):
     time_zone: Annotated[str, AfterValidator(check_time_zone)]
 
 
-class SeriesSummary(Schema):
+class SeriesResponse(Schema):
     id: int
     group_id: int
     name: str
@@ -97,9 +97,6 @@ class SeriesSummary(Schema):
     play_type: PlayType
     weeks: int
     status: SeriesStatus
-
-
-class SeriesResponse(SeriesSummary):
     venue_id: int
     first_date: date
     weekday: int

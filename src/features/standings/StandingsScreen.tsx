@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 
-import { useGetGroupStandingsQuery } from '@/api';
+import { api, useGetGroupStandingsQuery } from '@/api';
 import { EmptyState, ListSkeleton, Screen, ScrollScreen, Skeleton } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { radii } from '@/theme';
@@ -39,19 +39,25 @@ function NoSeriesState(): ReactNode {
   );
 }
 
+/** Undefined for the default series, whose table is prefetched without a `seriesId`. */
+function useRequestedSeriesId(groupId: number): number | undefined {
+  const seriesId = Number(useLocalSearchParams().seriesId) || undefined;
+  const { data } = api.endpoints.getGroupStandings.useQueryState({ groupId });
+  return seriesId === data?.series[0]?.id ? undefined : seriesId;
+}
+
+function selectSeries(seriesId: number): void {
+  router.setParams({ seriesId });
+}
+
 export function StandingsScreen(): ReactNode {
   const group = useGroup();
-  const [seriesId, setSeriesId] = useState<number>();
+  const seriesId = useRequestedSeriesId(group.id);
   const query = useGetGroupStandingsQuery({ groupId: group.id, seriesId });
   // `data` outlasts a change of `seriesId`, so the picker stays while a table loads or fails.
   const allSeries = query.data?.series ?? [];
   const [defaultSeries] = allSeries;
   const selectedSeries = allSeries.find((series) => series.id === seriesId) ?? defaultSeries;
-
-  function selectSeries(id: number): void {
-    // The default series is cached without a `seriesId`, and that entry also works offline.
-    setSeriesId(id === defaultSeries?.id ? undefined : id);
-  }
 
   return (
     <Screen header={<TabHeader />}>
