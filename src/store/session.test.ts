@@ -6,7 +6,7 @@ import { FakeServer, HttpError } from '@dev/testing/FakeServer';
 import { api } from '@/api';
 
 import { networkChanged } from './connectivity';
-import { selectToken, selectUser, signedIn, signedOut } from './session';
+import { selectToken, selectTokensToRevoke, selectUser, signedIn, signedOut } from './session';
 
 test('restores a confirmed user when the app restarts before Continue', async () => {
   const server = createAuthServer();
@@ -63,6 +63,19 @@ test('repeats an unanswered revocation when the network returns', async () => {
   await jest.advanceTimersByTimeAsync(0);
 
   expect(server.listRequests('POST /auth/logout')).toHaveLength(2);
+});
+
+test('revokes the token of an offline sign-out after a restart', async () => {
+  const { store } = await createTestStore(new FakeServer());
+  store.dispatch(signedOut());
+  await jest.advanceTimersByTimeAsync(1_000);
+  const server = createAuthServer();
+
+  const { store: restartedStore } = await createTestStore(server, { user: null });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(server.listRequests('POST /auth/logout').map(({ token }) => token)).toEqual(['token-1']);
+  expect(selectTokensToRevoke(restartedStore.getState())).toEqual([]);
 });
 
 test('does not repeat the revocation of an invalid token', async () => {

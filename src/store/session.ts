@@ -11,6 +11,8 @@ interface SessionState {
   wasTokenRejected: boolean;
   /** The group that the app opens on. */
   lastGroupId: number | null;
+  /** Tokens of ended sessions that the server has not revoked yet. They outlive the session. */
+  tokensToRevoke: string[];
 }
 
 const initialState: SessionState = {
@@ -19,6 +21,7 @@ const initialState: SessionState = {
   confirmedUser: null,
   wasTokenRejected: false,
   lastGroupId: null,
+  tokensToRevoke: [],
 };
 
 const isProfileReceived = isAnyOf(
@@ -32,12 +35,23 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_state, action: PayloadAction<SessionResponse>) => ({
+    signedIn: ({ tokensToRevoke }, action: PayloadAction<SessionResponse>) => ({
       ...initialState,
       ...action.payload,
+      tokensToRevoke,
     }),
-    signedOut: () => initialState,
-    tokenRejected: () => ({ ...initialState, wasTokenRejected: true }),
+    signedOut: ({ token, tokensToRevoke }) => ({
+      ...initialState,
+      tokensToRevoke: token ? [...tokensToRevoke, token] : tokensToRevoke,
+    }),
+    tokenRejected: ({ tokensToRevoke }) => ({
+      ...initialState,
+      tokensToRevoke,
+      wasTokenRejected: true,
+    }),
+    tokenRevoked(state, action: PayloadAction<string>) {
+      state.tokensToRevoke = state.tokensToRevoke.filter((token) => token !== action.payload);
+    },
     confirmationApplied(state) {
       state.user = state.confirmedUser ?? state.user;
       state.confirmedUser = null;
@@ -59,6 +73,7 @@ export const sessionSlice = createSlice({
   },
   selectors: {
     selectToken: (state) => state.token,
+    selectTokensToRevoke: (state) => state.tokensToRevoke,
     selectUser: (state) => state.user,
     selectHasJustConfirmedEmail: (state) => state.confirmedUser !== null,
     selectWasTokenRejected: (state) => state.wasTokenRejected,
@@ -70,12 +85,14 @@ export const {
   signedIn,
   signedOut,
   tokenRejected,
+  tokenRevoked,
   confirmationApplied,
   groupOpened,
   membershipEnded,
 } = sessionSlice.actions;
 export const {
   selectToken,
+  selectTokensToRevoke,
   selectUser,
   selectHasJustConfirmedEmail,
   selectWasTokenRejected,

@@ -11,10 +11,12 @@ import { networkChanged } from './connectivity';
 import {
   confirmationApplied,
   selectToken,
+  selectTokensToRevoke,
   selectUser,
   signedIn,
   signedOut,
   tokenRejected,
+  tokenRevoked,
 } from './session';
 import type { SagaDependencies } from './types';
 
@@ -22,14 +24,18 @@ import type { SagaDependencies } from './types';
 function* revokeTokenWithRetries(httpClient: AxiosInstance, token: string): SagaIterator {
   for (let attemptCount = 1; ; attemptCount += 1) {
     const isRevoked: boolean = yield call(revokeToken, httpClient, token);
-    if (isRevoked) return;
+    if (isRevoked) break;
     yield race([delay(computeBackoffMs(attemptCount)), take(networkChanged.type)]);
   }
+  yield put(tokenRevoked(token));
 }
 
 /** Keeps the cache, the crash reporter and the server in step with who is signed in. */
 export function* watchSession({ services }: SagaDependencies): SagaIterator {
   yield put(confirmationApplied());
+  const storedTokens: string[] = yield select(selectTokensToRevoke);
+  for (const token of storedTokens) yield fork(revokeTokenWithRetries, services.httpClient, token);
+
   while (true) {
     const user: UserResponse | null = yield select(selectUser);
     const token: string | null = yield select(selectToken);
