@@ -1,6 +1,7 @@
 import { buildRosterMember } from '@dev/testing/builders/roster';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 const ana = buildRosterMember({ id: 1, displayName: 'Ana Ruiz', role: 'captain' });
 const ben = buildRosterMember({ id: 2, displayName: 'Ben Carter' });
@@ -54,7 +55,9 @@ test('resets the sub switch when saving fails', async () => {
   await fireEvent(await screen.findByLabelText('Substitute'), 'valueChange', true);
 
   expect(await screen.findByText('Upcourt is busy.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Substitute')).not.toBeChecked();
+  // toBeChecked does not recognize Android's native switch.
+  const valueProp = Platform.OS === 'android' ? 'on' : 'value';
+  expect(screen.getByLabelText('Substitute')).toHaveProp(valueProp, false);
 });
 
 test('shows why the last captain cannot leave', async () => {
