@@ -94,3 +94,11 @@ async def test_unblock_restores_history(thread, ana, ben):
     await ana.delete(f"/me/blocks/{ben.user_id}")
 
     assert await list_texts(ana, thread) == ["Hello"]
+
+
+async def test_messages_stay_hidden_after_blocked_user_deletes_account(thread, ana, ben):
+    await send_message(ben, thread)
+
+    await ben.delete("/me")
+
+    assert await list_texts(ana, thread) == []

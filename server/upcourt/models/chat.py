@@ -88,6 +88,19 @@ class UserBlock(Base):
     )
 
 
+class HiddenSender(Base):
+    """A membership of a blocked user. Unlike a UserBlock, it outlives that user's account."""
+
+    __tablename__ = "hidden_sender"
+
+    blocker_id: Mapped[int] = mapped_column(
+        ForeignKey("user.id", ondelete="CASCADE"), primary_key=True
+    )
+    member_id: Mapped[int] = mapped_column(
+        ForeignKey("membership.id", ondelete="CASCADE"), primary_key=True
+    )
+
+
 class Report(GroupEntity):
     """A report of a message or, when `message_id` is null, of a member."""
 

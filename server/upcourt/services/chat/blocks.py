@@ -5,7 +5,7 @@ from sqlalchemy.dialects.mysql import insert
 
 from upcourt.errors import ConflictError, ForbiddenError
 from upcourt.models.accounts import User
-from upcourt.models.chat import UserBlock
+from upcourt.models.chat import HiddenSender, UserBlock
 from upcourt.models.groups import Membership
 from upcourt.schemas.moderation import BlockedUser, BlockedUserList
 from upcourt.services.context import Context
@@ -27,11 +27,32 @@ async def block_member(context: Context, blocker: Membership, member: Membership
         .values(blocker_id=blocker.user_id, blocked_id=member.user_id)
         .on_duplicate_key_update(blocked_id=member.user_id)
     )
+    await hide_sender_from_blockers(context, member.user_id)
+
+
+async def hide_sender_from_blockers(context: Context, user_id: int | None) -> None:
+    """Extend each block of `user_id` to all of that user's memberships, new ones included."""
+    pairs = (
+        select(UserBlock.blocker_id, Membership.id)
+        .join(Membership, Membership.user_id == UserBlock.blocked_id)
+        .where(UserBlock.blocked_id == user_id)
+    )
+    await context.db.execute(
+        insert(HiddenSender)
+        .from_select(["blocker_id", "member_id"], pairs)
+        .on_duplicate_key_update(member_id=HiddenSender.member_id)
+    )
 
 
 async def unblock_user(context: Context, blocker_id: int, blocked_id: int) -> None:
     await context.db.execute(
         delete(UserBlock).filter_by(blocker_id=blocker_id, blocked_id=blocked_id)
+    )
+    member_ids = select(Membership.id).filter_by(user_id=blocked_id)
+    await context.db.execute(
+        delete(HiddenSender).where(
+            HiddenSender.blocker_id == blocker_id, HiddenSender.member_id.in_(member_ids)
+        )
     )
 
 
@@ -47,10 +68,9 @@ async def list_blocked_users(context: Context, blocker_id: int) -> BlockedUserLi
 
 async def load_blocked_member_ids(context: Context, blocker: Membership) -> list[int]:
     member_ids = await context.db.scalars(
-        select(Membership.id).where(
-            Membership.group_id == blocker.group_id,
-            has_blocked(blocker.user_id, Membership.user_id),
-        )
+        select(Membership.id)
+        .join(HiddenSender)
+        .where(Membership.group_id == blocker.group_id, HiddenSender.blocker_id == blocker.user_id)
     )
     return list(member_ids)
 

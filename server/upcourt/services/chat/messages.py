@@ -9,7 +9,7 @@ from upcourt.models.chat import Message, Thread, ThreadType
 from upcourt.models.groups import Membership
 from upcourt.schemas.chat import MessagePage, MessageQuery, MessageResponse, SendMessageRequest
 from upcourt.schemas.frames import NewMessageFrame
-from upcourt.services.chat.blocks import has_blocked, require_reachable
+from upcourt.services.chat.blocks import has_blocked, hide_sender_from_blockers, require_reachable
 from upcourt.services.chat.recipients import load_recipients, queue_frame
 from upcourt.services.chat.threads import load_other_members, lock_thread
 from upcourt.services.chat.visibility import is_message_visible_to
@@ -43,6 +43,7 @@ async def send_message(
         other_members = await load_other_members(context, sender, [thread.id])
         await require_reachable(context, sender, other_members[thread.id])
     await consume_attempts(context, MESSAGE_LIMIT, str(sender.id))
+    await hide_sender_from_blockers(context, sender.user_id)
 
     thread.last_sequence += 1
     message = Message(

@@ -1,12 +1,9 @@
 """SQL conditions for the threads and the messages that a member may see."""
 
 from sqlalchemy import ColumnElement, and_, or_, select
-from sqlalchemy.orm import aliased
 
-from upcourt.models.chat import Message, Thread, ThreadMember, ThreadType, UserBlock
+from upcourt.models.chat import HiddenSender, Message, Thread, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
-
-BlockedMembership = aliased(Membership)
 
 # The ON clause that outer-joins ThreadMember to a query of Thread and Membership.
 THREAD_MEMBER_JOIN = and_(
@@ -20,9 +17,5 @@ IS_PARTICIPANT = and_(
 
 
 def is_message_visible_to(user_id: int | None) -> ColumnElement[bool]:
-    blocked_member_ids = (
-        select(BlockedMembership.id)
-        .join(UserBlock, UserBlock.blocked_id == BlockedMembership.user_id)
-        .where(UserBlock.blocker_id == user_id)
-    )
+    blocked_member_ids = select(HiddenSender.member_id).filter_by(blocker_id=user_id)
     return and_(Message.removed_sequence.is_(None), Message.sender_id.not_in(blocked_member_ids))
