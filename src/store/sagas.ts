@@ -1,5 +1,5 @@
 import type { SagaIterator } from 'redux-saga';
-import { all, fork } from 'redux-saga/effects';
+import { call, fork } from 'redux-saga/effects';
 
 import { watchChat } from './chat/saga';
 import { watchConnectivity } from './connectivitySaga';
@@ -11,15 +11,30 @@ import { watchSession } from './sessionSaga';
 import { watchSocket } from './socketSaga';
 import type { SagaDependencies } from './types';
 
+type Watcher = (dependencies: SagaDependencies) => SagaIterator;
+
+const watchers: Watcher[] = [
+  watchConnectivity,
+  watchSession,
+  watchMemberships,
+  watchSocket,
+  watchChat,
+  watchPrefetch,
+  drainOutbox,
+  watchPushRegistration,
+];
+
+/** Unlike `spawn`, this isolates a failure and still ends `watcher` with the root task. */
+function* runWatcher(watcher: Watcher, dependencies: SagaDependencies): SagaIterator {
+  try {
+    yield call(watcher, dependencies);
+  } catch (error) {
+    const reportedError =
+      error instanceof Error ? error : new Error(`${watcher.name} failed`, { cause: error });
+    dependencies.services.crashReporter.recordError(reportedError);
+  }
+}
+
 export function* runSagas(dependencies: SagaDependencies): SagaIterator {
-  yield all([
-    fork(watchConnectivity),
-    fork(watchSession, dependencies),
-    fork(watchMemberships, dependencies),
-    fork(watchSocket, dependencies),
-    fork(watchChat, dependencies),
-    fork(watchPrefetch, dependencies),
-    fork(drainOutbox, dependencies),
-    fork(watchPushRegistration, dependencies),
-  ]);
+  for (const watcher of watchers) yield fork(runWatcher, watcher, dependencies);
 }

@@ -10,6 +10,8 @@ import { FakeServer } from '@dev/testing/FakeServer';
 import { FakeSocketServer } from '@dev/testing/FakeSocketServer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { api } from '@/api';
+
 import { commandQueued, selectOutboxItems } from '../outbox/slice';
 import { groupOpened, membershipEnded, signedOut, tokenRejected } from '../session';
 import { loadPage } from './requests';
@@ -20,12 +22,12 @@ const threadKey = { groupId: 1, threadId: 1 };
 
 async function openGroup(server = createChatServer([buildMessage(1)])) {
   const socketServer = new FakeSocketServer();
-  const { store } = await createTestStore(server, {
+  const { store, services } = await createTestStore(server, {
     services: { openSocket: socketServer.openSocket },
   });
   store.dispatch(groupOpened(1));
   await jest.advanceTimersByTimeAsync(2_000);
-  return { store, server, socketServer };
+  return { store, services, server, socketServer };
 }
 
 function listTexts(store) {
@@ -136,4 +138,41 @@ test('drops a page that arrives after sign-out', async () => {
   await Promise.allSettled([request]);
 
   expect(listTexts(store)).toEqual([]);
+});
+
+test('reports no error when a cache reset aborts a catch-up', async () => {
+  const server = createChatServer([buildMessage(1)]);
+  server.setHandler('GET /threads/1/messages', () => new Promise(() => undefined));
+  const { store, services } = await openGroup(server);
+
+  store.dispatch(api.util.resetApiState());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(services.crashReporter.recordError).not.toHaveBeenCalled();
+});
+
+test('sends a message after the socket saga has failed', async () => {
+  const server = createChatServer().setReply('POST /threads/1/messages', buildMessage(1));
+  const openSocket = () => {
+    throw new Error('Invalid socket URL');
+  };
+  const { store } = await createTestStore(server, { services: { openSocket } });
+
+  queueMessage(store);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listTexts(store)).toEqual(['Message 1']);
+});
+
+test('requeues an interrupted message after a restart that cannot send it', async () => {
+  const { store: killedStore, socketServer } = await openGroup();
+  socketServer.mode = 'silent';
+  queueMessage(killedStore);
+  killedStore.sagaTask.cancel();
+  killedStore.dispatch(tokenRejected());
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  const { store } = await createTestStore(new FakeServer(), { user: null });
+
+  expect(selectOutboxItems(store.getState())).toMatchObject([{ status: 'queued' }]);
 });

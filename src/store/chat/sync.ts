@@ -1,4 +1,4 @@
-import { api, isApiError } from '@/api';
+import { api } from '@/api';
 
 import { selectIsRequestFresh } from '../freshness';
 import { selectLastGroupId } from '../session';
@@ -10,9 +10,9 @@ import { selectHistories, selectHistory } from './slice';
 /** This many of a group's threads are downloaded for offline use without being opened. */
 const prefetchedThreadCount = 10;
 
-/** The next connection or refresh repeats a background request that failed. */
-function ignoreApiError(error: unknown): void {
-  if (!isApiError(error)) throw error;
+/** A failed or aborted request rejects with a plain object, and the next refresh repeats it. */
+function ignoreRequestFailure(error: unknown): void {
+  if (error instanceof Error) throw error;
 }
 
 export function refetchThreadList(groupId: number): AppThunk<Promise<void>> {
@@ -41,7 +41,9 @@ export function catchUpThreads(groupId: number): AppThunk<Promise<unknown>> {
       const afterSequence = selectHistory(getState(), threadId)?.syncedSequence ?? undefined;
       const isCached = afterSequence !== undefined || index < prefetchedThreadCount;
       if (!isCached || lastSequence <= (afterSequence ?? 0)) return null;
-      return dispatch(loadPage({ groupId, threadId }, { afterSequence })).catch(ignoreApiError);
+      return dispatch(loadPage({ groupId, threadId }, { afterSequence })).catch(
+        ignoreRequestFailure,
+      );
     });
     return Promise.all(requests);
   };

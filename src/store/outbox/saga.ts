@@ -52,8 +52,16 @@ async function attemptDelivery(dispatch: AppDispatch, item: OutboxItem): Promise
   }
 }
 
+/** An item is stored as `sending` if the app was killed during its request. */
+function* requeueInterruptedItem(): SagaIterator {
+  const item: OutboxItem | undefined = yield select(selectNextItem);
+  if (item?.status !== 'sending') return;
+  yield put(attemptEnded({ itemId: item.id, durationMs: 0, outcome: { type: 'retryable' } }));
+}
+
 /** Sends the queued items in order, one at a time, without a retry limit. */
 export function* drainOutbox({ dispatch, flushStorage }: SagaDependencies): SagaIterator {
+  yield call(requeueInterruptedItem);
   let failureCount = 0;
   while (true) {
     const item: OutboxItem | undefined = yield select(selectSendableItem);
