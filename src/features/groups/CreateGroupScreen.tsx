@@ -13,12 +13,5 @@ export function CreateGroupScreen(): ReactNode {
     openGroup(group.id);
   }
 
-  return (
-    <GroupForm
-      title="Create a group"
-      submitLabel="Create group"
-      defaultValues={{ name: '', sport: undefined, description: '' }}
-      onSubmit={saveGroup}
-    />
-  );
+  return <GroupForm title="Create a group" submitLabel="Create group" onSubmit={saveGroup} />;
 }

@@ -19,7 +19,7 @@ export function EditGroupScreen(): ReactNode {
     <GroupForm
       title="Group details"
       submitLabel="Save changes"
-      defaultValues={{ name, sport, description }}
+      serverValues={{ name, sport, description }}
       onSubmit={saveGroup}
     />
   );

@@ -22,22 +22,30 @@ const sportOptions = schema.shape.sport.options.map((value) => ({
   label: sportLabels[value],
 }));
 
+const emptyValues = { name: '', sport: undefined, description: '' };
+
 export type GroupValues = z.infer<typeof schema>;
 
 interface GroupFormProps {
   title: string;
   submitLabel: string;
-  defaultValues: Partial<GroupValues>;
+  /** The stored values of the group that is being edited. */
+  serverValues?: GroupValues;
   onSubmit: (values: GroupValues) => Promise<void>;
 }
 
 export function GroupForm({
   title,
   submitLabel,
-  defaultValues,
+  serverValues,
   onSubmit,
 }: GroupFormProps): ReactNode {
-  const form = useApiForm({ schema, defaultValues, onSubmit });
+  const form = useApiForm({
+    schema,
+    defaultValues: serverValues ?? emptyValues,
+    serverValues,
+    onSubmit,
+  });
   return (
     <FormScreen
       header={<AppHeader title={title} />}

@@ -67,6 +67,14 @@ test('loads the table of a finished series', async () => {
   expect(server.listRequests(route).at(-1)?.params).toEqual({ seriesId: 2 });
 });
 
+test('opens on the series that the link names', async () => {
+  const server = createServerWithGroup().setReply(route, { series: twoSeries, items: [] });
+
+  await renderApp('/groups/1/standings?seriesId=2', server);
+
+  expect(await screen.findByRole('button', { name: /Autumn.*switch series/ })).toBeOnTheScreen();
+});
+
 test('returns to the cached table after another series fails to load', async () => {
   const { server } = await renderStandings({ series: twoSeries });
   await screen.findByText('After week 4');
