@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.rsvps import get_event, get_rsvp, get_slots, parse_start_time, send_answer
+from tests.support.schedule_changes import list_notified
 
 
 @pytest.fixture
@@ -98,3 +99,22 @@ async def test_answering_out_is_not_a_bye(club):
     await club.answer_event(events[1], players)
 
     assert (await send_answer(absentee, events[1], "in"))["waitlistPosition"] == 1
+
+
+async def test_member_displaced_by_one_with_more_byes_is_notified(club):
+    events = await club.create_events(playType="singles", waitlistPolicy="mostByesFirst")
+    first, second, third = await club.add_players("ABC")
+    await club.publish_courts(events[0], [first, second, third])
+
+    await club.answer_event(events[1], [first, second, third])
+
+    assert await list_notified(club, "spotLost") == [(second.member_id, events[1]["id"])]
+
+
+async def test_member_promoted_by_change_of_sub_flag_is_notified(club, event):
+    first, second, third = await club.add_players("ABC")
+    await club.answer_event(event, [first, second, third])
+
+    await club.captain.patch(f"/members/{first.member_id}", {"isSub": True})
+
+    assert await list_notified(club, "spotGiven") == [(third.member_id, event["id"])]

@@ -1,6 +1,9 @@
 """Row locks. To avoid deadlocks, acquire them in this order: series, group, events by id."""
 
+from collections.abc import Sequence
+
 from sqlalchemy import select
+from sqlalchemy.orm import joinedload
 
 from upcourt.models.events import Event
 from upcourt.models.groups import Group
@@ -32,6 +35,18 @@ async def lock_event(context: Context, event: Event) -> None:
 async def lock_series_and_event(context: Context, event: Event) -> None:
     await lock_series(context, event.series)
     await lock_event(context, event)
+
+
+async def lock_future_events(context: Context, group_id: int) -> Sequence[Event]:
+    """Lock and return the events of `group_id` that have not started. Lock the group first."""
+    events = await context.db.scalars(
+        select(Event)
+        .where(Event.group_id == group_id, Event.starts_at > context.get_current_time())
+        .order_by(Event.id)
+        .options(joinedload(Event.series))
+        .with_for_update()
+    )
+    return events.all()
 
 
 async def _lock_and_reload(context: Context, row: Series | Event) -> None:

@@ -1,6 +1,6 @@
 """Frees and fills single spots without moving anyone else. The caller holds the event's lock."""
 
-from upcourt.domain.enums import CourtSide
+from upcourt.domain.enums import CourtSide, WaitlistPolicy
 from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event
 from upcourt.models.groups import Membership
@@ -23,6 +23,16 @@ async def release_spot(context: Context, event: Event, member_id: int) -> None:
     if member_id in lineup.playing:
         promoted_ids = lineup.waitlisted[:1]
         await notify_members(context, NotificationKind.SPOT_GIVEN, promoted_ids, event_id=event.id)
+
+
+async def notify_displaced_member(context: Context, event: Event, member_id: int) -> None:
+    """Call after `member_id` answers In. Under `mostByesFirst` that can take another's spot."""
+    if event.published_at or event.series.waitlist_policy is not WaitlistPolicy.MOST_BYES_FIRST:
+        return
+    lineup = await load_lineup(context, event)
+    if member_id in lineup.playing:
+        displaced_ids = lineup.waitlisted[:1]
+        await notify_members(context, NotificationKind.SPOT_LOST, displaced_ids, event_id=event.id)
 
 
 async def offer_open_slots(context: Context, event: Event) -> None:

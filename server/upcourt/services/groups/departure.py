@@ -1,7 +1,6 @@
 """Ends a membership. Removal, leaving and account deletion share this code."""
 
 from sqlalchemy import delete, select
-from sqlalchemy.orm import joinedload
 
 from upcourt.domain.enums import EventState, RsvpAnswer
 from upcourt.models.courts import CourtAssignment, DraftSlot
@@ -9,7 +8,7 @@ from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership
 from upcourt.services.context import Context
 from upcourt.services.courts.spots import offer_open_slots, release_spot
-from upcourt.services.locks import lock_event, lock_group
+from upcourt.services.locks import lock_future_events, lock_group
 from upcourt.services.results.standings_cache import rebuild_group_standings
 
 
@@ -26,16 +25,13 @@ async def end_membership(context: Context, member: Membership) -> None:
 
 
 async def _withdraw_from_future_events(context: Context, member: Membership) -> None:
-    answered_events = await context.db.scalars(
-        select(Event)
-        .join(Rsvp)
-        .where(Rsvp.member_id == member.id, Event.starts_at > context.get_current_time())
-        .order_by(Event.id)
-        .options(joinedload(Event.series))
+    # Unanswered events are locked too, or a simultaneous first answer could keep a slot.
+    events = {event.id: event for event in await lock_future_events(context, member.group_id)}
+    rsvps = await context.db.scalars(
+        select(Rsvp).where(Rsvp.member_id == member.id, Rsvp.event_id.in_(events))
     )
-    for event in answered_events.all():
-        await lock_event(context, event)
-        rsvp = await context.db.get_one(Rsvp, (event.id, member.id))
+    for rsvp in rsvps.all():
+        event = events[rsvp.event_id]
         was_in = rsvp.answer is RsvpAnswer.IN and event.state is not EventState.CANCELLED
         if was_in:
             await release_spot(context, event, member.id)

@@ -14,8 +14,10 @@ from upcourt.services.access import require_captain
 from upcourt.services.context import Context
 from upcourt.services.groups.departure import end_membership
 from upcourt.services.groups.members import is_active_member_of, load_captain_ids
-from upcourt.services.locks import lock_group
+from upcourt.services.locks import lock_future_events, lock_group
 from upcourt.services.results.standings_cache import rebuild_group_standings
+from upcourt.services.schedule.change_notifications import notify_spot_changes
+from upcourt.services.schedule.lineups import load_lineups
 
 
 async def list_members(context: Context, caller: Membership) -> Roster:
@@ -46,8 +48,7 @@ async def update_member(
     if request.ranking_points is not None:
         member.ranking_points = request.ranking_points
     if request.is_sub is not None:
-        member.is_sub = request.is_sub
-        await rebuild_group_standings(context, member.group_id)
+        await _set_sub_flag(context, member, is_sub=request.is_sub)
     context.mark_group_changed(member.group_id)
     return MemberResponse.model_validate(member)
 
@@ -63,6 +64,15 @@ async def remove_member(context: Context, member: Membership, caller: Membership
     member.role = Role.PLAYER
     member.has_left = is_leaving
     member.has_removal_notice = not is_leaving
+
+
+async def _set_sub_flag(context: Context, member: Membership, *, is_sub: bool) -> None:
+    events = await lock_future_events(context, member.group_id)
+    open_events = [event for event in events if event.is_open(context.get_current_time())]
+    previous_lineups = await load_lineups(context, open_events)
+    member.is_sub = is_sub
+    await notify_spot_changes(context, open_events, previous_lineups)
+    await rebuild_group_standings(context, member.group_id)
 
 
 async def _lock_roster(context: Context, member: Membership, caller: Membership) -> None:

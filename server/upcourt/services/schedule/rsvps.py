@@ -20,7 +20,7 @@ from upcourt.schemas.rsvps import (
 )
 from upcourt.services.access import load_access
 from upcourt.services.context import Context
-from upcourt.services.courts.spots import offer_open_slots, release_spot
+from upcourt.services.courts.spots import notify_displaced_member, offer_open_slots, release_spot
 from upcourt.services.locks import lock_event
 from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
 from upcourt.services.schedule.event_summaries import load_event_summaries
@@ -118,6 +118,8 @@ async def _apply_submission(
     rsvp.answered_at = current_time
     rsvp.submitted_at = submission.submitted_at
     context.db.add(rsvp)
+    if rsvp.answer is RsvpAnswer.IN:
+        await notify_displaced_member(context, event, rsvp.member_id)
     await offer_open_slots(context, event)
     context.mark_group_changed(event.group_id)
 
