@@ -21,5 +21,7 @@ def build_dev_settings(database_url: str) -> Settings:
         database_url=database_url,
         secret_key=SecretStr("development-only-secret-key-0000"),
         public_url=HttpUrl(os.environ.get("PUBLIC_URL", f"http://localhost:{get_port()}")),
+        operator_name="Example Racket Club",
+        support_email="support@example.com",
         password_hash_rounds=4,
     )

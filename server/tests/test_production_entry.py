@@ -8,6 +8,8 @@ REQUIRED_VARIABLES = {
     "DATABASE_URL": "mysql://upcourt@database.invalid/upcourt",
     "SECRET_KEY": "k" * 32,
     "PUBLIC_URL": "https://upcourt.invalid",
+    "OPERATOR_NAME": "Example Racket Club",
+    "SUPPORT_EMAIL": "support@upcourt.invalid",
     "SMTP_HOST": "smtp.invalid",
     "MAIL_FROM": "upcourt@example.com",
 }
