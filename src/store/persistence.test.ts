@@ -38,6 +38,7 @@ async function cacheLargeSeason(server, store) {
     displayName: '網'.repeat(40),
     isSub: false,
     rsvp: buildRsvp(),
+    isAnsweredByCaptain: false,
   }));
   for (let eventId = 1; eventId <= 52; eventId += 1) {
     server.setReply(`GET /events/${eventId}`, buildEventDetail({ id: eventId, attendees }));

@@ -113,7 +113,7 @@ async def test_advance_rsvp_reports_each_skipped_event_with_its_reason(club, fak
         "skippedEvents": [
             {"eventId": started["id"], "message": "This event has already started."},
             {"eventId": cancelled["id"], "message": "This event was cancelled."},
-            {"eventId": answered["id"], "message": "You’ve given a newer answer since then."},
+            {"eventId": answered["id"], "message": "A newer answer has been given since then."},
         ],
     }
 

@@ -53,6 +53,7 @@ ACCESS_TABLE = {
     "list_group_events": MEMBER,
     "list_series_events": MEMBER,
     "answer_event": MEMBER,
+    "answer_for_member": CAPTAIN,
     "answer_in_advance": MEMBER,
     "get_court_draft": CAPTAIN,
     "save_courts": CAPTAIN,

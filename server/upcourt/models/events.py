@@ -66,6 +66,7 @@ class Rsvp(Base):
     )
     answer: Mapped[RsvpAnswer]
     is_advance: Mapped[bool]
+    is_answered_by_captain: Mapped[bool] = mapped_column(default=False)
     # When the server received the answer. Orders the members of one event.
     answered_at: Mapped[datetime]
     # When the member tapped, possibly offline. Orders the answers of one member.

@@ -47,6 +47,7 @@ class PublishedCourt(Schema):
 class Attendee(MemberSummary):
     is_sub: bool
     rsvp: RsvpStatus
+    is_answered_by_captain: bool
 
 
 class EventDetail(EventSummary):

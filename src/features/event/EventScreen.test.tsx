@@ -54,7 +54,12 @@ test('lists the names by answer', async () => {
     { answer: 'in', isStandby: true },
     { answer: 'out' },
   ];
-  const attendees = rsvps.map((rsvp, id) => ({ id, displayName: 'Sam', rsvp: buildRsvp(rsvp) }));
+  const attendees = rsvps.map((rsvp, id) => ({
+    id,
+    displayName: 'Sam',
+    rsvp: buildRsvp(rsvp),
+    isAnsweredByCaptain: false,
+  }));
   await renderEvent({ attendees });
 
   await userEvent.press(screen.getByRole('button', { name: /No answer/ }));

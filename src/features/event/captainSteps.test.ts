@@ -4,8 +4,8 @@ import { hoursToMilliseconds } from 'date-fns';
 import { getNextStep, listCaptainActions } from './captainSteps';
 
 const startTime = Date.parse(buildEventDetail().startsAt);
-const unansweredRegular = { isSub: false, rsvp: buildRsvp() };
-const unansweredSub = { isSub: true, rsvp: buildRsvp() };
+const unansweredRegular = { isSub: false, rsvp: buildRsvp(), isAnsweredByCaptain: false };
+const unansweredSub = { isSub: true, rsvp: buildRsvp(), isAnsweredByCaptain: false };
 
 test.each([
   ['a regular has not answered', { inCount: 10, attendees: [unansweredRegular] }, 48, 'remind'],

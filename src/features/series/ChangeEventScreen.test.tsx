@@ -30,6 +30,7 @@ test('warns how many players a dropped court moves to the waitlist', async () =>
     displayName,
     isSub: false,
     rsvp: buildRsvp({ answer: 'in' }),
+    isAnsweredByCaptain: false,
   }));
   await renderChangeEvent({
     startsAt: '2099-01-13T19:00:00+01:00',

@@ -1,7 +1,8 @@
 from fastapi import APIRouter
 
-from upcourt.api.authorization import EventForMember
+from upcourt.api.authorization import EventForCaptain, EventForMember
 from upcourt.api.dependencies import ConfirmedCaller, RequestContext
+from upcourt.schemas.base import RowId
 from upcourt.schemas.rsvps import AdvanceRsvpRequest, AdvanceRsvpResponse, RsvpRequest, RsvpStatus
 from upcourt.services.schedule import rsvps
 
@@ -13,6 +14,13 @@ async def answer_event(
     body: RsvpRequest, access: EventForMember, context: RequestContext
 ) -> RsvpStatus:
     return await rsvps.answer_event(context, access.resource, access.member, body)
+
+
+@router.put("/events/{event_id}/rsvps/{member_id}")
+async def answer_for_member(
+    member_id: RowId, body: RsvpRequest, access: EventForCaptain, context: RequestContext
+) -> RsvpStatus:
+    return await rsvps.answer_for_member(context, access.resource, access.member, member_id, body)
 
 
 @router.post("/rsvps/advance")

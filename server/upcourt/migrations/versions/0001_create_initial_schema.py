@@ -473,6 +473,7 @@ def upgrade() -> None:
         sa.Column("member_id", sa.BigInteger(), nullable=False),
         sa.Column("answer", sa.String(length=32), nullable=False),
         sa.Column("is_advance", sa.Boolean(), nullable=False),
+        sa.Column("is_answered_by_captain", sa.Boolean(), nullable=False),
         sa.Column("answered_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(

@@ -37,7 +37,13 @@ async def _list_attendees(
     lineup = await load_lineup(context, event)
     court_numbers = {player.id: court.court_number for court in courts for player in court.players}
     rows = await context.db.execute(
-        select(Membership.id, Membership.display_name, Membership.is_sub, Rsvp.answer)
+        select(
+            Membership.id,
+            Membership.display_name,
+            Membership.is_sub,
+            Rsvp.answer,
+            Rsvp.is_answered_by_captain,
+        )
         .outerjoin(Rsvp, and_(Rsvp.member_id == Membership.id, Rsvp.event_id == event.id))
         .where(is_active_member_of(event.group_id))
     )
@@ -47,8 +53,9 @@ async def _list_attendees(
             display_name=display_name,
             is_sub=is_sub,
             rsvp=build_rsvp_status(member_id, answer, court_numbers.get(member_id), lineup),
+            is_answered_by_captain=bool(is_answered_by_captain),
         )
-        for member_id, display_name, is_sub, answer in rows
+        for member_id, display_name, is_sub, answer, is_answered_by_captain in rows
     ]
     queue = lineup.playing + lineup.waitlisted + lineup.standby
     queue_indexes = {member_id: index for index, member_id in enumerate(queue)}

@@ -21,6 +21,7 @@ from upcourt.schemas.rsvps import (
 from upcourt.services.access import load_access
 from upcourt.services.context import Context
 from upcourt.services.courts.spots import notify_displaced_member, offer_open_slots, release_spot
+from upcourt.services.groups.members import is_active_member_of
 from upcourt.services.locks import lock_event
 from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
 from upcourt.services.schedule.event_summaries import load_event_summaries
@@ -32,6 +33,7 @@ class Submission:
     answer: RsvpAnswer
     submitted_at: datetime
     is_advance: bool
+    is_by_captain: bool = False
 
 
 async def answer_event(
@@ -39,10 +41,30 @@ async def answer_event(
 ) -> RsvpStatus:
     submitted_at = _get_submission_time(context, request)
     await store_answer(context, event, member, request.answer, submitted_at)
-    [summary] = await load_event_summaries(
-        context, member, select(Event).where(Event.id == event.id)
+    return await _load_status(context, event, member)
+
+
+async def answer_for_member(
+    context: Context, event: Event, captain: Membership, member_id: int, request: RsvpRequest
+) -> RsvpStatus:
+    submitted_at = _get_submission_time(context, request)
+    await lock_event(context, event)
+    # Read after the lock, which a simultaneous removal of the member holds.
+    member = await context.db.scalar(
+        select(Membership).where(Membership.id == member_id, is_active_member_of(event.group_id))
     )
-    return summary.my_rsvp
+    if member is None:
+        raise NotFoundError("That player is no longer in this group.")
+    rsvp = await context.db.get(Rsvp, (event.id, member.id))
+    submission = Submission(
+        member.id,
+        request.answer,
+        submitted_at,
+        is_advance=False,
+        is_by_captain=member.id != captain.id,
+    )
+    await _apply_submission(context, event, rsvp, submission)
+    return await _load_status(context, event, member)
 
 
 async def answer_in_advance(
@@ -79,6 +101,13 @@ async def store_answer(
     await _apply_submission(context, event, rsvp, submission)
 
 
+async def _load_status(context: Context, event: Event, member: Membership) -> RsvpStatus:
+    [summary] = await load_event_summaries(
+        context, member, select(Event).where(Event.id == event.id)
+    )
+    return summary.my_rsvp
+
+
 async def _lock_events(context: Context, group_id: int, event_ids: set[int]) -> Sequence[Event]:
     result = await context.db.scalars(
         select(Event)
@@ -101,6 +130,9 @@ async def _apply_submission(
     if rsvp and rsvp.answer is submission.answer:
         rsvp.submitted_at = max(rsvp.submitted_at, submission.submitted_at)
         rsvp.is_advance = submission.is_advance
+        if rsvp.is_answered_by_captain and not submission.is_by_captain:
+            rsvp.is_answered_by_captain = False
+            context.mark_group_changed(event.group_id)
         return
 
     # Read after the lock, so that `answered_at` follows the order in which spots were given.
@@ -109,12 +141,13 @@ async def _apply_submission(
     if rsvp is None:
         rsvp = Rsvp(event_id=event.id, member_id=submission.member_id)
     elif submission.submitted_at < rsvp.submitted_at:
-        raise ConflictError("answer_outdated", "You’ve given a newer answer since then.")
+        raise ConflictError("answer_outdated", "A newer answer has been given since then.")
     elif rsvp.answer is RsvpAnswer.IN:
         await release_spot(context, event, submission.member_id)
 
     rsvp.answer = submission.answer
     rsvp.is_advance = submission.is_advance
+    rsvp.is_answered_by_captain = submission.is_by_captain
     rsvp.answered_at = current_time
     rsvp.submitted_at = submission.submitted_at
     context.db.add(rsvp)
