@@ -27,7 +27,7 @@ OPERATIONS = [
 
 @dataclass(frozen=True)
 class Resources:
-    path_values: dict[str, int]
+    path_values: dict[str, int | str]
     court: dict
 
 
@@ -48,6 +48,7 @@ async def create_resources(club):
         "invitation_id": invitation["id"],
         "member_id": sender.member_id,
         "message_id": message["id"],
+        "name": "email",
         "report_id": report["id"],
         "result_id": result["id"],
         "series_id": match.event["seriesId"],
