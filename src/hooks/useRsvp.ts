@@ -35,7 +35,7 @@ function useIsDelayed(item: OutboxItem | undefined): boolean {
   return item?.id === delayedItemId;
 }
 
-export function useRsvp({ id: eventId, myRsvp }: EventSummary): Rsvp {
+export function useRsvp({ id: eventId, groupId, myRsvp }: EventSummary): Rsvp {
   const dispatch = useAppDispatch();
   const item = useAppSelector((state) => selectRsvpItem(state, eventId));
   const isDelayed = useIsDelayed(item);
@@ -43,7 +43,7 @@ export function useRsvp({ id: eventId, myRsvp }: EventSummary): Rsvp {
 
   function sendAnswer(answer: RsvpRequest['answer']): void {
     playSuccessHaptic();
-    dispatch(commandQueued({ kind: 'rsvp', eventId, answer }));
+    dispatch(commandQueued({ kind: 'rsvp', groupId, eventId, answer }));
   }
 
   return {

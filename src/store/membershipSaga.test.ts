@@ -38,7 +38,10 @@ test('a membership_removed reply erases the group from memory and storage', asyn
   const { server, store } = await createStoreOfRemovedMember();
   server.setError('PUT /events/1/rsvp', 403, { code: 'membership_removed' });
 
-  await dispatchAndSettle(store, commandQueued({ kind: 'rsvp', eventId: 1, answer: 'in' }));
+  await dispatchAndSettle(
+    store,
+    commandQueued({ kind: 'rsvp', groupId: 1, eventId: 1, answer: 'in' }),
+  );
 
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
   expect(JSON.stringify([store.getState(), storedEntries])).not.toMatch(/Riverside|Winter|rsvp/);
@@ -46,9 +49,8 @@ test('a membership_removed reply erases the group from memory and storage', asyn
 
 test('keeps the outbox items of other groups', async () => {
   const { store } = await createStoreOfRemovedMember();
-  store.dispatch(commandQueued({ kind: 'rsvp', eventId: 1, answer: 'in' }));
-  store.dispatch(groupOpened(2));
-  store.dispatch(commandQueued({ kind: 'rsvp', eventId: 20, answer: 'in' }));
+  store.dispatch(commandQueued({ kind: 'rsvp', groupId: 1, eventId: 1, answer: 'in' }));
+  store.dispatch(commandQueued({ kind: 'rsvp', groupId: 2, eventId: 20, answer: 'in' }));
 
   await fetchGroups(store);
 

@@ -24,7 +24,7 @@ function isAccessLost(action: Action): boolean {
 function selectStoredGroupIds(state: RootState): Set<number> {
   const groupIds = [
     ...(selectGroupListEntry(state).data?.items.map(({ id }) => id) ?? []),
-    ...selectOutboxItems(state).map(({ groupId }) => groupId),
+    ...selectOutboxItems(state).map(({ command }) => command.groupId),
     selectLastGroupId(state),
   ];
   return new Set(groupIds.filter((groupId) => groupId !== null));

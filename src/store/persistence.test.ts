@@ -82,7 +82,7 @@ test('keeps Home when newer entries fill the cache', async () => {
 
 test('keeps the token and the outbox when the cache is unreadable', async () => {
   const { store } = await createStoreWithCachedHome();
-  store.dispatch(commandQueued({ kind: 'rsvp', eventId: 1, answer: 'in' }));
+  store.dispatch(commandQueued({ kind: 'rsvp', groupId: 1, eventId: 1, answer: 'in' }));
   await stopApp(store);
   jest.spyOn(console, 'log').mockImplementation(() => {});
   await AsyncStorage.setItem('persist:cache', '{"queries":"{truncat');

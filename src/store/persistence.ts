@@ -73,6 +73,6 @@ function selectEntriesToPersist(queries: QueryEntries): QueryEntries {
 
 export const cachePersistOptions: Partial<PersistConfig<ApiState>> = {
   whitelist: ['queries'],
-  transforms: [createTransform(selectEntriesToPersist)],
+  transforms: [createTransform(selectEntriesToPersist, null, { whitelist: ['queries'] })],
   throttle: 250,
 };

@@ -19,8 +19,10 @@ export function PushResponseHandler(): null {
       pushClient.addResponseListener(({ data, answer }) => {
         const target = notificationTargetSchema.safeParse(data).data;
         if (!target) return;
-        const { eventId } = target;
-        if (answer && eventId) dispatch(commandQueued({ kind: 'rsvp', eventId, answer }));
+        const { groupId, eventId } = target;
+        if (answer && eventId) {
+          dispatch(commandQueued({ kind: 'rsvp', groupId, eventId, answer }));
+        }
         router.push(getNotificationRoute(target));
       }),
     [dispatch, pushClient, router],

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { EventSummary, RsvpRequest } from '@/api';
 import { Button, ButtonRow, useToast } from '@/components';
+import { useGroup } from '@/hooks/useGroup';
 import { useAppDispatch } from '@/store/hooks';
 import { commandQueued } from '@/store/outbox/slice';
 import { formatCount } from '@/utils/numbers';
@@ -14,6 +15,7 @@ interface AdvanceRsvpButtonsProps {
 
 export function AdvanceRsvpButtons({ events, onAnswered }: AdvanceRsvpButtonsProps): ReactNode {
   const dispatch = useAppDispatch();
+  const groupId = useGroup().id;
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const eventsWithSlot = events.filter(({ myRsvp }) => myRsvp.courtNumber !== null);
@@ -21,7 +23,8 @@ export function AdvanceRsvpButtons({ events, onAnswered }: AdvanceRsvpButtonsPro
   const countSuffix = isEmpty ? '' : ` for ${events.length}`;
 
   function sendAnswer(answer: RsvpRequest['answer']): void {
-    dispatch(commandQueued({ kind: 'advanceRsvp', eventIds: events.map(({ id }) => id), answer }));
+    const eventIds = events.map(({ id }) => id);
+    dispatch(commandQueued({ kind: 'advanceRsvp', groupId, eventIds, answer }));
     showToast(`You’re ${answer} for ${formatCount(events.length, 'week')}`);
     onAnswered();
   }

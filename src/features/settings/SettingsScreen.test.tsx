@@ -42,7 +42,9 @@ test('signs out while the server is unreachable', async () => {
 
 test('warns about unsent items before signing out', async () => {
   const { store } = await renderApp('/settings', createAuthServer());
-  await act(() => store.dispatch(commandQueued({ kind: 'rsvp', eventId: 1, answer: 'in' })));
+  await act(() =>
+    store.dispatch(commandQueued({ kind: 'rsvp', groupId: 1, eventId: 1, answer: 'in' })),
+  );
 
   await userEvent.press(await screen.findByText('Sign out'));
 

@@ -24,7 +24,7 @@ test('writes an accepted answer to every cached copy of the event', async () => 
   await store.dispatch(getHome.initiate({ groupId: 1 }));
   await store.dispatch(listEventPages.initiate({ groupId: 1 }));
 
-  store.dispatch(commandQueued({ kind: 'rsvp', eventId: 1, answer: 'in' }));
+  store.dispatch(commandQueued({ kind: 'rsvp', groupId: 1, eventId: 1, answer: 'in' }));
   await jest.advanceTimersByTimeAsync(0);
 
   const state = store.getState();
@@ -43,7 +43,7 @@ test('keeps an accepted answer when an earlier read arrives after it', async () 
   const { store } = await createTestStore(server);
   void store.dispatch(getEvent.initiate({ eventId: 1 }));
 
-  store.dispatch(commandQueued({ kind: 'rsvp', eventId: 1, answer: 'in' }));
+  store.dispatch(commandQueued({ kind: 'rsvp', groupId: 1, eventId: 1, answer: 'in' }));
   await jest.advanceTimersByTimeAsync(500);
 
   expect(getEvent.select({ eventId: 1 })(store.getState()).data.myRsvp).toEqual(acceptedRsvp);

@@ -65,7 +65,7 @@ export function sendRsvp(
 }
 
 export function sendAdvanceRsvp(
-  { eventIds, answer }: AdvanceRsvpCommand,
+  { groupId, eventIds, answer }: AdvanceRsvpCommand,
   createdAt: number,
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
@@ -77,7 +77,7 @@ export function sendAdvanceRsvp(
     dispatch(
       commandsRefused(
         skippedEvents.map(({ eventId, message }) => ({
-          command: { kind: 'rsvp', eventId, answer },
+          command: { kind: 'rsvp', groupId, eventId, answer },
           refusalMessage: message,
         })),
       ),

@@ -11,7 +11,7 @@ import { commandQueued, selectOutboxItems } from './slice';
 const rsvpRoute = 'PUT /events/1/rsvp';
 
 function queueRsvp(answer, eventId = 1) {
-  return commandQueued({ kind: 'rsvp', eventId, answer });
+  return commandQueued({ kind: 'rsvp', groupId: 1, eventId, answer });
 }
 
 function replyAfter(delayMs) {

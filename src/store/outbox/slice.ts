@@ -1,13 +1,12 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
-import { groupOpened, membershipEnded, signedIn, signedOut } from '../session';
+import { membershipEnded, signedIn, signedOut } from '../session';
 import { isSupersededBy, listAnsweredEventIds } from './commands';
 import type { OutboxCommand, OutboxItem } from './types';
 
 interface OutboxState {
   /** Items outlive a rejected token, and are sent only if the same user signs in again. */
   ownerUserId: number | null;
-  openGroupId: number | null;
   items: OutboxItem[];
 }
 
@@ -20,7 +19,7 @@ interface Attempt {
   outcome: AttemptOutcome;
 }
 
-const initialState: OutboxState = { ownerUserId: null, openGroupId: null, items: [] };
+const initialState: OutboxState = { ownerUserId: null, items: [] };
 
 function removeItem(state: OutboxState, itemId: string): void {
   state.items = state.items.filter((item) => item.id !== itemId);
@@ -51,12 +50,7 @@ export const outboxSlice = createSlice({
         state.items = state.items.filter(
           (item) => item.status === 'sending' || !isSupersededBy(item.command, payload.command),
         );
-        state.items.push({
-          ...payload,
-          groupId: state.openGroupId,
-          status: 'queued',
-          refusalMessage: null,
-        });
+        state.items.push({ ...payload, status: 'queued', refusalMessage: null });
       },
     },
     /** Adds the parts that the server refused of a command that it otherwise accepted. */
@@ -64,10 +58,9 @@ export const outboxSlice = createSlice({
       prepare: (refusals: Pick<OutboxItem, 'command' | 'refusalMessage'>[]) => ({
         payload: refusals.map((refusal) => ({ ...refusal, id: nanoid(), createdAt: Date.now() })),
       }),
-      reducer(state, { payload }: PayloadAction<Omit<OutboxItem, 'groupId' | 'status'>[]>) {
+      reducer(state, { payload }: PayloadAction<Omit<OutboxItem, 'status'>[]>) {
         // They precede the queued items, which hold newer answers.
-        for (const item of payload)
-          state.items.unshift({ ...item, groupId: state.openGroupId, status: 'refused' });
+        for (const item of payload) state.items.unshift({ ...item, status: 'refused' });
       },
     },
     itemRetried: {
@@ -100,11 +93,8 @@ export const outboxSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(groupOpened, (state, { payload: groupId }) => {
-        state.openGroupId = groupId;
-      })
       .addCase(membershipEnded, (state, { payload: groupId }) => {
-        state.items = state.items.filter((item) => item.groupId !== groupId);
+        state.items = state.items.filter((item) => item.command.groupId !== groupId);
       })
       .addCase(signedOut, () => initialState)
       .addCase(signedIn, (state, { payload: { user } }) =>

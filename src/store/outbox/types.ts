@@ -2,18 +2,21 @@ import type { RsvpRequest, SubmitResultRequest } from '@/api';
 
 export interface RsvpCommand {
   kind: 'rsvp';
+  groupId: number;
   eventId: number;
   answer: RsvpRequest['answer'];
 }
 
 export interface AdvanceRsvpCommand {
   kind: 'advanceRsvp';
+  groupId: number;
   eventIds: number[];
   answer: RsvpRequest['answer'];
 }
 
 export interface ResultCommand {
   kind: 'result';
+  groupId: number;
   eventId: number;
   request: Omit<SubmitResultRequest, 'clientId'>;
 }
@@ -32,8 +35,6 @@ export interface OutboxItem<Command extends OutboxCommand = OutboxCommand> {
   /** Also the `clientId` with which the server recognizes a repeated request. */
   id: string;
   command: Command;
-  /** The group that was open when the command was queued. */
-  groupId: number | null;
   /** Milliseconds since the epoch. */
   createdAt: number;
   status: 'queued' | 'sending' | 'refused';

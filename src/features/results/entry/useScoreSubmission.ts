@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 
 import { getErrorMessage, type PublishedCourt, useCorrectResultMutation } from '@/api';
 import { useToast } from '@/components';
+import { useGroup } from '@/hooks/useGroup';
 import { serverDataChanged } from '@/store/freshness';
 import { selectResultItem } from '@/store/outbox/results';
 import { commandQueued, itemDiscarded } from '@/store/outbox/slice';
@@ -42,6 +43,7 @@ function waitForAttempt(
 /** Closes the screen once the score is stored or queued. A refusal leaves it open. */
 export function useScoreSubmission(eventId: number, court: PublishedCourt): ScoreSubmission {
   const store = useStore<RootState>();
+  const groupId = useGroup().id;
   const showToast = useToast();
   const [correctResult] = useCorrectResultMutation();
   const [status, setStatus] = useState<ScoreSubmission['status']>('editing');
@@ -54,7 +56,7 @@ export function useScoreSubmission(eventId: number, court: PublishedCourt): Scor
   async function submitScore(score: Score): Promise<void> {
     setStatus('submitting');
     const request = { ...score, assignmentId: court.id, sideA: court.sideA, sideB: court.sideB };
-    store.dispatch(commandQueued({ kind: 'result', eventId, request }));
+    store.dispatch(commandQueued({ kind: 'result', groupId, eventId, request }));
     const item = await waitForAttempt(store, court.id);
     if (item?.status === 'refused') {
       playErrorHaptic();
