@@ -13,6 +13,14 @@ class Role(StrEnum):
     PLAYER = "player"
 
 
+class MemberKind(StrEnum):
+    ACCOUNT = "account"
+    # Accepted an invitation on the web, and has no account.
+    EMAIL = "email"
+    # Added by a captain, by name alone.
+    GUEST = "guest"
+
+
 class SeriesFormat(StrEnum):
     ROUND_ROBIN = "roundRobin"
     LADDER = "ladder"

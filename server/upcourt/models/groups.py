@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import Double, ForeignKey, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
-from upcourt.domain.enums import Role, Sport
+from upcourt.domain.enums import MemberKind, Role, Sport
 from upcourt.models.base import Entity
 
 
@@ -37,9 +37,14 @@ class Membership(GroupEntity):
     """
 
     __tablename__ = "membership"
-    __table_args__ = (UniqueConstraint("group_id", "user_id"),)
+    __table_args__ = (
+        UniqueConstraint("group_id", "user_id"),
+        UniqueConstraint("email", "group_id"),
+    )
 
     user_id: Mapped[int | None] = mapped_column(ForeignKey("user.id", ondelete="SET NULL"))
+    # Set only while `user_id` is null, and never to the address of a confirmed account.
+    email: Mapped[str | None] = mapped_column(String(254))
     display_name: Mapped[str] = mapped_column(String(40))
     role: Mapped[Role] = mapped_column(default=Role.PLAYER)
     is_sub: Mapped[bool] = mapped_column(default=False)
@@ -55,6 +60,12 @@ class Membership(GroupEntity):
     @property
     def is_captain(self) -> bool:
         return self.role is Role.CAPTAIN
+
+    @property
+    def kind(self) -> MemberKind:
+        if self.user_id is not None:
+            return MemberKind.ACCOUNT
+        return MemberKind.GUEST if self.email is None else MemberKind.EMAIL
 
 
 class Venue(GroupEntity):

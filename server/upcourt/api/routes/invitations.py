@@ -10,7 +10,7 @@ from upcourt.schemas.base import RowId
 from upcourt.schemas.groups import GroupResponse
 from upcourt.schemas.invitations import InviteRequest, InviteResponse
 from upcourt.services.access import Access, load_access
-from upcourt.services.groups import received_invitations, sent_invitations
+from upcourt.services.groups import additions, received_invitations, sent_invitations
 
 router = APIRouter(tags=["invitations"])
 
@@ -30,7 +30,7 @@ InvitationForCaptain = Annotated[
 async def invite_members(
     body: InviteRequest, access: GroupForCaptain, context: RequestContext
 ) -> InviteResponse:
-    return await sent_invitations.invite_members(context, access.member, body.emails)
+    return await additions.invite_members(context, access.member, body.emails)
 
 
 @router.post("/invitations/{invitation_id}/resend", status_code=HTTPStatus.NO_CONTENT)

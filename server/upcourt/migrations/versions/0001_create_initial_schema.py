@@ -155,6 +155,7 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("group_id", sa.BigInteger(), nullable=False),
         sa.Column("user_id", sa.BigInteger(), nullable=True),
+        sa.Column("email", sa.String(length=254), nullable=True),
         sa.Column("display_name", sa.String(length=40), nullable=False),
         sa.Column("role", sa.String(length=32), nullable=False),
         sa.Column("is_sub", sa.Boolean(), nullable=False),
@@ -173,6 +174,7 @@ def upgrade() -> None:
             ["user_id"], ["user.id"], name=op.f("fk_membership_user_id"), ondelete="SET NULL"
         ),
         sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("email", "group_id", name=op.f("uq_membership_email_group_id")),
         sa.UniqueConstraint("group_id", "user_id", name=op.f("uq_membership_group_id_user_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
@@ -235,6 +237,8 @@ def upgrade() -> None:
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("group_id", sa.BigInteger(), nullable=False),
         sa.Column("email", sa.String(length=254), nullable=False),
+        sa.Column("display_name", sa.String(length=40), nullable=True),
+        sa.Column("guest_id", sa.BigInteger(), nullable=True),
         sa.Column("invited_by_id", sa.BigInteger(), nullable=False),
         sa.Column("sent_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.ForeignKeyConstraint(
@@ -244,6 +248,9 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
+            ["guest_id"], ["membership.id"], name=op.f("fk_invitation_guest_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
             ["invited_by_id"],
             ["membership.id"],
             name=op.f("fk_invitation_invited_by_id"),
@@ -251,6 +258,7 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("group_id", "email", name=op.f("uq_invitation_group_id_email")),
+        sa.UniqueConstraint("guest_id", name=op.f("uq_invitation_guest_id")),
         mysql_charset="utf8mb4",
         mysql_collate="utf8mb4_bin",
     )

@@ -5,10 +5,15 @@ from collections.abc import Sequence
 from sqlalchemy import ColumnElement, and_, func, select
 
 from upcourt.domain.enums import Role
+from upcourt.models.accounts import User
 from upcourt.models.groups import Membership
 from upcourt.services.context import Context
 
 MAX_MEMBER_COUNT = 500
+
+IS_GUEST = and_(Membership.user_id.is_(None), Membership.email.is_(None))
+# For a query that outer-joins User to Membership. Null for a guest.
+MEMBER_EMAIL = func.coalesce(User.email, Membership.email)
 
 
 def is_active_member_of(group_id: int) -> ColumnElement[bool]:
@@ -33,3 +38,12 @@ async def load_captain_ids(context: Context, group_id: int) -> set[int]:
             )
         )
     )
+
+
+async def load_member_emails(context: Context, group_id: int) -> set[str]:
+    emails = await context.db.scalars(
+        select(MEMBER_EMAIL)
+        .outerjoin_from(Membership, User)
+        .where(is_active_member_of(group_id), ~IS_GUEST)
+    )
+    return set(emails)
