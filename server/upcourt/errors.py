@@ -58,3 +58,12 @@ class RateLimitError(AppError):
 
     def __init__(self, message: str) -> None:
         super().__init__("rate_limited", message)
+
+
+class UnavailableError(AppError):
+    """A temporary failure: the app's outbox repeats the request."""
+
+    status = HTTPStatus.SERVICE_UNAVAILABLE
+
+    def __init__(self) -> None:
+        super().__init__("unavailable", "Upcourt is busy. Please try again.")

@@ -8,6 +8,7 @@ CAPTAIN = MEMBER | {"player": 403}
 INVITEE = CONFIRMED | {"outsider": 404, "removed": 404, "player": 404}
 
 ACCESS_TABLE = {
+    "check_liveness": ANYONE,
     "check_readiness": ANYONE,
     "sign_up": ANYONE,
     "confirm_email": SIGNED_IN,

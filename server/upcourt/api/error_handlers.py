@@ -8,10 +8,11 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
-from upcourt.errors import AppError
+from upcourt.database_errors import DATABASE_OUTAGE_ERRORS
+from upcourt.errors import AppError, UnavailableError
+from upcourt.logs import describe_error
 from upcourt.schemas.base import ErrorResponse
 
 logger = structlog.get_logger()
@@ -40,6 +41,12 @@ def build_error_reply(status_code: int, body: ErrorResponse) -> JSONResponse:
     return JSONResponse(body.model_dump(exclude_none=True), status_code)
 
 
+def report_database_outage(error: Exception) -> UnavailableError:
+    """Log `error`, and return the error for the client."""
+    logger.warning("database_unavailable", cause=describe_error(error))
+    return UnavailableError()
+
+
 def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(AppError)
     async def handle_app_error(request: Request, error: AppError) -> JSONResponse:
@@ -63,9 +70,8 @@ def register_error_handlers(app: FastAPI) -> None:
         code = HTTPStatus(error.status_code).name.lower()
         return build_error_reply(error.status_code, ErrorResponse(code=code, message=error.detail))
 
-    @app.exception_handler(OperationalError)
-    async def handle_database_outage(request: Request, error: OperationalError) -> JSONResponse:
-        """A deadlock or a lost connection is temporary, and the app retries after a 503."""
-        logger.warning("database_unavailable", cause=str(error.orig))
-        body = ErrorResponse(code="unavailable", message="Upcourt is busy. Please try again.")
-        return build_error_reply(HTTPStatus.SERVICE_UNAVAILABLE, body)
+    async def handle_database_outage(request: Request, error: Exception) -> JSONResponse:
+        return await handle_app_error(request, report_database_outage(error))
+
+    for error_type in DATABASE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_type, handle_database_outage)

@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager, suppress
 
 import structlog
 
+from upcourt.logs import describe_error
 from upcourt.models.notifications import DeliveryQueue
 from upcourt.services.notifications.deliveries import attempt_next_delivery
 from upcourt.services.runtime import Runtime
@@ -45,6 +46,6 @@ async def _poll_queue(runtime: Runtime, queue: DeliveryQueue, stop_event: asynci
                 continue
         except Exception as error:
             # The worker must outlive a database outage.
-            logger.error("delivery_poll_failed", queue=queue.value, cause=repr(error))
+            logger.error("delivery_poll_failed", queue=queue.value, cause=describe_error(error))
         with suppress(TimeoutError):
             await asyncio.wait_for(stop_event.wait(), random.uniform(*POLL_INTERVAL_RANGE_SECONDS))

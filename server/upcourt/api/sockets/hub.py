@@ -11,6 +11,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from upcourt.api.sockets.connection import Connection
 from upcourt.errors import InvalidTokenError
+from upcourt.logs import describe_error
 from upcourt.schemas.broadcasts import AccessChanged, Broadcast, GroupChanged, ThreadChanged
 from upcourt.schemas.frames import GroupChangedFrame, ServerFrame
 from upcourt.services.accounts.tokens import Caller
@@ -46,7 +47,7 @@ class ConnectionIndex:
 class SocketHub:
     def __init__(self, runtime: Runtime) -> None:
         self.runtime = runtime
-        self._presence_ids: set[int] = set()
+        self._connections: set[Connection] = set()
         self._by_user = ConnectionIndex()
         self._by_group = ConnectionIndex()
 
@@ -54,15 +55,17 @@ class SocketHub:
     async def register_connection(self, caller: Caller) -> AsyncIterator[Connection]:
         async with open_transaction(self.runtime) as context:
             connection = Connection(caller, await presence.create_presence(context, caller.user_id))
-        self._presence_ids.add(connection.presence_id)
+        self._connections.add(connection)
         # Indexing precedes the first read of its access, so that no change falls between the two.
         self._by_user.add([caller.user_id], connection)
+        if not self.runtime.gateways.broker.is_connected:
+            connection.request_close(status.WS_1013_TRY_AGAIN_LATER)
         try:
             await self._reload_access(connection)
             yield connection
         finally:
             connection.request_close(status.WS_1000_NORMAL_CLOSURE)
-            self._presence_ids.remove(connection.presence_id)
+            self._connections.remove(connection)
             self._by_user.remove([caller.user_id], connection)
             self._by_group.remove(connection.group_ids, connection)
             async with open_transaction(self.runtime) as context:
@@ -80,15 +83,21 @@ class SocketHub:
                     for group_id in await self._reload_access(connection):
                         _deliver_frame(GroupChangedFrame(group_id=group_id), [connection])
 
+    def close_connections(self) -> None:
+        """After a missed broadcast, make each app authenticate again and catch up over REST."""
+        for connection in self._connections:
+            connection.request_close(status.WS_1013_TRY_AGAIN_LATER)
+
     async def renew_presences_periodically(self) -> None:
         while True:
             await asyncio.sleep(presence.PRESENCE_RENEWAL_INTERVAL.total_seconds())
+            presence_ids = [connection.presence_id for connection in self._connections]
             try:
                 async with open_transaction(self.runtime) as context:
                     await presence.delete_expired_presences(context)
-                    await presence.renew_presences(context, list(self._presence_ids))
+                    await presence.renew_presences(context, presence_ids)
             except SQLAlchemyError as error:
-                logger.warning("presence_renewal_failed", cause=type(error).__name__)
+                logger.warning("presence_renewal_failed", cause=describe_error(error))
 
     async def _reload_access(self, connection: Connection) -> set[int]:
         """Return the groups joined or left. Close `connection` unless its access is confirmed."""

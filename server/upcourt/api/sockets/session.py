@@ -5,9 +5,11 @@ import asyncio
 from fastapi import WebSocket, status
 
 from upcourt.api.dependencies import require_confirmed_email
+from upcourt.api.error_handlers import report_database_outage
 from upcourt.api.sockets.connection import Connection
 from upcourt.api.sockets.hub import SocketHub
 from upcourt.api.sockets.parsing import build_error_frame, parse_frame, receive_payload
+from upcourt.database_errors import DATABASE_OUTAGE_ERRORS
 from upcourt.errors import AppError, ConflictError, InvalidTokenError
 from upcourt.schemas.frames import (
     AckFrame,
@@ -76,6 +78,8 @@ async def _answer_frame(payload: bytes, connection: Connection, runtime: Runtime
             reply = await _handle_request(context, connection.caller.user_id, frame)
     except AppError as error:
         reply = build_error_frame(payload, error)
+    except DATABASE_OUTAGE_ERRORS as error:
+        reply = build_error_frame(payload, report_database_outage(error))
     connection.queue_frame(reply.model_dump_json())
 
 
