@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 from fastapi.routing import APIRoute
 
-from upcourt.api.pages import account_deletion, email_actions, invites
+from upcourt.api.pages import account_deletion, email_actions, invites, public_series
 from upcourt.api.routes import (
     auth,
     chat,
@@ -20,6 +20,7 @@ from upcourt.api.routes import (
     results,
     rsvps,
     series,
+    sharing,
     socket,
     standings,
     venues,
@@ -52,6 +53,7 @@ for module in (
     results,
     standings,
     records,
+    sharing,
     notifications,
     chat,
     moderation,
@@ -59,5 +61,6 @@ for module in (
     account_deletion,
     email_actions,
     invites,
+    public_series,
 ):
     router.include_router(module.router)

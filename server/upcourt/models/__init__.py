@@ -10,6 +10,7 @@ from upcourt.models import (
     notifications,
     results,
     series,
+    sharing,
 )
 from upcourt.models.base import Base
 
@@ -24,4 +25,5 @@ __all__ = [
     "notifications",
     "results",
     "series",
+    "sharing",
 ]

@@ -391,6 +391,18 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_event_starts_at"), "event", ["starts_at"], unique=False)
     op.create_table(
+        "public_link",
+        sa.Column("series_id", sa.BigInteger(), nullable=False),
+        sa.Column("token", sa.String(length=32), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["series_id"], ["series.id"], name=op.f("fk_public_link_series_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("series_id"),
+        sa.UniqueConstraint("token", name=op.f("uq_public_link_token")),
+        mysql_charset="utf8mb4",
+        mysql_collate="utf8mb4_bin",
+    )
+    op.create_table(
         "report",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("group_id", sa.BigInteger(), nullable=False),

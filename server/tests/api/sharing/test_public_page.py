@@ -1,0 +1,160 @@
+import re
+from datetime import timedelta
+from urllib.parse import urlsplit
+
+import pytest
+
+from tests.support.results import publish_match, publish_sides
+from tests.support.schedule_changes import cancel_event, finish_series
+from upcourt.services.sharing.public_names import abbreviate_name
+
+
+def build_link_path(event):
+    return f"/series/{event['seriesId']}/public-link"
+
+
+async def enable_link(club, event):
+    return (await club.captain.put(build_link_path(event)))["url"]
+
+
+async def fetch_url(club, url):
+    return await club.api.client.get(urlsplit(url).path)
+
+
+async def fetch_page(club, event):
+    return await fetch_url(club, await enable_link(club, event))
+
+
+async def test_link_is_off_by_default(club):
+    event = await club.create_event()
+
+    assert await club.captain.get(build_link_path(event)) == {"url": None}
+
+
+async def test_link_has_a_128_bit_token(club):
+    url = await enable_link(club, await club.create_event())
+
+    assert re.search(r"/league/[0-9a-f]{32}$", url)
+
+
+async def test_enabling_twice_keeps_the_link(club):
+    event = await club.create_event()
+
+    assert await enable_link(club, event) == await enable_link(club, event)
+
+
+async def test_revoked_link_is_not_found(club):
+    event = await club.create_event()
+    url = await enable_link(club, event)
+
+    await club.captain.delete(build_link_path(event))
+
+    assert (await fetch_url(club, url)).status_code == 404
+
+
+async def test_enabling_after_revocation_creates_a_new_link(club):
+    event = await club.create_event()
+    revoked_url = await enable_link(club, event)
+    await club.captain.delete(build_link_path(event))
+
+    assert await enable_link(club, event) != revoked_url
+
+
+async def test_revocation_keeps_the_link_of_another_series(club):
+    url = await enable_link(club, await club.create_event())
+
+    await club.captain.delete(build_link_path(await club.create_event(name="Other")))
+
+    assert (await fetch_url(club, url)).status_code == 200
+
+
+async def test_page_is_closed_to_search_engines(club):
+    page = await fetch_page(club, await club.create_event())
+
+    assert page.headers["X-Robots-Tag"] == "noindex, nofollow"
+
+
+async def test_page_abbreviates_names_in_courts_and_standings(club):
+    players = await club.add_players(["Lucía Ferrer", "Tom Walsh"])
+    first_event, second_event, _ = await club.create_events(playType="singles")
+    [court] = await club.publish_courts(first_event, players)
+    await club.record_result(court)
+    await club.publish_courts(second_event, players)
+
+    page = await fetch_page(club, first_event)
+
+    assert page.text.count("Lucía F.") == 2
+    assert "Ferrer" not in page.text
+
+
+async def test_page_omits_draft_courts(club):
+    event = await club.create_event(playType="singles")
+    await club.answer_event(event, await club.add_players(["Lucía Ferrer", "Tom Walsh"]))
+    await club.captain.post(f"/events/{event['id']}/assign")
+
+    page = await fetch_page(club, event)
+
+    assert "once a captain publishes them" in page.text
+    assert "Lucía" not in page.text
+
+
+async def test_page_marks_an_open_slot(club):
+    players = await club.add_players("ABC")
+    event = await club.create_event()
+    await publish_sides(club, event, players[:2], players[2:])
+
+    assert (await fetch_page(club, event)).text.count("Open spot") == 1
+
+
+async def test_page_advances_to_the_next_week(club, fakes):
+    match = await publish_match(club)
+    url = await enable_link(club, match.event)
+
+    fakes.clock.advance_time(timedelta(days=10))
+
+    assert "Week 2 courts" in (await fetch_url(club, url)).text
+
+
+async def test_page_shows_a_cancellation_without_its_reason(club):
+    match = await publish_match(club)
+    await cancel_event(club, match.event, reason="Ana Ruiz is ill")
+
+    page = await fetch_page(club, match.event)
+
+    assert "This week is cancelled." in page.text
+    assert "Ruiz" not in page.text
+
+
+async def test_page_of_a_finished_series_has_only_the_final_standings(club):
+    match = await publish_match(club)
+    await club.record_result(match.court)
+    await finish_series(club, match.event)
+
+    page = await fetch_page(club, match.event)
+
+    assert re.findall(r"<h2>(.*)</h2>", page.text) == ["Final standings"]
+
+
+async def test_page_escapes_markup(club):
+    page = await fetch_page(club, await club.create_event(name="<b>Cup</b>"))
+
+    assert "<h1>&lt;b&gt;Cup&lt;/b&gt;</h1>" in page.text
+
+
+@pytest.mark.parametrize(
+    ("display_name", "expected"),
+    [
+        ("Marco Bianchi", "Marco B."),
+        ("marco bianchi", "marco B."),
+        ("Anne-Marie van der Berg", "Anne-Marie B."),
+        ("José Álvarez", "José Á."),
+        ("Mei", "Mei"),
+        ("Tom Walsh 🎾", "Tom W."),
+        ("ana.ruiz@example.com", "ana R."),
+        ("ana_ruiz", "ana R."),
+        ("🎾", "Player"),
+        ("Former member", "Former member"),
+    ],
+)
+def test_abbreviate_name(display_name, expected):
+    assert abbreviate_name(display_name) == expected

@@ -1,0 +1,12 @@
+from pydantic import Field
+
+from upcourt.schemas.base import Schema
+
+
+class PublicLinkResponse(Schema):
+    url: str | None = Field(description="Null while the series has no public page.")
+
+
+class CsvFile(Schema):
+    file_name: str
+    content: str = Field(description="Starts with a byte order mark. Save it as UTF-8.")
