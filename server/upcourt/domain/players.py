@@ -17,3 +17,5 @@ class Player:
     rank: int | None
     played: int
     ladder_position: LadderPosition | None
+    # The final rank in the series that seeds this one, if the member played in it.
+    seed_rank: int | None = None

@@ -41,7 +41,8 @@ def propose_courts(
     if assign_rule is AssignRule.MANUAL:
         return [Court(side_a=(), side_b=()) for _ in range(court_count)]
 
-    if series_format in FORMATS_WITH_MOVEMENT and has_approved_result:
+    is_seeded = any(player.seed_rank is not None for player in players)
+    if series_format in FORMATS_WITH_MOVEMENT and (has_approved_result or is_seeded):
         groups = group_by_ladder(players, play_type.court_size)
         if assign_rule is AssignRule.ROTATION:
             return [split_by_rotation(group, history) for group in groups]

@@ -9,7 +9,7 @@ from upcourt.domain.players import Player
 
 
 def sort_by_ranking(players: Iterable[Player]) -> list[Player]:
-    """Sort by rank. Players without a counted match follow, by ranking points and then name."""
+    """Sort by rank. Players without a counted match follow, by seed, ranking points and name."""
     return sorted(players, key=_get_sort_key)
 
 
@@ -21,6 +21,7 @@ def group_by_ranking(players: Iterable[Player], court_size: int) -> list[list[Me
     ]
 
 
-def _get_sort_key(player: Player) -> tuple[float, int, str, MemberId]:
+def _get_sort_key(player: Player) -> tuple[float, float, int, str, MemberId]:
     rank = player.rank if player.rank is not None and player.played > 0 else math.inf
-    return (rank, -player.ranking_points, normalize_name(player.name), player.member_id)
+    seed_rank = math.inf if player.seed_rank is None else player.seed_rank
+    return (rank, seed_rank, -player.ranking_points, normalize_name(player.name), player.member_id)

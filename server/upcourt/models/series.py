@@ -28,6 +28,8 @@ class Series(GroupEntity):
     last_call_hours_before: Mapped[int]
     points_win: Mapped[int]
     points_loss: Mapped[int]
+    # The finished series whose final standings order the players who have no match here yet.
+    seed_series_id: Mapped[int | None] = mapped_column(ForeignKey("series.id", ondelete="SET NULL"))
     status: Mapped[SeriesStatus] = mapped_column(default=SeriesStatus.ACTIVE, index=True)
     # A captain finished the series early. Otherwise its events and results decide `status`.
     is_finished_by_captain: Mapped[bool] = mapped_column(default=False)

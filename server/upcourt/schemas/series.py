@@ -87,6 +87,9 @@ class SeriesRequest(Schema):
 
 class CreateSeriesRequest(SeriesRequest):
     time_zone: Annotated[str, AfterValidator(check_time_zone)]
+    seed_series_id: RowId | None = Field(
+        default=None, description="A finished series whose final standings seed the first courts."
+    )
 
 
 class SeriesResponse(Schema):

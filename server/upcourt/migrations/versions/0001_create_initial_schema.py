@@ -317,10 +317,17 @@ def upgrade() -> None:
         sa.Column("last_call_hours_before", sa.Integer(), nullable=False),
         sa.Column("points_win", sa.Integer(), nullable=False),
         sa.Column("points_loss", sa.Integer(), nullable=False),
+        sa.Column("seed_series_id", sa.BigInteger(), nullable=True),
         sa.Column("status", sa.String(length=32), nullable=False),
         sa.Column("is_finished_by_captain", sa.Boolean(), nullable=False),
         sa.ForeignKeyConstraint(
             ["group_id"], ["league_group.id"], name=op.f("fk_series_group_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["seed_series_id"],
+            ["series.id"],
+            name=op.f("fk_series_seed_series_id"),
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(["venue_id"], ["venue.id"], name=op.f("fk_series_venue_id")),
         sa.PrimaryKeyConstraint("id"),

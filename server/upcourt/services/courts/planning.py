@@ -20,6 +20,7 @@ from upcourt.services.context import Context
 from upcourt.services.courts.assignments import build_court, load_assignments, load_result_states
 from upcourt.services.results.season import load_published_events
 from upcourt.services.schedule.lineups import load_lineup
+from upcourt.services.schedule.series_seeding import load_seed_ranks
 
 # Courts by court number.
 CourtLayout = dict[int, Court]
@@ -60,6 +61,7 @@ async def load_planning_data(context: Context, event: Event) -> PlanningData:
     assignments = {
         assignment.court_number: assignment for assignment in await load_assignments(context, event)
     }
+    seed_ranks = await load_seed_ranks(context, series)
     return PlanningData(
         event=event,
         assignments=assignments,
@@ -78,6 +80,7 @@ async def load_planning_data(context: Context, event: Event) -> PlanningData:
                 rank=rank,
                 played=played or 0,
                 ladder_position=ladder_positions.get(member.id),
+                seed_rank=seed_ranks.get(member.id),
             )
             for member, rank, played in rows
         },

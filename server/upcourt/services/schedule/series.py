@@ -21,6 +21,7 @@ from upcourt.services.context import Context
 from upcourt.services.groups.venues import check_venue_has_courts
 from upcourt.services.locks import lock_group
 from upcourt.services.results.standings_cache import rebuild_standings
+from upcourt.services.schedule.series_seeding import check_seed_series
 from upcourt.services.schedule.series_status import is_upcoming_event, update_series_status
 from upcourt.services.schedule.series_weeks import insert_events, plan_weeks
 
@@ -32,6 +33,8 @@ async def create_series(
 ) -> SeriesResponse:
     await lock_group(context, group_id)
     await check_venue_has_courts(context, group_id, request.venue_id, request.courts, "courts")
+    if request.seed_series_id is not None:
+        await check_seed_series(context, group_id, request.seed_series_id)
     series = Series(group_id=group_id, **request.model_dump(by_alias=False, exclude={"weekday"}))
     context.db.add(series)
     await context.db.flush()
