@@ -9,9 +9,14 @@ function getAssetPath(fileName: string): string {
   return path.join(__dirname, 'assets', fileName);
 }
 
+const apiUrl = process.env.UPCOURT_API_URL;
+const buildNumber = process.env.UPCOURT_BUILD_NUMBER ?? '1';
 const iosFirebaseFile = process.env.UPCOURT_GOOGLE_SERVICES_PLIST;
 const androidFirebaseFile = process.env.UPCOURT_GOOGLE_SERVICES_JSON;
 const androidMapsKey = process.env.UPCOURT_ANDROID_MAPS_API_KEY;
+
+// Invite links are served by the API's host. Both systems verify only https links.
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 
 // Prebuild fails when the Firebase plugins are listed without their configuration files.
 const firebasePlugins =
@@ -34,11 +39,26 @@ const config: ExpoConfig = {
   icon: getAssetPath('icon.png'),
   ios: {
     bundleIdentifier: 'app.upcourt',
+    buildNumber,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     googleServicesFile: iosFirebaseFile,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: 'app.upcourt',
+    versionCode: Number(buildNumber),
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      category: ['BROWSABLE', 'DEFAULT'],
+      autoVerify: true,
+      data: { scheme: 'https', host, pathPrefix: '/join/' },
+    })),
+    // Requested by Expo's template. The file picker and the share sheet need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     googleServicesFile: androidFirebaseFile,
     // App storage holds the session token, which must not be restored on another device.
     allowBackup: false,
@@ -69,7 +89,7 @@ const config: ExpoConfig = {
     ['react-native-maps', { androidGoogleMapsApiKey: androidMapsKey }],
     ...firebasePlugins,
   ],
-  extra: { apiUrl: process.env.UPCOURT_API_URL, hasAndroidMapsKey: Boolean(androidMapsKey) },
+  extra: { apiUrl, hasAndroidMapsKey: Boolean(androidMapsKey) },
 };
 
 export default config;

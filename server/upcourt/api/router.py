@@ -1,7 +1,14 @@
 from fastapi import APIRouter
 from fastapi.routing import APIRoute
 
-from upcourt.api.pages import account_deletion, email_actions, invites, public_series
+from upcourt.api.pages import (
+    account_deletion,
+    app_links,
+    email_actions,
+    invites,
+    legal,
+    public_series,
+)
 from upcourt.api.routes import (
     auth,
     chat,
@@ -61,6 +68,8 @@ for module in (
     account_deletion,
     email_actions,
     invites,
+    app_links,
+    legal,
     public_series,
 ):
     router.include_router(module.router)
