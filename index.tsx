@@ -4,10 +4,12 @@ import { createHttpClient } from '@/api';
 import { App } from '@/App';
 import type { Services } from '@/services';
 import { getConfiguredApiUrl } from '@/services/native/apiUrl';
+import { deviceCalendar } from '@/services/native/calendar';
 import { createCrashReporter } from '@/services/native/crashReporter';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { getMapView } from '@/services/native/MapView';
 import { createPushClient } from '@/services/native/pushClient';
+import { shareCsvFile } from '@/services/native/shareCsvFile';
 import { shareText } from '@/services/native/shareText';
 import { createSocketOpener } from '@/utils/textSocket';
 
@@ -21,6 +23,8 @@ const services: Services = {
   MapView: getMapView(),
   pushClient: createPushClient(),
   shareText,
+  shareCsvFile,
+  calendar: deviceCalendar,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -8,14 +8,17 @@ import { createHttpClient } from '@/api';
 import { App } from '@/App';
 import type { Services } from '@/services';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { shareCsvFile } from '@/services/native/shareCsvFile';
 import { shareText } from '@/services/native/shareText';
 import { createSocketOpener } from '@/utils/textSocket';
 
 import { getDevApiUrl } from './services/apiUrl';
 import { BrowserDateTimePicker } from './services/BrowserDateTimePicker';
 import { BrowserMapView } from './services/BrowserMapView';
+import { createDevCalendar } from './services/calendar';
 import { consoleCrashReporter } from './services/consoleCrashReporter';
 import { DeviceMapView } from './services/DeviceMapView';
+import { downloadCsvFile } from './services/downloadCsvFile';
 import { logSharedText } from './services/logSharedText';
 import { createDevPushClient } from './services/pushClient';
 
@@ -31,6 +34,8 @@ const services: Services = {
   MapView: isBrowser ? BrowserMapView : DeviceMapView,
   pushClient: createDevPushClient(),
   shareText: isBrowser ? logSharedText : shareText,
+  shareCsvFile: isBrowser ? downloadCsvFile : shareCsvFile,
+  calendar: createDevCalendar(),
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -4,6 +4,7 @@ import { createHttpClient } from '@/api';
 import type { Services } from '@/services';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
 
+import { FakeCalendar } from '../services/FakeCalendar';
 import { FakePushClient } from '../services/FakePushClient';
 import type { FakeServer } from './FakeServer';
 import { FakeSocketServer } from './FakeSocketServer';
@@ -19,5 +20,7 @@ export function createTestServices(server: FakeServer): Services {
     MapView: () => null,
     pushClient: new FakePushClient(),
     shareText: jest.fn<Services['shareText']>(),
+    shareCsvFile: jest.fn<Services['shareCsvFile']>(),
+    calendar: new FakeCalendar(),
   };
 }

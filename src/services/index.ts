@@ -3,10 +3,12 @@ import { type ComponentType, createContext, useContext } from 'react';
 
 import type { OpenSocket } from '@/utils/textSocket';
 
+import type { DeviceCalendar } from './calendar';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { MapViewProps } from './map';
 import type { PushClient } from './pushClient';
+import type { ShareCsvFile } from './shareCsvFile';
 import type { ShareText } from './shareText';
 
 /** The server connection and the device capabilities, whose implementations an entry point chooses. */
@@ -19,6 +21,8 @@ export interface Services {
   MapView: ComponentType<MapViewProps> | null;
   pushClient: PushClient;
   shareText: ShareText;
+  shareCsvFile: ShareCsvFile;
+  calendar: DeviceCalendar;
 }
 
 export const ServicesContext = createContext<Services | null>(null);

@@ -1,6 +1,7 @@
 import type { SagaIterator } from 'redux-saga';
 import { call, fork } from 'redux-saga/effects';
 
+import { watchCalendar } from './calendar/saga';
 import { watchChat } from './chat/saga';
 import { watchConnectivity } from './connectivitySaga';
 import { watchMemberships } from './membershipSaga';
@@ -22,6 +23,7 @@ const watchers: Watcher[] = [
   watchPrefetch,
   drainOutbox,
   watchPushRegistration,
+  watchCalendar,
 ];
 
 /** Unlike `spawn`, this isolates a failure and still ends `watcher` with the root task. */

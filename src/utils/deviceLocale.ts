@@ -12,3 +12,7 @@ export function uses24HourClock(): boolean {
 export function usesMonthFirstDates(): boolean {
   return monthFirstRegions.has(getLocales()[0].regionCode ?? '');
 }
+
+export function getDecimalSeparator(): '.' | ',' {
+  return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+}

@@ -9,3 +9,8 @@ export const formatLabels = {
 } as const;
 
 export const playTypeLabels = { singles: 'Singles', doubles: 'Doubles' } as const;
+
+/** "Winter Ladder · week 5". */
+export function formatEventTitle(event: { seriesName: string; weekNumber: number }): string {
+  return `${event.seriesName} · week ${event.weekNumber}`;
+}

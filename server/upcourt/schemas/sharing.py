@@ -4,6 +4,7 @@ from upcourt.schemas.base import Schema
 
 
 class PublicLinkResponse(Schema):
+    series_name: str
     url: str | None = Field(description="Null while the series has no public page.")
 
 

@@ -8,7 +8,7 @@ import { OutboxStatus } from '@/widgets/OutboxStatus';
 
 import type { Bubble } from './bubbles';
 import { splitLinks } from './links';
-import { useOpenLink } from './useOpenLink';
+import { useOpenLink } from '@/hooks/useOpenLink';
 
 const avatarSize = 30;
 const accessibilityActions = [{ name: 'longpress', label: 'Message options' }];

@@ -10,7 +10,7 @@ import { ReportSheet } from '@/widgets/ReportSheet';
 
 import type { Bubble } from './bubbles';
 import { splitLinks } from './links';
-import { useOpenLink } from './useOpenLink';
+import { useOpenLink } from '@/hooks/useOpenLink';
 
 export interface MessageSelection {
   bubble: Bubble;

@@ -6,6 +6,7 @@ import {
   Card,
   CardSkeleton,
   Divider,
+  IconButton,
   ListRow,
   Pill,
   Row,
@@ -16,18 +17,22 @@ import {
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useGroup } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
+import { useShareText } from '@/hooks/useShareText';
 import { type EventPhase, getEventPhase, isEventPublished } from '@/utils/eventPhase';
 import { formatEventDateTime } from '@/utils/eventTimes';
+import { formatEventTitle } from '@/utils/labels';
 import { openInMaps } from '@/utils/maps';
 import { formatCount } from '@/utils/numbers';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 import { VenueMap } from '@/widgets/VenueMap';
 
+import { AddToCalendarRow } from './AddToCalendarRow';
 import { AnswersBar } from './AnswersBar';
 import { countOpenSpots } from './attendance';
 import { CaptainActions } from './CaptainActions';
 import { CourtList } from './CourtList';
+import { formatEventShareText } from './eventShareText';
 import { RsvpFooter } from './RsvpFooter';
 
 const skeleton = (
@@ -65,10 +70,18 @@ function EventContent({
   const { myRole } = useGroup();
   const currentTime = useCurrentTime();
   const phase = getEventPhase(event, currentTime);
+  const shareText = useShareText();
   const { venue } = event;
+  const shareButton = (
+    <IconButton
+      icon="share-outline"
+      label="Share event"
+      onPress={() => shareText(formatEventShareText(event, phase))}
+    />
+  );
   return (
     <ScrollScreen
-      header={<AppHeader title={`${event.seriesName} · week ${event.weekNumber}`} />}
+      header={<AppHeader title={formatEventTitle(event)} right={shareButton} />}
       footer={<RsvpFooter event={event} phase={phase} />}
       onRefresh={onRefresh}
     >
@@ -90,6 +103,12 @@ function EventContent({
           onPress={() => openInMaps(venue)}
         />
         <Divider />
+        {phase === 'upcoming' && (
+          <>
+            <AddToCalendarRow event={event} />
+            <Divider />
+          </>
+        )}
         <AnswersBar event={event} />
       </Card>
       {phase !== 'cancelled' && (

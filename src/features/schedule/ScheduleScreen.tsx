@@ -22,6 +22,7 @@ import { NoUpcomingEvents } from '@/widgets/NoUpcomingEvents';
 import { QueryContent } from '@/widgets/QueryContent';
 import { TabHeader } from '@/widgets/TabHeader';
 
+import { AddToCalendarSheet } from './AddToCalendarSheet';
 import { EventRow } from './EventRow';
 import { buildScheduleItems } from './scheduleItems';
 
@@ -47,9 +48,10 @@ interface EventListProps {
   query: PagedQuery;
   pages: EventPage[];
   period: EventPeriod;
+  onAddToCalendar: () => void;
 }
 
-function EventList({ query, pages, period }: EventListProps): ReactNode {
+function EventList({ query, pages, period, onAddToCalendar }: EventListProps): ReactNode {
   const styles = useStyles();
   const pagingProps = usePagingProps(query);
   const currentTime = useCurrentTime();
@@ -64,10 +66,19 @@ function EventList({ query, pages, period }: EventListProps): ReactNode {
       data={items}
       keyExtractor={(item) => (item.type === 'month' ? item.title : String(item.event.id))}
       getItemType={(item) => item.type}
-      renderItem={({ item }) => (
+      renderItem={({ item, index }) => (
         <View style={styles.item}>
           {item.type === 'month' ? (
-            <SectionLabel>{item.title}</SectionLabel>
+            <Row justify="space-between" wrap>
+              <SectionLabel>{item.title}</SectionLabel>
+              {period === 'upcoming' && index === 0 && (
+                <TextLink
+                  label="Add to calendar"
+                  icon="calendar-outline"
+                  onPress={onAddToCalendar}
+                />
+              )}
+            </Row>
           ) : (
             <EventRow event={item.event} phase={item.phase} isNext={item.isNext} />
           )}
@@ -86,6 +97,7 @@ export function ScheduleScreen(): ReactNode {
   const groupId = useGroup().id;
   const isNarrow = useWindowDimensions().width < minWidthForLinkIcon;
   const [period, setPeriod] = useState<EventPeriod>('upcoming');
+  const [isCalendarSheetOpen, setIsCalendarSheetOpen] = useState(false);
   const query = useListEventPagesInfiniteQuery({ groupId, period });
   return (
     <Screen header={<TabHeader />}>
@@ -102,8 +114,20 @@ export function ScheduleScreen(): ReactNode {
         skeleton={<ListSkeleton />}
         renderFallback={(fallback) => <ScreenContent>{fallback}</ScreenContent>}
       >
-        {({ pages }) => <EventList key={period} query={query} pages={pages} period={period} />}
+        {({ pages }) => (
+          <EventList
+            key={period}
+            query={query}
+            pages={pages}
+            period={period}
+            onAddToCalendar={() => setIsCalendarSheetOpen(true)}
+          />
+        )}
       </QueryContent>
+      <AddToCalendarSheet
+        visible={isCalendarSheetOpen}
+        onClose={() => setIsCalendarSheetOpen(false)}
+      />
     </Screen>
   );
 }

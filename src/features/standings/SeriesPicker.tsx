@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { StandingsSeries } from '@/api';
 import { BottomSheet, Icon, ListCard, ListRow, Row, Text, Touchable } from '@/components';
-import { createStyles, gutter, maxFontScale, minTouchTarget, radii, spacing } from '@/theme';
+import { createStyles, maxFontScale, minTouchTarget, radii, spacing } from '@/theme';
 import { formatLabels } from '@/utils/labels';
 
 import { describeProgress } from './standingLabels';
@@ -82,7 +82,7 @@ export function SeriesPicker({ options, selected, onSelect }: SeriesPickerProps)
 }
 
 const useStyles = createStyles(() => ({
-  bar: { minHeight: minTouchTarget, paddingHorizontal: gutter },
+  bar: { flex: 1, minHeight: minTouchTarget },
   button: {
     flexDirection: 'row',
     flexShrink: 1,

@@ -2,13 +2,14 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { api, useGetGroupStandingsQuery } from '@/api';
-import { EmptyState, ListSkeleton, Screen, ScrollScreen, Skeleton } from '@/components';
+import { EmptyState, ListSkeleton, Row, Screen, ScrollScreen, Skeleton } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
-import { radii } from '@/theme';
+import { createStyles, gutter, radii, spacing } from '@/theme';
 import { QueryContent } from '@/widgets/QueryContent';
 import { TabHeader } from '@/widgets/TabHeader';
 
 import { SeriesPicker } from './SeriesPicker';
+import { ShareButton } from './ShareButton';
 import { StandingsList } from './StandingsList';
 
 const skeleton = (
@@ -51,6 +52,7 @@ function selectSeries(seriesId: number): void {
 }
 
 export function StandingsScreen(): ReactNode {
+  const styles = useStyles();
   const group = useGroup();
   const seriesId = useRequestedSeriesId(group.id);
   const query = useGetGroupStandingsQuery({ groupId: group.id, seriesId });
@@ -62,7 +64,10 @@ export function StandingsScreen(): ReactNode {
   return (
     <Screen header={<TabHeader />}>
       {selectedSeries && (
-        <SeriesPicker options={allSeries} selected={selectedSeries} onSelect={selectSeries} />
+        <Row style={styles.toolbar}>
+          <SeriesPicker options={allSeries} selected={selectedSeries} onSelect={selectSeries} />
+          <ShareButton series={selectedSeries} standings={query.currentData?.items} />
+        </Row>
       )}
       <QueryContent
         query={query}
@@ -82,3 +87,7 @@ export function StandingsScreen(): ReactNode {
     </Screen>
   );
 }
+
+const useStyles = createStyles(() => ({
+  toolbar: { gap: 0, paddingLeft: gutter, paddingRight: spacing.xs },
+}));

@@ -18,9 +18,8 @@ async def get_public_link(context: Context, series: Series) -> PublicLinkRespons
     token = await context.db.scalar(
         select(PublicLink.token).where(PublicLink.series_id == series.id)
     )
-    if token is None:
-        return PublicLinkResponse(url=None)
-    return PublicLinkResponse(url=context.settings.build_public_url(PAGE_PATH.format(token=token)))
+    url = context.settings.build_public_url(PAGE_PATH.format(token=token)) if token else None
+    return PublicLinkResponse(series_name=series.name, url=url)
 
 
 async def enable_public_link(context: Context, series: Series) -> PublicLinkResponse:

@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react';
+
+import { api, getErrorMessage } from '@/api';
+import { ListRow, type ListRowProps, Spinner, useToast } from '@/components';
+import { useServices } from '@/services';
+import { useAppDispatch } from '@/store/hooks';
+import { getDecimalSeparator } from '@/utils/deviceLocale';
+
+interface ExportRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'disabled'> {
+  endpointName: 'exportStandings' | 'exportResults';
+  seriesId: number;
+}
+
+export function ExportRow({
+  endpointName,
+  seriesId,
+  disabled,
+  ...rowProps
+}: ExportRowProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { shareCsvFile } = useServices();
+  const showToast = useToast();
+  const [isExporting, setIsExporting] = useState(false);
+
+  async function exportFile(): Promise<void> {
+    setIsExporting(true);
+    try {
+      const request = api.endpoints[endpointName].initiate(
+        { seriesId, decimalSeparator: getDecimalSeparator() },
+        { subscribe: false, forceRefetch: true },
+      );
+      await shareCsvFile(await dispatch(request).unwrap());
+    } catch (error) {
+      showToast(getErrorMessage(error), { tone: 'error' });
+    }
+    setIsExporting(false);
+  }
+
+  return (
+    <ListRow
+      {...rowProps}
+      trailing={isExporting && <Spinner />}
+      showChevron={false}
+      disabled={disabled || isExporting}
+      onPress={exportFile}
+    />
+  );
+}
