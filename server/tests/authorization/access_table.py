@@ -34,6 +34,8 @@ ACCESS_TABLE = {
     "update_member": CAPTAIN,
     "remove_member": CAPTAIN,  # Or the member themself.
     "invite_members": CAPTAIN,
+    "preview_import": CAPTAIN,
+    "import_members": CAPTAIN,
     "resend_invitation": CAPTAIN,
     "revoke_invitation": CAPTAIN,
     "accept_invitation": INVITEE,

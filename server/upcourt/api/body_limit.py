@@ -21,7 +21,9 @@ class BodyLimit:
 
 DEFAULT_BODY_LIMIT = BodyLimit(256 * 1024, "That’s too much to send at once. The limit is 256 KB.")
 # Overrides for upload routes, keyed by operation id.
-ROUTE_BODY_LIMITS: dict[str, BodyLimit] = {}
+ROUTE_BODY_LIMITS = {
+    "preview_import": BodyLimit(2 * 1024 * 1024, "That file is too big. The limit is 2 MB."),
+}
 
 
 class BodyLimitMiddleware:

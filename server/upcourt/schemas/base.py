@@ -7,6 +7,8 @@ from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
 
+MAX_DISPLAY_NAME_LENGTH = 40
+
 
 class Schema(BaseModel):
     model_config = ConfigDict(
@@ -39,7 +41,7 @@ SingleLine = BeforeValidator(normalize_single_line)
 RowId = Annotated[int, Field(ge=1, le=2**53 - 1)]
 ClientId = Annotated[str, Field(min_length=1, max_length=64)]
 EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
-DisplayName = Annotated[str, Field(min_length=1, max_length=40), SingleLine]
+DisplayName = Annotated[str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), SingleLine]
 Name = Annotated[str, Field(min_length=1, max_length=60), SingleLine]
 Reason = Annotated[str, Field(min_length=1, max_length=200), SingleLine]
 CourtCount = Annotated[int, Field(ge=1, le=40)]

@@ -1,0 +1,148 @@
+import asyncio
+
+import pytest
+
+from tests.support.roster import get_roster, insert_members
+
+ANA = {"displayName": "Ana Muñoz", "email": "ana@example.com"}
+BEN = {"displayName": "Ben O'Hara", "email": None}
+
+
+async def request_preview(club, source):
+    """Upload `source` as a file if it is bytes, else as text."""
+    part = (
+        {"file": ("roster.csv", source)} if isinstance(source, bytes) else {"text": (None, source)}
+    )
+    return await club.api.client.post(
+        f"/groups/{club.group_id}/members/import-preview",
+        files=part,
+        headers={"Authorization": f"Bearer {club.captain.token}"},
+    )
+
+
+async def preview_items(club, source):
+    return (await request_preview(club, source)).raise_for_status().json()["items"]
+
+
+async def import_players(club, players, expected_status=None):
+    path = f"/groups/{club.group_id}/members/import"
+    return await club.captain.post(path, {"items": players}, expected_status=expected_status)
+
+
+async def list_member_names(club):
+    return [member["displayName"] for member in (await get_roster(club))["items"]]
+
+
+async def test_preview_separates_invitees_from_guests(club):
+    data = "Name;Email\nAna Muñoz; Ana@Example.com\nBen O'Hara;\n".encode("cp1252")
+
+    assert await preview_items(club, data) == [
+        {**ANA, "status": "invite", "note": None},
+        {**BEN, "status": "guest", "note": None},
+    ]
+
+
+async def test_preview_saves_nothing(club):
+    roster = await get_roster(club)
+
+    await preview_items(club, "ana@example.com\nBen")
+
+    assert await get_roster(club) == roster
+
+
+async def test_preview_recognizes_members_and_invitees(club):
+    await import_players(club, [ANA, BEN])
+
+    items = await preview_items(club, f"{club.captain.email}\nben o’hara\nana@example.com")
+
+    assert [item["status"] for item in items] == [
+        "alreadyMember",
+        "alreadyMember",
+        "alreadyInvited",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("line", "expected_note"),
+    [
+        ("Cy cy@example", "Line 3: “cy@example” isn’t a valid email address."),
+        ("C" * 41, "Line 3: a name can have up to 40 characters."),
+        ("07700 900123", "Line 3: this doesn’t look like a name or an email address."),
+        ("ANA", "Listed twice. If they are two people, add a surname or an initial."),
+    ],
+)
+async def test_unreadable_row_has_a_reason(club, line, expected_note):
+    _, item = await preview_items(club, f"Ana\n\n{line}")
+
+    assert (item["status"], item["note"]) == ("unreadable", expected_note)
+
+
+async def test_repeated_address_is_listed_once(club):
+    items = await preview_items(club, "ANA@example.com\nAna Muñoz <ana@example.com>")
+
+    assert items == [{**ANA, "status": "invite", "note": None}]
+
+
+async def test_second_person_with_a_shared_address_becomes_a_guest(club):
+    _, item = await preview_items(club, "Ana,home@example.com\nBen,home@example.com")
+
+    assert (item["displayName"], item["email"], item["status"]) == ("Ben", None, "guest")
+
+
+@pytest.mark.parametrize(
+    ("data", "expected_status", "expected_text"),
+    [
+        pytest.param(b"%PDF-1.7", 422, "pick CSV", id="pdf"),
+        pytest.param(b"Name,Email\n", 422, "no players", id="empty"),
+        pytest.param(b'Ana\n"Ben\nCy', 422, "line 2", id="unclosed_quote"),
+        pytest.param(b"Ana\n" * 6_000, 422, "5,000 rows", id="row_limit"),
+        pytest.param(b"a" * (2 * 1024 * 1024 + 1), 413, "2 MB", id="size_limit"),
+    ],
+)
+async def test_rejected_file_names_the_cause(club, data, expected_status, expected_text):
+    response = await request_preview(club, data)
+
+    assert response.status_code == expected_status
+    assert expected_text in response.json()["message"]
+
+
+async def test_file_can_exceed_the_default_body_limit(club):
+    rows = "".join(f"Player {index},{'note ' * 200}\n" for index in range(300))
+
+    assert len(await preview_items(club, f"Name,Notes\n{rows}".encode())) == 300
+
+
+async def test_import_adds_guests_and_invitations(club):
+    counts = await import_players(club, [ANA, BEN])
+
+    [invitation] = (await get_roster(club))["invitations"]
+    assert counts == {"invitedCount": 1, "guestCount": 1}
+    assert invitation["email"] == "ana@example.com"
+    assert await list_member_names(club) == ["Ben O'Hara", "Zoe Captain"]
+
+
+async def test_repeated_import_adds_nobody(club):
+    await import_players(club, [ANA, BEN])
+
+    assert await import_players(club, [ANA, BEN]) == {"invitedCount": 0, "guestCount": 0}
+
+
+async def test_concurrent_imports_add_a_guest_once(club):
+    await asyncio.gather(import_players(club, [BEN]), import_players(club, [BEN]))
+
+    assert await list_member_names(club) == ["Ben O'Hara", "Zoe Captain"]
+
+
+async def test_import_beyond_the_member_limit_adds_nobody(club):
+    await insert_members(club, 498)
+    roster = await get_roster(club)
+
+    await import_players(club, [ANA, BEN], expected_status=409)
+
+    assert await get_roster(club) == roster
+
+
+async def test_player_needs_a_name_or_an_email(club):
+    error = await import_players(club, [{}], expected_status=422)
+
+    assert error["message"] == "Each player needs a name or an email address."

@@ -1,0 +1,94 @@
+"""Parses a roster: a CSV export, cells from a spreadsheet, email recipients or a list of names."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from itertools import islice, takewhile
+
+from upcourt.domain.roster_parsing.contacts import LIST_MARKER_PATTERN, Contact
+from upcourt.domain.roster_parsing.errors import MAX_ROW_COUNT, TooManyRowsError
+from upcourt.domain.roster_parsing.header import Header, parse_header
+from upcourt.domain.roster_parsing.headerless import infer_contacts
+from upcourt.domain.roster_parsing.rows import MAX_PREAMBLE_ROW_COUNT, Row, split_rows
+
+# "Tuesday ladder 2027", "Who is in?", "Total: 16" or "# exported", as opposed to a name.
+REMARK_PATTERN = re.compile(r"[:?!]|\d{4}|^#|^sep=|^totals?\b", re.IGNORECASE)
+EMPTY_CONTACT = Contact("", "")
+
+
+@dataclass(frozen=True, slots=True)
+class RosterEntry:
+    """`name` and `address` are both empty for a row that describes no person."""
+
+    row: Row
+    name: str
+    address: str
+
+
+def parse_roster(text: str) -> list[RosterEntry]:
+    """Return at least one entry for each non-empty row below the header, if there is one."""
+    rows = split_rows(text)
+    if found := _find_header(rows):
+        header_index, header = found
+        header_cells = rows[header_index].cells
+        data_rows = [row for row in rows[header_index + 1 :] if row.cells != header_cells]
+        iterator = _iterate_table(data_rows, header, len(header_cells))
+    else:
+        iterator = _iterate_list(rows)
+    entries = list(islice(iterator, MAX_ROW_COUNT + 1))
+    if len(entries) > MAX_ROW_COUNT:
+        raise TooManyRowsError
+    return entries
+
+
+def _find_header(rows: list[Row]) -> tuple[int, Header] | None:
+    """A title such as "Players" also parses as a header, so the row with most columns wins."""
+    preamble = takewhile(lambda row: not _has_address(row), rows[:MAX_PREAMBLE_ROW_COUNT])
+    candidates = [
+        (index, header)
+        for index, row in enumerate(preamble)
+        if (index == 0 or not _is_subheading(row)) and (header := parse_header(row.cells))
+    ]
+    return max(candidates, key=lambda candidate: candidate[1].column_count, default=None)
+
+
+def _iterate_table(rows: list[Row], header: Header, cell_count: int) -> Iterator[RosterEntry]:
+    if cell_count == 1:
+        yield from _iterate_list(rows)
+        return
+    for row in rows:
+        is_misaligned = any(row.cells[cell_count:]) or len(row.cells) == 1
+        if is_misaligned:
+            yield from _build_entries(row, infer_contacts(row.cells, is_only_row=False))
+        else:
+            yield from _build_entries(row, [header.read_contact(row.cells)])
+
+
+def _iterate_list(rows: list[Row]) -> Iterator[RosterEntry]:
+    title_count = _count_title_rows(rows)
+    for index, row in enumerate(rows):
+        is_title = index < title_count or _is_subheading(row)
+        if is_title and not _has_address(row):
+            yield from _build_entries(row, [])
+        else:
+            yield from _build_entries(row, infer_contacts(row.cells, is_only_row=len(rows) == 1))
+
+
+def _count_title_rows(rows: list[Row]) -> int:
+    """Count the rows above the first item, if most rows are numbered or bulleted items."""
+    indexes = [index for index, row in enumerate(rows) if LIST_MARKER_PATTERN.match(row.cells[0])]
+    return indexes[0] if len(indexes) > len(rows) / 2 else 0
+
+
+def _build_entries(row: Row, contacts: list[Contact]) -> Iterator[RosterEntry]:
+    for contact in contacts or [EMPTY_CONTACT]:
+        is_remark = not contact.address and REMARK_PATTERN.search(contact.name)
+        yield RosterEntry(row, "" if is_remark else contact.name, contact.address)
+
+
+def _is_subheading(row: Row) -> bool:
+    return row.cells[-1].endswith(":")
+
+
+def _has_address(row: Row) -> bool:
+    return any("@" in cell for cell in row.cells)

@@ -1,0 +1,19 @@
+"""Reasons why a whole roster cannot be parsed."""
+
+MAX_ROW_COUNT = 5_000
+
+
+class UnsupportedFileError(ValueError):
+    def __init__(self) -> None:
+        super().__init__("data must be CSV or plain text in UTF-8, UTF-16 or Windows-1252")
+
+
+class TooManyRowsError(ValueError):
+    def __init__(self) -> None:
+        super().__init__(f"text must have at most {MAX_ROW_COUNT} rows")
+
+
+class UnclosedQuoteError(ValueError):
+    def __init__(self, line_number: int) -> None:
+        super().__init__(f"the quoted field on line {line_number} has no closing quote")
+        self.line_number = line_number

@@ -1,0 +1,72 @@
+"""Previewing a roster against a group, and importing the players that the captain confirms."""
+
+import asyncio
+from dataclasses import dataclass
+
+from upcourt.domain.names import normalize_name
+from upcourt.models.groups import Membership
+from upcourt.schemas.roster_import import (
+    ImportedPlayer,
+    ImportPreview,
+    ImportPreviewItem,
+    ImportResponse,
+    ImportStatus,
+)
+from upcourt.services.context import Context
+from upcourt.services.groups.additions import NewMember, add_members
+from upcourt.services.groups.members import load_active_members, load_member_emails
+from upcourt.services.groups.sent_invitations import load_invitations
+from upcourt.services.locks import lock_group
+from upcourt.services.roster_import.preview_items import build_preview_items
+
+
+@dataclass(frozen=True)
+class KnownPlayers:
+    """The members and pending invitees of a group."""
+
+    statuses_by_email: dict[str, ImportStatus]
+    statuses_by_name: dict[str, ImportStatus]
+
+    def find_status(self, player: ImportPreviewItem | ImportedPlayer) -> ImportStatus | None:
+        """Match `player` by email, or by name if they have no email."""
+        if player.email:
+            return self.statuses_by_email.get(player.email)
+        return self.statuses_by_name.get(normalize_name(player.display_name or ""))
+
+
+async def preview_import(context: Context, group_id: int, source: bytes | str) -> ImportPreview:
+    # Validating thousands of addresses is CPU-bound and would block the event loop.
+    items = await asyncio.to_thread(build_preview_items, source)
+    known_players = await _load_known_players(context, group_id)
+    for item in items:
+        if item.status is not ImportStatus.UNREADABLE:
+            item.status = known_players.find_status(item) or item.status
+    return ImportPreview(items=items)
+
+
+async def import_members(
+    context: Context, captain: Membership, players: list[ImportedPlayer]
+) -> ImportResponse:
+    """Skips members and pending invitees, so a repeated request adds nobody."""
+    await lock_group(context, captain.group_id)
+    known_players = await _load_known_players(context, captain.group_id)
+    new_members = [
+        NewMember(player.display_name, player.email)
+        for player in players
+        if known_players.find_status(player) is None
+    ]
+    return ImportResponse.model_validate(await add_members(context, captain, new_members))
+
+
+async def _load_known_players(context: Context, group_id: int) -> KnownPlayers:
+    known_players = KnownPlayers(statuses_by_email={}, statuses_by_name={})
+    for invitation in await load_invitations(context, group_id):
+        known_players.statuses_by_email[invitation.email] = ImportStatus.ALREADY_INVITED
+        if name := invitation.display_name:
+            known_players.statuses_by_name[normalize_name(name)] = ImportStatus.ALREADY_INVITED
+    for email in await load_member_emails(context, group_id):
+        known_players.statuses_by_email[email] = ImportStatus.ALREADY_MEMBER
+    for member in await load_active_members(context, group_id):
+        name = member.display_name
+        known_players.statuses_by_name[normalize_name(name)] = ImportStatus.ALREADY_MEMBER
+    return known_players
