@@ -81,6 +81,14 @@ const config: ExpoConfig = {
       },
     ],
     [
+      'expo-calendar',
+      {
+        calendarPermission:
+          'Upcourt adds your events to your calendar, and updates them when they move or are cancelled.',
+        remindersPermission: false,
+      },
+    ],
+    [
       'expo-notifications',
       { icon: getAssetPath('notification-icon.png'), color: nativeColors.notificationTint },
     ],

@@ -12,6 +12,7 @@ import {
 import { Banner, Card, DateField, FormScreen, ListRow, TimeField, useToast } from '@/components';
 import { useApiForm } from '@/hooks/useApiForm';
 import { formatEventDateTime } from '@/utils/eventTimes';
+import { formatEventTitle } from '@/utils/labels';
 import { navigateBack } from '@/utils/navigation';
 import { formatPickerValue } from '@/utils/pickerValues';
 import { AppHeader } from '@/widgets/AppHeader';
@@ -72,7 +73,7 @@ export function ChangeEventForm({ title, event, venues }: ChangeEventFormProps):
       <Card padded={false}>
         <ListRow
           icon="calendar-outline"
-          title={`${event.seriesName} · week ${event.weekNumber}`}
+          title={formatEventTitle(event)}
           subtitle={`${formatEventDateTime(event.startsAt)} · ${event.venue.name}`}
         />
       </Card>
