@@ -27,7 +27,7 @@ export function useEventMessages(eventId: number): EventMessages {
 
   function showReminderOutcome({ recipientCount }: EventMessageResponse): void {
     if (recipientCount > 0) showToast(`Reminded ${formatCount(recipientCount, 'player')}`);
-    else showToast('Everyone has already answered.', { tone: 'info' });
+    else showToast('There’s nobody left to remind.', { tone: 'info' });
   }
 
   function showError(error: unknown): void {

@@ -81,7 +81,14 @@ export function buildPlayedMatch(overrides: Partial<PlayedMatch> = {}): PlayedMa
 
 export function buildRecord(overrides: Partial<PlayerRecord> = {}): PlayerRecord {
   return {
-    member: { id: 1, displayName: 'Ana Ruiz', role: 'captain', isSub: false, isActive: true },
+    member: {
+      id: 1,
+      displayName: 'Ana Ruiz',
+      role: 'captain',
+      kind: 'account',
+      isSub: false,
+      isActive: true,
+    },
     totals: {
       played: 1,
       won: 1,

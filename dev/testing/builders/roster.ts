@@ -5,6 +5,7 @@ export function buildRosterMember(overrides: Partial<RosterMember> = {}): Roster
     id: 1,
     displayName: 'Ana Ruiz',
     email: null,
+    kind: 'account',
     role: 'player',
     isSub: false,
     rankingPoints: 0,

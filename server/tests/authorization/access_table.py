@@ -31,6 +31,8 @@ ACCESS_TABLE = {
     "regenerate_invite_code": CAPTAIN,
     "dismiss_removal_notice": CONFIRMED,
     "list_members": MEMBER,
+    "invite_guest": CAPTAIN,
+    "merge_guest": CAPTAIN,
     "update_member": CAPTAIN,
     "remove_member": CAPTAIN,  # Or the member themself.
     "invite_members": CAPTAIN,

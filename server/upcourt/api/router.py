@@ -5,6 +5,7 @@ from upcourt.api.pages import (
     account_deletion,
     app_links,
     email_actions,
+    email_members,
     invites,
     legal,
     public_series,
@@ -73,5 +74,6 @@ for module in (
     app_links,
     legal,
     public_series,
+    email_members,
 ):
     router.include_router(module.router)

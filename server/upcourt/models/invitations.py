@@ -27,3 +27,8 @@ class Invitation(GroupEntity):
     invited_by: Mapped[Membership] = relationship(
         lazy="raise", innerjoin=True, foreign_keys=invited_by_id
     )
+    guest: Mapped[Membership | None] = relationship(lazy="raise", foreign_keys=guest_id)
+
+    @property
+    def invitee_name(self) -> str | None:
+        return self.guest.display_name if self.guest else self.display_name

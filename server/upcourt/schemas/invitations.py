@@ -32,6 +32,8 @@ class SentInvitation(Schema):
 
     id: int
     email: str
+    invitee_name: str | None
+    guest_id: int | None
     sent_at: datetime
 
 

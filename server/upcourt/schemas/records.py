@@ -1,6 +1,6 @@
 from pydantic import Field
 
-from upcourt.domain.enums import Role
+from upcourt.domain.enums import MemberKind, Role
 from upcourt.schemas.base import MemberSummary, Schema
 from upcourt.schemas.results import MatchResponse
 from upcourt.schemas.standings import TotalsResponse
@@ -20,6 +20,7 @@ class PlayedMatchPage(Schema):
 
 
 class RecordMember(MemberSummary):
+    kind: MemberKind
     role: Role
     is_sub: bool
     is_active: bool

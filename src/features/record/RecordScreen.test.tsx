@@ -46,7 +46,14 @@ test('appends the next page of the match history', async () => {
 
 test('shows a match from the side of the member whose record it is', async () => {
   const record = buildRecord({
-    member: { id: 3, displayName: 'Marco Bianchi', role: 'player', isSub: false, isActive: true },
+    member: {
+      id: 3,
+      displayName: 'Marco Bianchi',
+      role: 'player',
+      kind: 'account',
+      isSub: false,
+      isActive: true,
+    },
     matches: { items: [buildPlayedMatch({ memberId: 3, nextCourtNumber: 2 })], nextCursor: null },
   });
 

@@ -35,7 +35,8 @@ export function RecordScreen({ memberId, header, fallbackProfile }: RecordScreen
     const record = pages[0]?.summary;
     if (!record) return null;
     const profile = <ProfileRow member={record.member} subtitle={describeMember(record)} />;
-    const memberActions = record.member.isActive && <MemberActions member={record.member} />;
+    const isReachable = record.member.isActive && record.member.kind === 'account';
+    const memberActions = isReachable && <MemberActions member={record.member} />;
     if (record.totals.played === 0) {
       return (
         <ScrollScreen header={header} onRefresh={query.refetch}>

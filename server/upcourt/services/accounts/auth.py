@@ -9,6 +9,7 @@ from upcourt.errors import ConflictError, InvalidFieldError, InvalidInputError
 from upcourt.models.accounts import CodePurpose, User
 from upcourt.schemas.auth import SessionResponse, SignInRequest, SignUpRequest, UserResponse
 from upcourt.services.accounts.codes import redeem_code, request_code, revoke_user_codes
+from upcourt.services.accounts.memberships import confirm_address
 from upcourt.services.accounts.passwords import hash_password, verify_password
 from upcourt.services.accounts.tokens import issue_token
 from upcourt.services.accounts.users import delete_user, lock_user, lock_user_by_email
@@ -46,7 +47,7 @@ async def confirm_email(context: Context, user_id: int, code: str) -> UserRespon
     user = await lock_user(context, user_id)
     if not user.email_verified:
         await redeem_code(context, user.email, CodePurpose.CONFIRM_EMAIL, code)
-        user.email_verified = True
+        await confirm_address(context, user)
     return UserResponse.model_validate(user)
 
 

@@ -7,6 +7,7 @@ from upcourt.models.accounts import CodePurpose, User
 from upcourt.schemas.auth import ChangePasswordRequest, ResetPasswordRequest, SessionResponse
 from upcourt.services.accounts.auth import FAILED_SIGN_INS_LIMIT, start_session
 from upcourt.services.accounts.codes import redeem_code, request_code, revoke_user_codes
+from upcourt.services.accounts.memberships import confirm_address
 from upcourt.services.accounts.passwords import hash_password, verify_password
 from upcourt.services.accounts.tokens import Caller, revoke_user_tokens
 from upcourt.services.accounts.users import lock_user
@@ -27,7 +28,7 @@ async def request_password_reset(context: Context, email: str) -> None:
 async def reset_password(context: Context, request: ResetPasswordRequest) -> SessionResponse:
     user = await redeem_code(context, request.email, CodePurpose.RESET_PASSWORD, request.code)
     # The code proves ownership of the address, as a confirmation code does.
-    user.email_verified = True
+    await confirm_address(context, user)
     await _set_password(context, user, request.password)
     await revoke_user_tokens(context, user.id)
     return start_session(context, user)

@@ -6,6 +6,7 @@ from upcourt.domain.enums import EventState, RsvpAnswer
 from upcourt.models.courts import CourtAssignment, DraftSlot
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership
+from upcourt.models.invitations import Invitation
 from upcourt.services.context import Context
 from upcourt.services.courts.spots import offer_open_slots, release_spot
 from upcourt.services.locks import lock_future_events, lock_group
@@ -17,6 +18,7 @@ async def end_membership(context: Context, member: Membership) -> None:
     await lock_group(context, member.group_id)
     await _withdraw_from_future_events(context, member)
     await _delete_future_draft_slots(context, member)
+    await context.db.execute(delete(Invitation).where(Invitation.guest_id == member.id))
     member.removed_at = context.get_current_time()
     await rebuild_group_standings(context, member.group_id)
     if member.user_id is not None:

@@ -9,14 +9,15 @@ from upcourt.domain.invite_codes import normalize_invite_code
 from upcourt.errors import AppError, ConflictError, MembershipRemovedError
 from upcourt.models.accounts import User
 from upcourt.models.groups import Group, Membership
-from upcourt.models.invitations import Invitation
 from upcourt.schemas.groups import GroupResponse
+from upcourt.services.accounts.memberships import attach_account, rename_member
 from upcourt.services.context import Context
 from upcourt.services.groups.groups import build_group_response
+from upcourt.services.groups.guest_merge import has_shared_event, merge_history
 from upcourt.services.groups.members import MAX_MEMBER_COUNT, count_active_members
+from upcourt.services.groups.sent_invitations import find_invitation
 from upcourt.services.locks import lock_group
 from upcourt.services.rate_limits import RateLimit, limit_failures
-from upcourt.services.results.standings_cache import rebuild_group_standings
 
 WRONG_JOIN_CODES_LIMIT = RateLimit(
     name="wrong_join_codes",
@@ -51,35 +52,44 @@ async def admit_user(context: Context, group: Group, user: User) -> Membership:
 
     This uses up an invitation to the user's address. The caller holds the lock of `group`.
     """
-    invitation = await context.db.scalar(
-        select(Invitation).where(Invitation.group_id == group.id, Invitation.email == user.email)
-    )
+    invitation = await find_invitation(context, group.id, user.email)
     if invitation:
         await context.db.delete(invitation)
     member = await context.db.scalar(
         select(Membership).where(Membership.group_id == group.id, Membership.user_id == user.id)
     )
-    if member is None:
-        member = Membership(
-            group_id=group.id, user_id=user.id, joined_at=context.get_current_time()
-        )
-    elif member.removed_at is None:
+    if member and member.removed_at is None:
         return member
-    elif not member.has_left and invitation is None:
+    if member and not member.has_left and invitation is None:
         raise MembershipRemovedError
-    await _activate_membership(context, member, user)
+    guest_id = invitation.guest_id if invitation else None
+    member = await claim_membership(context, group.id, member, guest_id)
+    await attach_account(context, member, user.id)
+    await activate_membership(context, member, user.display_name)
     return member
 
 
-async def _activate_membership(context: Context, member: Membership, user: User) -> None:
-    if await count_active_members(context, member.group_id) >= MAX_MEMBER_COUNT:
+async def claim_membership(
+    context: Context, group_id: int, former_member: Membership | None, guest_id: int | None
+) -> Membership:
+    """Return the one membership with a joining person's history, which is created if necessary."""
+    if guest_id is not None:
+        guest = await context.db.get_one(Membership, guest_id, populate_existing=True)
+        if former_member is None:
+            return guest
+        if not await has_shared_event(context, guest.id, former_member.id):
+            # Restored first, because the answers of a removed member hold no spot.
+            former_member.removed_at = None
+            await merge_history(context, guest, former_member)
+            return former_member
+    if await count_active_members(context, group_id) >= MAX_MEMBER_COUNT:
         raise ConflictError("group_full", f"A group can have up to {MAX_MEMBER_COUNT} members.")
-    member.display_name = user.display_name
+    return former_member or Membership(group_id=group_id, joined_at=context.get_current_time())
+
+
+async def activate_membership(context: Context, member: Membership, display_name: str) -> None:
     member.removed_at = None
     member.has_left = False
     member.has_removal_notice = False
     context.db.add(member)
-    await context.db.flush()
-    await rebuild_group_standings(context, member.group_id)
-    context.mark_access_changed(user.id)
-    context.mark_group_changed(member.group_id)
+    await rename_member(context, member, display_name)

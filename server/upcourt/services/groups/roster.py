@@ -2,18 +2,19 @@
 
 from sqlalchemy import select
 
-from upcourt.domain.enums import Role
+from upcourt.domain.enums import MemberKind, Role
 from upcourt.domain.names import normalize_name
 from upcourt.errors import ConflictError, MembershipRemovedError, NotFoundError
 from upcourt.models.accounts import User
 from upcourt.models.groups import Membership
-from upcourt.models.invitations import Invitation
 from upcourt.schemas.invitations import SentInvitation
 from upcourt.schemas.members import MemberResponse, Roster, RosterMember, UpdateMemberRequest
 from upcourt.services.access import require_captain
+from upcourt.services.accounts.memberships import rename_member
 from upcourt.services.context import Context
 from upcourt.services.groups.departure import end_membership
-from upcourt.services.groups.members import is_active_member_of, load_captain_ids
+from upcourt.services.groups.members import MEMBER_EMAIL, is_active_member_of, load_captain_ids
+from upcourt.services.groups.sent_invitations import load_invitations
 from upcourt.services.locks import lock_future_events, lock_group
 from upcourt.services.results.standings_cache import rebuild_group_standings
 from upcourt.services.schedule.change_notifications import notify_spot_changes
@@ -22,7 +23,7 @@ from upcourt.services.schedule.lineups import load_lineups
 
 async def list_members(context: Context, caller: Membership) -> Roster:
     rows = await context.db.execute(
-        select(Membership, User.email).outerjoin(User).where(is_active_member_of(caller.group_id))
+        select(Membership, MEMBER_EMAIL).outerjoin(User).where(is_active_member_of(caller.group_id))
     )
     members = [
         RosterMember(
@@ -32,15 +33,21 @@ async def list_members(context: Context, caller: Membership) -> Roster:
         for member, email in rows
     ]
     members.sort(key=lambda member: (normalize_name(member.display_name), member.id))
-    invitations = await _load_invitations(context, caller.group_id) if caller.is_captain else []
-    return Roster(items=members, invitations=invitations)
+    invitations = await load_invitations(context, caller.group_id) if caller.is_captain else []
+    return Roster(
+        items=members,
+        invitations=[SentInvitation.model_validate(invitation) for invitation in invitations],
+    )
 
 
 async def update_member(
     context: Context, member: Membership, caller: Membership, request: UpdateMemberRequest
 ) -> MemberResponse:
-    await _lock_roster(context, member, caller)
+    await lock_roster(context, member, caller)
     require_captain(caller)
+    _check_changes_suit_kind(member, request)
+    if request.display_name is not None:
+        await rename_member(context, member, request.display_name)
     if request.role is Role.PLAYER:
         await _check_not_last_captain(context, member)
     if request.role is not None:
@@ -55,7 +62,7 @@ async def update_member(
 
 async def remove_member(context: Context, member: Membership, caller: Membership) -> None:
     """A captain can remove anyone. A member who removes themselves leaves the group."""
-    await _lock_roster(context, member, caller)
+    await lock_roster(context, member, caller)
     is_leaving = member.id == caller.id
     if not is_leaving:
         require_captain(caller)
@@ -63,7 +70,17 @@ async def remove_member(context: Context, member: Membership, caller: Membership
     await end_membership(context, member)
     member.role = Role.PLAYER
     member.has_left = is_leaving
-    member.has_removal_notice = not is_leaving
+    member.has_removal_notice = not is_leaving and member.kind is MemberKind.ACCOUNT
+
+
+def _check_changes_suit_kind(member: Membership, request: UpdateMemberRequest) -> None:
+    has_account = member.kind is MemberKind.ACCOUNT
+    if has_account and request.display_name is not None:
+        message = f"{member.display_name} has an account, and chooses their own name."
+        raise ConflictError("member_has_account", message)
+    if not has_account and request.role is Role.CAPTAIN:
+        message = f"{member.display_name} needs an account in the app to be a captain."
+        raise ConflictError("account_required", message)
 
 
 async def _set_sub_flag(context: Context, member: Membership, *, is_sub: bool) -> None:
@@ -75,7 +92,7 @@ async def _set_sub_flag(context: Context, member: Membership, *, is_sub: bool) -
     await rebuild_group_standings(context, member.group_id)
 
 
-async def _lock_roster(context: Context, member: Membership, caller: Membership) -> None:
+async def lock_roster(context: Context, member: Membership, caller: Membership) -> None:
     """Reload both memberships, which the previous holder of the lock may have changed."""
     await lock_group(context, member.group_id)
     await context.db.refresh(caller)
@@ -90,10 +107,3 @@ async def _check_not_last_captain(context: Context, member: Membership) -> None:
     if await load_captain_ids(context, member.group_id) == {member.id}:
         message = "A group needs a captain. Make someone else a captain first."
         raise ConflictError("last_captain", message)
-
-
-async def _load_invitations(context: Context, group_id: int) -> list[SentInvitation]:
-    invitations = await context.db.scalars(
-        select(Invitation).where(Invitation.group_id == group_id).order_by(Invitation.email)
-    )
-    return [SentInvitation.model_validate(invitation) for invitation in invitations]

@@ -5,6 +5,7 @@ from dataclasses import asdict, dataclass
 from datetime import timedelta
 
 from sqlalchemy import delete, insert, select
+from sqlalchemy.orm import joinedload
 
 from upcourt.models.groups import Membership
 from upcourt.models.invitations import Invitation
@@ -29,9 +30,19 @@ class Invitee:
 
 async def load_invitations(context: Context, group_id: int) -> Sequence[Invitation]:
     invitations = await context.db.scalars(
-        select(Invitation).where(Invitation.group_id == group_id).order_by(Invitation.email)
+        select(Invitation)
+        .where(Invitation.group_id == group_id)
+        .order_by(Invitation.email)
+        .options(joinedload(Invitation.guest))
     )
     return invitations.all()
+
+
+async def find_invitation(context: Context, group_id: int, email: str) -> Invitation | None:
+    invitations = await context.db.scalars(
+        select(Invitation).filter_by(group_id=group_id, email=email)
+    )
+    return invitations.first()
 
 
 async def create_invitations(

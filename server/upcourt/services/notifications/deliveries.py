@@ -74,6 +74,8 @@ async def _send_push(runtime: Runtime, delivery: Delivery) -> None:
         recipient = await resolve_recipient(context, delivery)
         if recipient is None:
             return
+        if recipient.user_id is None:
+            raise NoDeviceError
         tokens = await load_device_tokens(context, recipient.user_id)
         if not tokens:
             raise NoDeviceError

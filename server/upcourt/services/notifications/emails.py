@@ -7,10 +7,11 @@ from upcourt.models.notifications import Delivery, NotificationKind
 from upcourt.services.accounts.codes import compose_code_email
 from upcourt.services.context import Context
 from upcourt.services.groups.invitation_email import compose_invitation_email
+from upcourt.services.groups.invitation_links import build_membership_url
 from upcourt.services.notifications.details import NotificationDetails
 from upcourt.services.notifications.event_labels import format_event_start
 from upcourt.services.notifications.kinds import PROMPT_KINDS
-from upcourt.services.notifications.recipients import resolve_recipient
+from upcourt.services.notifications.recipients import Recipient, resolve_recipient
 from upcourt.services.notifications.relevance import load_relevant_details
 from upcourt.services.notifications.rsvp_links import build_rsvp_url
 from upcourt.services.notifications.subscriptions import (
@@ -18,7 +19,7 @@ from upcourt.services.notifications.subscriptions import (
     hash_address,
     is_subscribed,
 )
-from upcourt.services.notifications.texts import render_text
+from upcourt.services.notifications.texts import describe_matchup, render_text
 from upcourt.services.templating import render_email
 from upcourt.settings import Settings
 
@@ -51,11 +52,11 @@ async def _compose_league_email(context: Context, delivery: Delivery) -> Email |
     if recipient is None:
         return None
     details = await load_relevant_details(context, delivery)
-    return _render_league_email(context.settings, recipient.email, details) if details else None
+    return _render_league_email(context.settings, recipient, details) if details else None
 
 
 def _render_league_email(
-    settings: Settings, email_address: str, details: NotificationDetails
+    settings: Settings, recipient: Recipient, details: NotificationDetails
 ) -> Email:
     text, event = render_text(details), details.event
     start_label = format_event_start(event) if event else None
@@ -63,15 +64,22 @@ def _render_league_email(
     rsvp_url = None
     if event and details.kind in KINDS_WITH_RSVP_LINK:
         rsvp_url = build_rsvp_url(settings, details.member_id, event.id)
+    # An email has no screen behind it that shows whose score it is.
+    matchup_text = describe_matchup(details.matchup) if details.result and details.matchup else None
+    leave_url = None
+    if recipient.user_id is None:
+        leave_url = build_membership_url(settings, details.member_id)
     return render_email(
         "league",
-        recipient=email_address,
+        recipient=recipient.email,
         subject=f"{text.title} · {topic}",
         text=text,
+        matchup_text=matchup_text,
         group=details.group,
         event=event,
         start_label=start_label,
         rsvp_url=rsvp_url,
+        leave_url=leave_url,
         is_prompt=details.kind in PROMPT_KINDS,
-        unsubscribe_url=build_unsubscribe_url(settings, email_address),
+        unsubscribe_url=build_unsubscribe_url(settings, recipient.email),
     )

@@ -10,6 +10,7 @@ from upcourt.models.groups import Membership
 from upcourt.models.notifications import NotificationKind
 from upcourt.schemas.notifications import EventMessageResponse
 from upcourt.services.context import Context
+from upcourt.services.groups.members import IS_GUEST
 from upcourt.services.locks import lock_event
 from upcourt.services.notifications.answers import load_answers
 from upcourt.services.notifications.queue import notify_members
@@ -29,7 +30,7 @@ async def call_subs(context: Context, event: Event) -> EventMessageResponse:
     placed_ids = standby_ids.intersection((await load_lineup(context, event)).playing)
     await notify_members(context, NotificationKind.SPOT_GIVEN, placed_ids, event_id=event.id)
 
-    answers = await load_answers(context, [event.id], Membership.is_sub.is_(True))
+    answers = await load_answers(context, [event.id], Membership.is_sub.is_(True), ~IS_GUEST)
     called_ids = [
         member_id for member_id, answer in answers[event.id].items() if answer is not RsvpAnswer.IN
     ]
@@ -46,7 +47,7 @@ async def remind_members(context: Context, event: Event) -> EventMessageResponse
         event.manual_reminder_sent_at, current_time, "You can send one reminder an hour."
     )
 
-    answers = await load_answers(context, [event.id])
+    answers = await load_answers(context, [event.id], ~IS_GUEST)
     member_ids = select_recipients(PromptStep.REMINDER, answers[event.id], event.capacity)
     await notify_members(context, NotificationKind.EVENT_REMINDER, member_ids, event_id=event.id)
     if member_ids:

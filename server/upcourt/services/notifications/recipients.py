@@ -6,24 +6,30 @@ from upcourt.models.accounts import User
 from upcourt.models.groups import Membership
 from upcourt.models.notifications import Delivery, MutedCategory
 from upcourt.services.context import Context
+from upcourt.services.groups.members import IS_GUEST, MEMBER_EMAIL
 from upcourt.services.notifications.kinds import CATEGORY_BY_KIND
 
 
 @dataclass(frozen=True)
 class Recipient:
-    user_id: int
+    user_id: int | None
     email: str
 
 
 async def resolve_recipient(context: Context, delivery: Delivery) -> Recipient | None:
-    """Return None if the member of `delivery` has left, has no account or has muted its kind."""
+    """Return None if the member of `delivery` has left, is a guest or has muted its kind."""
     is_muted = exists().where(
         MutedCategory.user_id == User.id, MutedCategory.category == CATEGORY_BY_KIND[delivery.kind]
     )
     rows = await context.db.execute(
-        select(User.id, User.email)
-        .join(Membership)
-        .where(Membership.id == delivery.member_id, Membership.removed_at.is_(None), ~is_muted)
+        select(Membership.user_id, MEMBER_EMAIL)
+        .outerjoin_from(Membership, User)
+        .where(
+            Membership.id == delivery.member_id,
+            Membership.removed_at.is_(None),
+            ~IS_GUEST,
+            ~is_muted,
+        )
     )
     row = rows.first()
     return Recipient(*row) if row else None

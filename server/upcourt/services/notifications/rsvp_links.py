@@ -2,11 +2,11 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.errors import NotFoundError
-from upcourt.models.events import Event
+from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Group, Membership
 from upcourt.schemas.rsvps import RsvpStatus
 from upcourt.services.context import Context
@@ -23,6 +23,7 @@ class RsvpLink:
     member: Membership
     group: Group
     event: Event
+    is_answered_by_captain: bool
 
 
 def build_rsvp_url(settings: Settings, member_id: int, event_id: int) -> str:
@@ -33,8 +34,11 @@ def build_rsvp_url(settings: Settings, member_id: int, event_id: int) -> str:
 async def resolve_rsvp_link(context: Context, token: str) -> RsvpLink:
     """Raise an AppError unless `token` names an active member and an event that takes answers."""
     member_id, event_id = map(int, read_payload(context.settings, TOKEN_PURPOSE, token).split("-"))
+    is_answered_by_captain = exists().where(
+        Rsvp.event_id == event_id, Rsvp.member_id == member_id, Rsvp.is_answered_by_captain
+    )
     rows = await context.db.execute(
-        select(Membership, Group, Event)
+        select(Membership, Group, Event, is_answered_by_captain)
         .join(Group, Group.id == Membership.group_id)
         .join(Event, Event.group_id == Group.id)
         .where(Membership.id == member_id, Membership.removed_at.is_(None), Event.id == event_id)

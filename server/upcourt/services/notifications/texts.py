@@ -30,7 +30,7 @@ def _list_event_texts(
     details: NotificationDetails, event: Event
 ) -> dict[NotificationKind, tuple[str, str]]:
     venue_name = event.venue.name
-    matchup_text = _describe_matchup(details.matchup) if details.matchup else None
+    matchup_text = describe_matchup(details.matchup) if details.matchup else None
     return {
         NotificationKind.EVENT_INVITE: ("Are you in?", f"You’re invited to play at {venue_name}."),
         NotificationKind.EVENT_REMINDER: (
@@ -106,7 +106,7 @@ def _list_group_texts(details: NotificationDetails) -> dict[NotificationKind, tu
     }
 
 
-def _describe_matchup(matchup: Matchup) -> str:
+def describe_matchup(matchup: Matchup) -> str:
     parts = [f"Court {matchup.court_number}"]
     if matchup.partner_names:
         parts.append(f"with {' and '.join(matchup.partner_names)}")

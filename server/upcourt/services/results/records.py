@@ -42,6 +42,7 @@ async def get_record(context: Context, member: Membership, viewer: Membership) -
         member=RecordMember(
             id=member.id,
             display_name=member.display_name,
+            kind=member.kind,
             role=member.role,
             is_sub=member.is_sub,
             is_active=member.removed_at is None,

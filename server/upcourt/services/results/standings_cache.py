@@ -14,6 +14,9 @@ from upcourt.services.results.season import load_published_events
 async def rebuild_standings(context: Context, series: Series) -> None:
     """The caller holds the lock of `series`."""
     is_regular = Membership.removed_at.is_(None) & ~Membership.is_sub
+    if series.status is SeriesStatus.FINISHED:
+        # Members who joined since then stay out of the final table.
+        is_regular &= Membership.id.in_(select(Standing.member_id).filter_by(series_id=series.id))
     members = await context.db.execute(
         select(Membership.id, Membership.display_name, is_regular).where(
             Membership.group_id == series.group_id

@@ -3,6 +3,9 @@
 {% block heading %}{{ text.title }}{% endblock %}
 {% block content %}
 <p style="margin:0">{{ text.body }}</p>
+{% if matchup_text %}
+<p style="margin:8px 0 0;color:#4a5565;font-size:14px">{{ matchup_text }} Your games come first.</p>
+{% endif %}
 {% if event %}
 <div style="margin:16px 0 {{ '20px' if rsvp_url else '0' }};padding:14px 16px;border:1px solid #e5e7eb;border-left:4px solid #008236;border-radius:14px">
   <div style="font-size:18px;font-weight:700">{{ start_label }}</div>
@@ -20,4 +23,7 @@
 {% block footer %}
 You get this email as a member of {{ group.name }}.
 <a href="{{ unsubscribe_url }}" style="color:#4a5565">Unsubscribe</a>
+{% if leave_url %}
+· <a href="{{ leave_url }}" style="color:#4a5565">Leave the group</a>
+{% endif %}
 {% endblock %}

@@ -88,6 +88,7 @@ input:not([type="checkbox"]) {
 }
 .button.neutral { background: var(--surface-variant); color: var(--on-surface-variant); }
 .button.danger { background: var(--error); color: var(--surface); }
+.field-error { margin: 6px 0 0; color: var(--error); font-size: 14px; }
 .muted { color: var(--on-surface-variant); }
 .notice { padding: 12px 16px; border-radius: 10px; background: var(--primary-container); color: var(--on-primary-container); }
 .notice.error { background: var(--error-container); color: var(--error); }

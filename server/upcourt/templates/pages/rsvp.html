@@ -1,5 +1,6 @@
 {% extends "pages/base.html" %}
 {% set is_confirming = proposed_answer and proposed_answer != rsvp.answer %}
+{% set saved_text = "Answered by the captain." if link.is_answered_by_captain else "Your answer is saved." %}
 {% block title %}{{ link.event.series.name }}, {{ start_label }}{% endblock %}
 {% block style %}
 .event { margin-bottom: 20px; padding: 14px 16px; border: 1px solid var(--outline); border-left: 4px solid var(--primary); border-radius: 14px; }
@@ -14,7 +15,7 @@
 <h1>Are you in?</h1>
 {% elif rsvp.answer == "out" %}
 <h1>You’re out</h1>
-<p class="notice" role="status">Your answer is saved. Thanks for letting your captain know.</p>
+<p class="notice" role="status">{{ saved_text }} See you another time.</p>
 {% elif rsvp.is_standby %}
 <h1>You’re on standby</h1>
 <p class="notice" role="status">We’ll tell you if you get a spot when they open to subs.</p>
@@ -23,7 +24,7 @@
 <p class="notice" role="status">You’re number {{ rsvp.waitlist_position }} in line. We’ll tell you if a spot opens up.</p>
 {% else %}
 <h1>You’re in</h1>
-<p class="notice" role="status">Your answer is saved. See you on court{{ " %d" % rsvp.court_number if rsvp.court_number else "" }}.</p>
+<p class="notice" role="status">{{ saved_text }} See you on court{{ " %d" % rsvp.court_number if rsvp.court_number else "" }}.</p>
 {% endif %}
 <p class="muted">Answering as {{ link.member.display_name }} in {{ link.group.name }}.</p>
 <div class="event">
