@@ -37,10 +37,13 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npx expo start dev --no-dev --localhost --port ${appPort}`,
+    command: [
+      'npx expo export --platform web --no-minify --output-dir dist dev',
+      `npx sirv dev/dist --single --quiet --port ${appPort}`,
+    ].join(' && '),
     env: { EXPO_OFFLINE: '1' },
     url: `${appUrl}/status`,
     reuseExistingServer: !process.env.CI,
-    timeout: 120_000,
+    timeout: 600_000,
   },
 });

@@ -1,5 +1,6 @@
 import { createTestStore } from '@dev/testing/createTestStore';
 import { FakeServer } from '@dev/testing/FakeServer';
+import { FakeSocketServer } from '@dev/testing/FakeSocketServer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const score = { assignmentId: 7, sideA: [1], sideB: [2], sets: [{ a: 6, b: 3 }] };
@@ -38,8 +39,10 @@ test.each([
     JSON.stringify({ ownerUserId: '1', items: JSON.stringify([item]), _persist: '{"version":1}' }),
   );
   const server = new FakeServer();
+  const socketServer = new FakeSocketServer();
+  socketServer.mode = 'unreachable';
 
-  await createTestStore(server);
+  await createTestStore(server, { services: { openSocket: socketServer.openSocket } });
   await jest.advanceTimersByTimeAsync(0);
 
   expect(server.requests).toContainEqual(expect.objectContaining(expected));
