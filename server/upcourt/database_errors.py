@@ -1,7 +1,8 @@
 """The database errors after which the same request may succeed."""
 
+from typing import Protocol
+
 from sqlalchemy import exc
-from sqlalchemy.engine import ExceptionContext
 
 DATABASE_OUTAGE_ERRORS = (
     # A deadlock, a lock wait timeout, or a refused or lost connection.
@@ -13,6 +14,13 @@ DATABASE_OUTAGE_ERRORS = (
     # An exhausted pool.
     exc.TimeoutError,
 )
+
+
+class ExceptionContext(Protocol):
+    """SQLAlchemy's class of this name has empty __slots__, so mypy refuses assignments to it."""
+
+    original_exception: BaseException
+    is_disconnect: bool
 
 
 def convert_closed_transport_error(context: ExceptionContext) -> None:
