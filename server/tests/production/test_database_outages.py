@@ -1,0 +1,71 @@
+"""Each failure is raised by the real driver or pool."""
+
+import asyncio
+
+import pytest
+from fastapi import FastAPI
+from httpx import ASGITransport, AsyncClient
+from sqlalchemy import select, text
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
+
+from upcourt.api.dependencies import RequestContext
+from upcourt.api.error_handlers import register_error_handlers
+from upcourt.models.accounts import User
+
+
+@pytest.fixture
+async def client(runtime):
+    app = FastAPI()
+    app.state.runtime = runtime
+    register_error_handlers(app)
+    barrier = asyncio.Barrier(2)
+
+    @app.post("/locks/{first_id}/{second_id}")
+    async def lock_users(first_id: int, second_id: int, context: RequestContext):
+        await context.db.execute(select(User).filter_by(id=first_id).with_for_update())
+        await barrier.wait()
+        await context.db.execute(select(User).filter_by(id=second_id).with_for_update())
+
+    @app.post("/disconnect")
+    async def close_own_connection(context: RequestContext):
+        await context.db.execute(text("KILL CONNECTION_ID()"))
+
+    async with AsyncClient(transport=ASGITransport(app), base_url="http://localhost") as client:
+        yield client
+
+
+async def test_deadlock_answers_503(api, client):
+    first_id, second_id = [(await api.create_user()).user_id for _ in range(2)]
+
+    responses = await asyncio.gather(
+        client.post(f"/locks/{first_id}/{second_id}"), client.post(f"/locks/{second_id}/{first_id}")
+    )
+
+    assert sorted(response.status_code for response in responses) == [200, 503]
+
+
+async def test_lost_connection_answers_503(client):
+    response = await client.post("/disconnect")
+
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+@pytest.fixture
+async def exhausted_pool(runtime, monkeypatch):
+    engine = create_async_engine(runtime.engine.url, pool_size=1, max_overflow=0, pool_timeout=0.01)
+    monkeypatch.setattr(runtime, "session_factory", async_sessionmaker(engine))
+    async with engine.connect():
+        yield
+    await engine.dispose()
+
+
+@pytest.mark.usefixtures("exhausted_pool")
+async def test_pool_timeout_answers_503(api):
+    response = await api.client.get("/health/ready")
+
+    assert response.status_code == 503
+
+
+@pytest.mark.usefixtures("exhausted_pool")
+async def test_liveness_needs_no_database(api):
+    assert await api.anonymous.get("/health/live") == {"status": "live"}
