@@ -8,6 +8,7 @@ import { deviceCalendar } from '@/services/native/calendar';
 import { createCrashReporter } from '@/services/native/crashReporter';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { getMapView } from '@/services/native/MapView';
+import { pickFile } from '@/services/native/pickFile';
 import { createPushClient } from '@/services/native/pushClient';
 import { shareCsvFile } from '@/services/native/shareCsvFile';
 import { shareText } from '@/services/native/shareText';
@@ -21,6 +22,7 @@ const services: Services = {
   crashReporter: createCrashReporter(),
   DateTimePicker,
   MapView: getMapView(),
+  pickFile,
   pushClient: createPushClient(),
   shareText,
   shareCsvFile,

@@ -8,6 +8,7 @@ import { createHttpClient } from '@/api';
 import { App } from '@/App';
 import type { Services } from '@/services';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { pickFile } from '@/services/native/pickFile';
 import { shareCsvFile } from '@/services/native/shareCsvFile';
 import { shareText } from '@/services/native/shareText';
 import { createSocketOpener } from '@/utils/textSocket';
@@ -20,6 +21,7 @@ import { consoleCrashReporter } from './services/consoleCrashReporter';
 import { DeviceMapView } from './services/DeviceMapView';
 import { downloadCsvFile } from './services/downloadCsvFile';
 import { logSharedText } from './services/logSharedText';
+import { pickBrowserFile } from './services/pickBrowserFile';
 import { createDevPushClient } from './services/pushClient';
 
 const isBrowser = Platform.OS === 'web';
@@ -32,6 +34,7 @@ const services: Services = {
   crashReporter: consoleCrashReporter,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
   MapView: isBrowser ? BrowserMapView : DeviceMapView,
+  pickFile: isBrowser ? pickBrowserFile : pickFile,
   pushClient: createDevPushClient(),
   shareText: isBrowser ? logSharedText : shareText,
   shareCsvFile: isBrowser ? downloadCsvFile : shareCsvFile,

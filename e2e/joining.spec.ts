@@ -1,5 +1,6 @@
 import { submitSignUp } from './support/accounts';
 import { fillField, findText, pressButton, waitForStoredText } from './support/actions';
+import { previewText } from './support/addPlayers';
 import { expect, test } from './support/fixtures';
 import { generateEmail } from './support/server';
 
@@ -36,9 +37,9 @@ test('an invite link survives sign-up and a restart', async ({ server, club, ope
 test('an invited person signs up and accepts on Groups', async ({ server, club, openApp }) => {
   const email = generateEmail();
   const captainPage = await openApp(`${club.path}/roster`, club.captain);
-  await pressButton(captainPage, 'Invite players');
-  await fillField(captainPage, 'Email addresses', email);
-  await pressButton(captainPage, 'Send invitations');
+  await pressButton(captainPage, 'Add players');
+  await previewText(captainPage, email);
+  await pressButton(captainPage, 'Add 1 player');
   await expect(findText(captainPage, '1 pending invitation')).toBeVisible();
   await expect.poll(() => server.listEmails(email)).toHaveLength(1);
   const page = await openApp('/sign-up');

@@ -32,7 +32,7 @@ async function setUpLeague(page: Page) {
   await pressButton(page, 'Create series');
 
   await openTab(page, 'Home');
-  return (await findText(page, /^Share the code/).innerText()).slice(-6);
+  return (await findText(page, /share the code/).innerText()).slice(-6);
 }
 
 test('a new captain and three new players get from sign-up to standings', async ({

@@ -76,3 +76,21 @@ test('a cancelled event shows its reason', async ({ club, openApp }) => {
 
   await expect(findText(page, /Courts flooded/)).toBeVisible();
 });
+
+test('the next season starts from the final order of the last', async ({ club, openApp }) => {
+  const [ana, ben] = await club.addPlayers(['Ana Ruiz', 'Ben Cole']);
+  const [event] = await club.createEvents({ playType: 'singles', weeks: 2 });
+  const [court] = await club.publishCourts(event, [ana, ben]);
+  await club.recordResult(court, '0-6');
+  await club.captain.post(`/series/${event.seriesId}/finish`);
+  const page = await openApp(`${club.path}/series`, club.captain);
+  await pressButton(page, 'Next season after Winter League');
+
+  await pressButton(page, 'Create series');
+
+  await expect(findText(page, '2 events scheduled')).toBeVisible();
+  const [nextSeries] = (await club.captain.get(`${club.path}/series`)).items;
+  const [nextEvent] = (await club.captain.get(`/series/${nextSeries.id}/events`)).items;
+  const [nextCourt] = await club.publishCourts(nextEvent, [ana, ben]);
+  expect(nextCourt.sideA).toEqual([ben.memberId]);
+});

@@ -9,7 +9,7 @@ import { findServerPython, serverDirectory } from './serverEnvironment';
 
 const schemaPath = 'server/openapi.json';
 const clientPath = 'src/api/generated.ts';
-const constraintKeywords = ['minLength', 'maxLength', 'minimum', 'maximum', 'default'];
+const constraintKeywords = ['minLength', 'maxLength', 'maxItems', 'minimum', 'maximum', 'default'];
 
 interface OpenApiDocument {
   components: { schemas: Record<string, { properties?: Record<string, object> }> };

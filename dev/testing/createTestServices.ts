@@ -18,6 +18,7 @@ export function createTestServices(server: FakeServer): Services {
     crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
     DateTimePicker,
     MapView: () => null,
+    pickFile: jest.fn<Services['pickFile']>(),
     pushClient: new FakePushClient(),
     shareText: jest.fn<Services['shareText']>(),
     shareCsvFile: jest.fn<Services['shareCsvFile']>(),

@@ -1,4 +1,5 @@
-import { fillField, findText, pressButton } from '../support/actions';
+import { findText, pressButton } from '../support/actions';
+import { previewText } from '../support/addPlayers';
 import { expect, test } from '../support/fixtures';
 import { captureDataStates, captureScreen } from '../support/screenshots';
 
@@ -38,11 +39,9 @@ test('invitations', async ({ club, openApp }) => {
   await page.getByRole('radio', { name: 'Invited' }).click();
   await captureScreen(page, 'roster-empty');
 
-  await pressButton(page, 'Invite by email');
-  await fillField(page, 'Email addresses', 'mia@example.com, leopold.vanderbilt@club.example.com');
-  await captureScreen(page, 'invite');
-
-  await pressButton(page, 'Send invitations');
+  await pressButton(page, 'Add players');
+  await previewText(page, 'mia@example.com, leopold.vanderbilt@club.example.com');
+  await pressButton(page, 'Add 2 players');
   await page.getByRole('radio', { name: 'All' }).click();
   await expect(findText(page, '2 pending invitations')).toBeVisible();
   await captureScreen(page, 'roster-invited');

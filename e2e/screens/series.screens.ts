@@ -67,3 +67,14 @@ test('change and cancel an event', async ({ club, openApp }) => {
   await pressButton(page, 'Decrease Number of courts');
   await captureScreen(page, 'event-change');
 });
+
+test('next season', async ({ club, openApp }) => {
+  await club.createEvents({ name: 'Autumn Ladder', format: 'ladder', startsInDays: -90 });
+  const page = await openApp(`${club.path}/series`, club.captain);
+  await expect(findText(page, 'Next season')).toBeVisible();
+  await captureScreen(page, 'series-finished');
+
+  await pressButton(page, 'Next season after Autumn Ladder');
+  await expect(findText(page, 'Seed from last season')).toBeVisible();
+  await captureScreen(page, 'series-next');
+});

@@ -7,6 +7,7 @@ import type { DeviceCalendar } from './calendar';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { MapViewProps } from './map';
+import type { PickFile } from './pickFile';
 import type { PushClient } from './pushClient';
 import type { ShareCsvFile } from './shareCsvFile';
 import type { ShareText } from './shareText';
@@ -19,6 +20,7 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Null when this build cannot show a map. */
   MapView: ComponentType<MapViewProps> | null;
+  pickFile: PickFile;
   pushClient: PushClient;
   shareText: ShareText;
   shareCsvFile: ShareCsvFile;

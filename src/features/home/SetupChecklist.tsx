@@ -23,8 +23,8 @@ export function SetupChecklist({ setup }: { setup: GroupSetup }): ReactNode {
       isDone: setup.hasSeries,
     },
     {
-      title: 'Invite your players',
-      subtitle: `Share the code ${group.inviteCode}`,
+      title: 'Add your players',
+      subtitle: `Paste a list, or share the code ${group.inviteCode}`,
       icon: 'people-outline',
       path: 'invite',
       isDone: group.memberCount > 1,

@@ -43,7 +43,7 @@ export function EmptyRoster({ filter, searchText }: EmptyRosterProps): ReactNode
       title="No pending invitations"
       message="Players you invite by email are listed here until they join the group."
       action={{
-        label: 'Invite by email',
+        label: 'Add players',
         onPress: () => router.push(`/groups/${group.id}/invite`),
       }}
     />

@@ -19,7 +19,7 @@ export function RosterScreen(): ReactNode {
   const inviteButton = (
     <IconButton
       icon="person-add-outline"
-      label="Invite players"
+      label="Add players"
       onPress={() => router.push(`/groups/${group.id}/invite`)}
     />
   );

@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { type SeriesRequest, useCreateSeriesMutation, useListVenuesQuery } from '@/api';
-import { CardSkeleton, EmptyState, ScrollScreen, useToast } from '@/components';
+import { useListVenuesQuery } from '@/api';
+import { CardSkeleton, EmptyState, ScrollScreen } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
-import { formatCount } from '@/utils/numbers';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 
+import { LastSeasonLink } from './LastSeasonLink';
 import { SeriesForm } from './SeriesForm';
-import { buildDefaultValues, getDeviceTimeZone } from './seriesValues';
+import { buildDefaultValues } from './seriesValues';
+import { useCreateSeries } from './useCreateSeries';
 
 const title = 'New series';
 
@@ -32,15 +33,7 @@ function MissingVenueScreen({ groupId }: { groupId: number }): ReactNode {
 export function CreateSeriesScreen(): ReactNode {
   const { id: groupId } = useGroup();
   const venuesQuery = useListVenuesQuery({ groupId });
-  const [createSeries] = useCreateSeriesMutation();
-  const showToast = useToast();
-
-  async function saveSeries(request: SeriesRequest): Promise<void> {
-    const createSeriesRequest = { ...request, timeZone: getDeviceTimeZone() };
-    const series = await createSeries({ groupId, createSeriesRequest }).unwrap();
-    showToast(`${formatCount(series.weeks, 'event')} scheduled`);
-    router.dismissTo(`/groups/${groupId}/schedule`);
-  }
+  const createSeries = useCreateSeries();
 
   return (
     <QueryScreen
@@ -55,7 +48,8 @@ export function CreateSeriesScreen(): ReactNode {
             submitLabel="Create series"
             venues={venues}
             defaultValues={buildDefaultValues(venues[0])}
-            onSubmit={saveSeries}
+            renderSeeding={() => <LastSeasonLink />}
+            onSubmit={createSeries}
           />
         ) : (
           <MissingVenueScreen groupId={groupId} />

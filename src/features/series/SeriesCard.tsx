@@ -60,7 +60,19 @@ export function SeriesCard({ series }: { series: SeriesListItem }): ReactNode {
           compact
           onPress={() => router.push(`/groups/${series.groupId}/series/${series.id}`)}
         />
-        {isActive && <FinishSeriesButton series={series} />}
+        {isActive ? (
+          <FinishSeriesButton series={series} />
+        ) : (
+          <Button
+            label="Next season"
+            aria-label={`Next season after ${series.name}`}
+            variant="tonal"
+            compact
+            onPress={() =>
+              router.push(`/groups/${series.groupId}/series/next?seriesId=${series.id}`)
+            }
+          />
+        )}
       </ButtonRow>
     </Card>
   );

@@ -33,6 +33,7 @@ interface SeriesFormProps {
   series?: SeriesDetail;
   venues: VenueResponse[];
   defaultValues: SeriesValues;
+  renderSeeding?: (values: SeriesValues) => ReactNode;
   onSubmit: (request: SeriesRequest) => Promise<void>;
 }
 
@@ -42,6 +43,7 @@ export function SeriesForm({
   series,
   venues,
   defaultValues,
+  renderSeeding,
   onSubmit,
 }: SeriesFormProps): ReactNode {
   const form = useApiForm({
@@ -77,6 +79,7 @@ export function SeriesForm({
       </FormField>
       <SeriesSummary values={values} venue={venue} />
       {series && <Banner message={editingNotes[series.status]} />}
+      {renderSeeding?.(values)}
       <FormatSection
         form={form}
         values={values}

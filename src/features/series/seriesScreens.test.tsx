@@ -1,7 +1,7 @@
 import { buildSeries } from '@dev/testing/builders/series';
 import { buildVenue } from '@dev/testing/builders/venues';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { api, type SeriesDetail } from '@/api';
 
@@ -82,4 +82,50 @@ test('lists a series as finished after the confirmation', async () => {
   await pressButton('Finish series');
 
   expect(await screen.findByText('Finished')).toBeOnTheScreen();
+});
+
+describe('next season', () => {
+  async function submitNextSeason(server) {
+    await pressButton('Create series');
+    return server.listRequests('POST /groups/1/series')[0]?.body;
+  }
+
+  test('is offered on the form for a new series', async () => {
+    const items = [buildSeries({ status: 'finished' })];
+    await renderApp(
+      '/groups/1/series/new',
+      createServer().setReply('GET /groups/1/series', { items }),
+    );
+
+    await userEvent.press(await screen.findByText('Start from last season'));
+
+    expect(await screen.findByDisplayValue('Winter Ladder 2')).toBeOnTheScreen();
+  });
+
+  test('copies the settings and offers the final order as the seeding', async () => {
+    const server = createServer({ status: 'finished', weeks: 7, pointsWin: 3 });
+    await renderApp('/groups/1/series/next?seriesId=1', server);
+
+    expect(await submitNextSeason(server)).toMatchObject({
+      weeks: 7,
+      pointsWin: 3,
+      seedSeriesId: 1,
+    });
+  });
+
+  test('sends no seed once the switch is off', async () => {
+    const server = createServer({ status: 'finished' });
+    await renderApp('/groups/1/series/next?seriesId=1', server);
+
+    await fireEvent(await screen.findByLabelText('Seed from last season'), 'valueChange', false);
+
+    expect(await submitNextSeason(server)).toMatchObject({ seedSeriesId: null });
+  });
+
+  test('explains that a rotating round robin has no seeding', async () => {
+    const server = createServer({ format: 'roundRobin', assignRule: 'rotation' });
+    await renderApp('/groups/1/series/next?seriesId=1', server);
+
+    expect(await screen.findByText(/choose the Ranking rule/)).toBeOnTheScreen();
+  });
 });

@@ -1,2 +1,2 @@
 export { ErrorFallback as ErrorBoundary } from '@/components';
-export { InviteScreen as default } from '@/features/roster/InviteScreen';
+export { AddPlayersScreen as default } from '@/features/addPlayers/AddPlayersScreen';

@@ -1,0 +1,2 @@
+export { ErrorFallback as ErrorBoundary } from '@/components';
+export { NextSeasonScreen as default } from '@/features/series/NextSeasonScreen';

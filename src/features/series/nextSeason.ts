@@ -1,0 +1,36 @@
+import { type Day, nextDay } from 'date-fns';
+
+import { formatPickerValue } from '@/utils/pickerValues';
+
+import { getWeekday } from './seriesDates';
+import { seriesBounds, type SeriesValues } from './seriesValues';
+
+/** Updates a year in `name` if it is earlier than `year`, else increments a season number. */
+export function suggestNextName(name: string, year: number): string {
+  const withYear = name.replace(
+    /\b20\d\d\b(?![-–/])/,
+    (digits) => `${Math.max(Number(digits), year)}`,
+  );
+  if (withYear !== name) return withYear;
+  const [, stem = name, seasonNumber = '1'] = /^(.*) (\d{1,2})$/.exec(name) ?? [];
+  const nextName = `${stem} ${Number(seasonNumber) + 1}`;
+  return nextName.length <= seriesBounds.name.maxLength ? nextName : name;
+}
+
+/** Returns the settings of `previous`, starting on the next occurrence of its weekday. */
+export function buildNextSeasonValues(previous: SeriesValues, now = new Date()): SeriesValues {
+  const firstDate = nextDay(now, getWeekday(previous.firstDate) as Day);
+  return {
+    ...previous,
+    name: suggestNextName(previous.name, firstDate.getFullYear()),
+    firstDate: formatPickerValue(firstDate, 'date'),
+  };
+}
+
+/** Whether the order of the players decides their first courts. */
+export function isSeedable({
+  format,
+  assignRule,
+}: Pick<SeriesValues, 'format' | 'assignRule'>): boolean {
+  return format === 'roundRobin' ? assignRule === 'ranking' : assignRule !== 'manual';
+}

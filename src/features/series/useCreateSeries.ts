@@ -1,0 +1,24 @@
+import { router } from 'expo-router';
+
+import { type CreateSeriesRequest, useCreateSeriesMutation } from '@/api';
+import { useToast } from '@/components';
+import { useGroup } from '@/hooks/useGroup';
+import { formatCount } from '@/utils/numbers';
+
+import { getDeviceTimeZone } from './seriesValues';
+
+/** Returns a function that creates a series in the device's time zone, then opens the schedule. */
+export function useCreateSeries(): (
+  request: Omit<CreateSeriesRequest, 'timeZone'>,
+) => Promise<void> {
+  const { id: groupId } = useGroup();
+  const [createSeries] = useCreateSeriesMutation();
+  const showToast = useToast();
+
+  return async (request) => {
+    const createSeriesRequest = { ...request, timeZone: getDeviceTimeZone() };
+    const series = await createSeries({ groupId, createSeriesRequest }).unwrap();
+    showToast(`${formatCount(series.weeks, 'event')} scheduled`);
+    router.dismissTo(`/groups/${groupId}/schedule`);
+  };
+}

@@ -1,0 +1,4 @@
+import type { UploadFile } from '@/api';
+
+/** Opens the system file picker. Resolves to null if the user cancels. */
+export type PickFile = () => Promise<UploadFile | null>;
