@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { EventSummary, RsvpRequest, RsvpStatus } from '@/api';
+import type { Attendee, EventSummary, RsvpRequest, RsvpStatus } from '@/api';
 import { selectIsOffline } from '@/store/connectivity';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { applyAnswer, selectRsvpItem } from '@/store/outbox/rsvps';
@@ -35,19 +35,22 @@ function useIsDelayed(item: OutboxItem | undefined): boolean {
   return item?.id === delayedItemId;
 }
 
-export function useRsvp({ id: eventId, groupId, myRsvp }: EventSummary): Rsvp {
+/** The user's own RSVP, or that of `attendee`, for whom a captain answers. */
+export function useRsvp({ id: eventId, groupId, myRsvp }: EventSummary, attendee?: Attendee): Rsvp {
   const dispatch = useAppDispatch();
-  const item = useAppSelector((state) => selectRsvpItem(state, eventId));
+  const memberId = attendee?.id;
+  const storedRsvp = attendee?.rsvp ?? myRsvp;
+  const item = useAppSelector((state) => selectRsvpItem(state, eventId, memberId));
   const isDelayed = useIsDelayed(item);
   const isRefused = item?.status === 'refused';
 
   function sendAnswer(answer: RsvpRequest['answer']): void {
     playSuccessHaptic();
-    dispatch(commandQueued({ kind: 'rsvp', groupId, eventId, answer }));
+    dispatch(commandQueued({ kind: 'rsvp', groupId, eventId, memberId, answer }));
   }
 
   return {
-    rsvp: item && !isRefused ? applyAnswer(myRsvp, item.command.answer) : myRsvp,
+    rsvp: item && !isRefused ? applyAnswer(storedRsvp, item.command.answer) : storedRsvp,
     unsentItem: isRefused || isDelayed ? item : undefined,
     sendAnswer,
   };

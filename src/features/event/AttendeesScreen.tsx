@@ -1,10 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type RsvpStatus, useGetEventQuery } from '@/api';
+import { type EventDetail, type RsvpStatus, useGetEventQuery } from '@/api';
 import {
+  Button,
   ListCardItem,
   ListRow,
   ListSkeleton,
@@ -13,15 +14,19 @@ import {
   SectionLabel,
   useRefreshControl,
 } from '@/components';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useGroup } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
 import { gutter, spacing } from '@/theme';
+import { getEventPhase } from '@/utils/eventPhase';
 import { formatEventDate } from '@/utils/eventTimes';
 import { formatOrdinal } from '@/utils/numbers';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 
 import { type AttendeeItem, buildAttendeeItems } from './attendeeItems';
+import { describeAttendee } from './attendeeText';
+import { MemberAnswerList } from './MemberAnswerList';
 
 function PositionPill({ rsvp }: { rsvp: RsvpStatus }): ReactNode {
   if (rsvp.courtNumber !== null) return <Pill label={`Court ${rsvp.courtNumber}`} tone="success" />;
@@ -31,7 +36,7 @@ function PositionPill({ rsvp }: { rsvp: RsvpStatus }): ReactNode {
 
 function AttendeeRow({ attendee, heading, isLast }: AttendeeItem): ReactNode {
   const group = useGroup();
-  const { id, displayName, isSub, rsvp } = attendee;
+  const { id, displayName, rsvp } = attendee;
   return (
     <>
       {heading && <SectionLabel style={{ paddingVertical: spacing.md }}>{heading}</SectionLabel>}
@@ -39,7 +44,7 @@ function AttendeeRow({ attendee, heading, isLast }: AttendeeItem): ReactNode {
         <ListRow
           avatar={{ id, name: displayName, size: 32 }}
           title={id === group.myMemberId ? `${displayName} (you)` : displayName}
-          subtitle={isSub ? 'Sub' : undefined}
+          subtitle={describeAttendee(attendee)}
           trailing={<PositionPill rsvp={rsvp} />}
           onPress={() => router.push(`/groups/${group.id}/members/${id}`)}
         />
@@ -48,24 +53,51 @@ function AttendeeRow({ attendee, heading, isLast }: AttendeeItem): ReactNode {
   );
 }
 
+interface AttendeesContentProps {
+  event: EventDetail;
+  onRefresh: () => unknown;
+}
+
+function AttendeesContent({ event, onRefresh }: AttendeesContentProps): ReactNode {
+  const [isEditing, setIsEditing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
+  const bottomInset = useSafeAreaInsets().bottom;
+  const isOpen = getEventPhase(event, useCurrentTime()) === 'upcoming';
+  const canAnswer = useGroup().myRole === 'captain' && isOpen;
+  const paddingBottom = gutter + (canAnswer ? 0 : bottomInset);
+  const editButton = (
+    <Button
+      label={isEditing ? 'Done' : 'Answer for players'}
+      variant={isEditing ? 'primary' : 'tonal'}
+      onPress={() => setIsEditing(!isEditing)}
+    />
+  );
+  return (
+    <Screen
+      header={<AppHeader title={`Answers · ${formatEventDate(event.startsAt)}`} />}
+      footer={canAnswer && editButton}
+    >
+      {canAnswer && isEditing ? (
+        <MemberAnswerList event={event} />
+      ) : (
+        <FlashList
+          data={buildAttendeeItems(event.attendees)}
+          keyExtractor={({ attendee }) => String(attendee.id)}
+          renderItem={({ item }) => <AttendeeRow {...item} />}
+          maintainVisibleContentPosition={{ disabled: true }}
+          refreshControl={refreshControl}
+          contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom }}
+        />
+      )}
+    </Screen>
+  );
+}
+
 export function AttendeesScreen(): ReactNode {
   const query = useGetEventQuery({ eventId: useIdParam('eventId') });
-  const refreshControl = useRefreshControl(query.refetch);
-  const paddingBottom = useSafeAreaInsets().bottom + gutter;
   return (
     <QueryScreen query={query} header={<AppHeader title="Answers" />} skeleton={<ListSkeleton />}>
-      {({ attendees, startsAt }) => (
-        <Screen header={<AppHeader title={`Answers · ${formatEventDate(startsAt)}`} />}>
-          <FlashList
-            data={buildAttendeeItems(attendees)}
-            keyExtractor={({ attendee }) => String(attendee.id)}
-            renderItem={({ item }) => <AttendeeRow {...item} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            refreshControl={refreshControl}
-            contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom }}
-          />
-        </Screen>
-      )}
+      {(event) => <AttendeesContent event={event} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

@@ -1,12 +1,15 @@
 import type { ReactNode } from 'react';
 
-import type { EventSummary } from '@/api';
+import type { EventDetail } from '@/api';
 import { Icon, Row, Text } from '@/components';
+import { useGroup } from '@/hooks/useGroup';
 import { useRsvp } from '@/hooks/useRsvp';
 import type { EventPhase } from '@/utils/eventPhase';
 import { OutboxStatus } from '@/widgets/OutboxStatus';
 import { describeQueueStatus } from '@/widgets/queueStatus';
 import { RsvpButtons } from '@/widgets/RsvpButtons';
+
+import { answeredByCaptainText } from './attendeeText';
 
 function ClosedNotice({ isCancelled }: { isCancelled: boolean }): ReactNode {
   return (
@@ -19,16 +22,13 @@ function ClosedNotice({ isCancelled }: { isCancelled: boolean }): ReactNode {
   );
 }
 
-export function RsvpFooter({
-  event,
-  phase,
-}: {
-  event: EventSummary;
-  phase: EventPhase;
-}): ReactNode {
+export function RsvpFooter({ event, phase }: { event: EventDetail; phase: EventPhase }): ReactNode {
   const { rsvp, unsentItem } = useRsvp(event);
   const isOpen = phase === 'upcoming';
   const queueStatus = describeQueueStatus(rsvp);
+  const { myMemberId } = useGroup();
+  const attendee = event.attendees.find(({ id }) => id === myMemberId);
+  const isAnsweredByCaptain = attendee?.isAnsweredByCaptain && attendee.rsvp.answer === rsvp.answer;
   return (
     <>
       {unsentItem && (
@@ -42,6 +42,11 @@ export function RsvpFooter({
           </Text>
           <OutboxStatus item={unsentItem} />
         </Row>
+      )}
+      {isOpen && isAnsweredByCaptain && (
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          {answeredByCaptainText}
+        </Text>
       )}
       {isOpen && queueStatus && (
         <Text variant="caption" weight="medium" color="warning" align="center">

@@ -79,12 +79,13 @@ test('keeps Settings reachable when the record fails to load', async () => {
 });
 
 test.each([
-  { isActive: true, expectedCount: 1 },
-  { isActive: false, expectedCount: 0 },
+  { isActive: true, kind: 'account', expectedCount: 1 },
+  { isActive: true, kind: 'guest', expectedCount: 0 },
+  { isActive: false, kind: 'account', expectedCount: 0 },
 ])(
-  'shows $expectedCount Message actions when isActive is $isActive',
-  async ({ isActive, expectedCount }) => {
-    const record = buildRecord({ member: { ...buildRecord().member, id: 3, isActive } });
+  'shows $expectedCount Message actions when isActive is $isActive and kind is $kind',
+  async ({ isActive, kind, expectedCount }) => {
+    const record = buildRecord({ member: { ...buildRecord().member, id: 3, isActive, kind } });
     const server = createServerWithGroup().setReply('GET /members/3/record', record);
 
     await renderApp('/groups/1/members/3', server);

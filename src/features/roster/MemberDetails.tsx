@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { RosterMember } from '@/api';
+import type { RosterMember, SentInvitation } from '@/api';
 import { Avatar, ListCard, ListRow, Pill, Row, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { createStyles, spacing } from '@/theme';
@@ -10,21 +10,32 @@ import { formatDateWithYear } from '@/utils/dates';
 import { roleLabels } from '@/utils/labels';
 
 import { MemberPills } from './MemberPills';
+import { describeMemberKind } from './memberText';
 import { SubSwitchRow } from './SubSwitchRow';
 
-export type MemberAction = 'editPoints' | 'changeRole' | 'remove' | 'leave';
+export type MemberAction =
+  'rename' | 'invite' | 'merge' | 'editPoints' | 'changeRole' | 'remove' | 'leave';
 
 interface MemberDetailsProps {
   member: RosterMember;
+  /** The pending invitation of a guest. */
+  invitation: SentInvitation | undefined;
   onAction: (action: MemberAction) => void;
   onClose: () => void;
 }
 
-export function MemberDetails({ member, onAction, onClose }: MemberDetailsProps): ReactNode {
+export function MemberDetails({
+  member,
+  invitation,
+  onAction,
+  onClose,
+}: MemberDetailsProps): ReactNode {
   const styles = useStyles();
   const group = useGroup();
   const canManage = group.myRole === 'captain';
   const isSelf = member.id === group.myMemberId;
+  const hasAccount = member.kind === 'account';
+  const kindText = describeMemberKind(member, invitation);
 
   function openRecord(): void {
     onClose();
@@ -42,7 +53,7 @@ export function MemberDetails({ member, onAction, onClose }: MemberDetailsProps)
             </Text>
           )}
           <Row wrap>
-            {member.role === 'player' && <Pill label={roleLabels.player} />}
+            {hasAccount && member.role === 'player' && <Pill label={roleLabels.player} />}
             <MemberPills member={member} />
             <Text variant="caption" color="onSurfaceVariant">
               Joined {formatDateWithYear(member.joinedAt)}
@@ -50,8 +61,20 @@ export function MemberDetails({ member, onAction, onClose }: MemberDetailsProps)
           </Row>
         </View>
       </Row>
+      {kindText !== null && (
+        <Text variant="bodySmall" color="onSurfaceVariant">
+          {kindText}
+        </Text>
+      )}
       <ListCard>
         <ListRow icon="stats-chart-outline" title="View record" onPress={openRecord} />
+        {canManage && member.kind === 'guest' && (
+          <ListRow
+            icon="mail-outline"
+            title={invitation ? 'Invite another address' : 'Invite by email'}
+            onPress={() => onAction('invite')}
+          />
+        )}
       </ListCard>
       {canManage && (
         <ListCard>
@@ -62,11 +85,22 @@ export function MemberDetails({ member, onAction, onClose }: MemberDetailsProps)
             trailing={<Text color="onSurfaceVariant">{member.rankingPoints}</Text>}
             onPress={() => onAction('editPoints')}
           />
-          <ListRow
-            icon="shield-checkmark-outline"
-            title={member.role === 'captain' ? 'Remove captain role' : 'Make captain'}
-            onPress={() => onAction('changeRole')}
-          />
+          {hasAccount ? (
+            <ListRow
+              icon="shield-checkmark-outline"
+              title={member.role === 'captain' ? 'Remove captain role' : 'Make captain'}
+              onPress={() => onAction('changeRole')}
+            />
+          ) : (
+            <ListRow icon="create-outline" title="Rename" onPress={() => onAction('rename')} />
+          )}
+          {member.kind === 'guest' && (
+            <ListRow
+              icon="git-merge-outline"
+              title="Merge with a member"
+              onPress={() => onAction('merge')}
+            />
+          )}
         </ListCard>
       )}
       {(canManage || isSelf) && (

@@ -6,6 +6,14 @@ import { useGroup } from '@/hooks/useGroup';
 import { useAppDispatch } from '@/store/hooks';
 import { ConfirmRequestSheet } from '@/widgets/ConfirmRequestSheet';
 
+const removalMessages: Record<RosterMember['kind'], string> = {
+  account:
+    'They lose access straight away, and their spots in upcoming events open up. Their results stay. To come back, they’ll need a new invitation.',
+  email:
+    'Their emails stop straight away, and their spots in upcoming events open up. Their results stay. To come back, they’ll need a new invitation.',
+  guest: 'Their spots in upcoming events open up. Their results stay.',
+};
+
 interface RemoveMemberSheetProps {
   member: RosterMember;
   visible: boolean;
@@ -32,7 +40,7 @@ export function RemoveMemberSheet({ member, ...sheetProps }: RemoveMemberSheetPr
     <ConfirmRequestSheet
       {...sheetProps}
       title={`Remove ${member.displayName}?`}
-      message="They lose access straight away, and their spots in upcoming events open up. Their results stay. To come back, they’ll need a new invitation."
+      message={removalMessages[member.kind]}
       confirmLabel="Remove"
       destructive
       onConfirm={removeFromGroup}

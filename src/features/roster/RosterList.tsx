@@ -14,10 +14,10 @@ import {
 } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { createStyles, gutter, spacing } from '@/theme';
-import { formatShortDate } from '@/utils/dates';
 
 import { EmptyRoster } from './EmptyRoster';
 import { MemberPills } from './MemberPills';
+import { describeInvitation } from './memberText';
 import { buildRosterRows, getRowKey, type RosterFilter, type RosterRow } from './rosterRows';
 
 const playerFilters = [
@@ -66,8 +66,8 @@ export function RosterList({
           <ListRow
             icon="mail-outline"
             iconTone="warning"
-            title={row.invitation.email}
-            subtitle={`Sent ${formatShortDate(row.invitation.sentAt)}`}
+            title={row.invitation.inviteeName ?? row.invitation.email}
+            subtitle={describeInvitation(row.invitation)}
             showChevron={false}
             onPress={() => onSelectInvitation(row.invitation.id)}
           />

@@ -5,7 +5,13 @@ import { Platform } from 'react-native';
 
 const ana = buildRosterMember({ id: 1, displayName: 'Ana Ruiz', role: 'captain' });
 const ben = buildRosterMember({ id: 2, displayName: 'Ben Carter' });
-const invitation = { id: 7, email: 'mia@example.com', sentAt: '2027-01-08T10:00:00Z' };
+const invitation = {
+  id: 7,
+  email: 'mia@example.com',
+  inviteeName: null,
+  guestId: null,
+  sentAt: '2027-01-08T10:00:00Z',
+};
 
 function createServer(group) {
   return createServerWithGroup(group)

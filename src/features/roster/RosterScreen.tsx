@@ -35,10 +35,7 @@ export function RosterScreen(): ReactNode {
             onSelectMember={setMemberId}
             onSelectInvitation={setInvitationId}
           />
-          <MemberSheets
-            member={roster.items.find(({ id }) => id === memberId)}
-            onClose={() => setMemberId(null)}
-          />
+          <MemberSheets roster={roster} memberId={memberId} onClose={() => setMemberId(null)} />
           <InvitationSheet
             invitation={roster.invitations.find(({ id }) => id === invitationId)}
             onClose={() => setInvitationId(null)}

@@ -1,16 +1,27 @@
-import { api, type EventPage, eventPagesApi, type EventSummary, type RsvpStatus } from '@/api';
+import {
+  type AnswerForMemberApiArg,
+  api,
+  type EventPage,
+  eventPagesApi,
+  type EventSummary,
+  type RsvpStatus,
+} from '@/api';
 
 import type { AppThunk, RootState } from '../types';
-import { listAnsweredEventIds } from './commands';
+import { isAnswerFor } from './commands';
 import { commandsRefused, selectOutboxItems } from './slice';
 import type { AdvanceRsvpCommand, OutboxItem, RsvpCommand } from './types';
 
 type RsvpItem = OutboxItem<RsvpCommand | AdvanceRsvpCommand>;
 
-/** Returns the latest unsent or refused answer for `eventId`. */
-export function selectRsvpItem(state: RootState, eventId: number): RsvpItem | undefined {
+/** Returns the latest unsent or refused answer for `eventId`, of `memberId` or else the user. */
+export function selectRsvpItem(
+  state: RootState,
+  eventId: number,
+  memberId?: number,
+): RsvpItem | undefined {
   return selectOutboxItems(state).findLast((item): item is RsvpItem =>
-    listAnsweredEventIds(item.command).includes(eventId),
+    isAnswerFor(item.command, eventId, memberId),
   );
 }
 
@@ -22,6 +33,11 @@ export function applyAnswer(rsvp: RsvpStatus, answer: RsvpStatus['answer']): Rsv
 
 function getAgeMs(createdAt: number): number {
   return Math.max(0, Date.now() - createdAt);
+}
+
+/** A read that started before a write would otherwise restore the older answer. */
+function waitForRunningQueries(): AppThunk<Promise<unknown>> {
+  return (dispatch) => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
 }
 
 /** Updates every cached copy of `eventIds`, so that no screen falls back to an older answer. */
@@ -36,10 +52,8 @@ function updateCachedRsvps(
     for (const { items } of pages) items.forEach(updateEvent);
   }
   return async (dispatch, getState) => {
-    const { getRunningQueriesThunk, selectCachedArgsForQuery, updateQueryData } =
-      eventPagesApi.util;
-    // A read that started before the write would otherwise restore the older answer.
-    await Promise.all(dispatch(getRunningQueriesThunk()));
+    const { selectCachedArgsForQuery, updateQueryData } = eventPagesApi.util;
+    await dispatch(waitForRunningQueries());
 
     for (const eventId of eventIds) dispatch(updateQueryData('getEvent', { eventId }, updateEvent));
     for (const args of selectCachedArgsForQuery(getState(), 'getHome')) {
@@ -51,12 +65,28 @@ function updateCachedRsvps(
   };
 }
 
+function sendMemberRsvp(args: AnswerForMemberApiArg): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    const rsvp = await dispatch(
+      api.endpoints.answerForMember.initiate(args, { track: false }),
+    ).unwrap();
+    await dispatch(waitForRunningQueries());
+    dispatch(
+      api.util.updateQueryData('getEvent', { eventId: args.eventId }, ({ attendees }) => {
+        const attendee = attendees.find(({ id }) => id === args.memberId);
+        if (attendee) attendee.rsvp = rsvp;
+      }),
+    );
+  };
+}
+
 export function sendRsvp(
-  { eventId, answer }: RsvpCommand,
+  { eventId, memberId, answer }: RsvpCommand,
   createdAt: number,
 ): AppThunk<Promise<void>> {
   return async (dispatch) => {
     const rsvpRequest = { answer, ageMs: getAgeMs(createdAt) };
+    if (memberId !== undefined) return dispatch(sendMemberRsvp({ eventId, memberId, rsvpRequest }));
     const rsvp = await dispatch(
       api.endpoints.answerEvent.initiate({ eventId, rsvpRequest }, { track: false }),
     ).unwrap();

@@ -1,7 +1,7 @@
 import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
 import { membershipEnded, signedIn, signedOut } from '../session';
-import { isSupersededBy, listAnsweredEventIds } from './commands';
+import { haveCommonRsvp, isSupersededBy } from './commands';
 import type { OutboxCommand, OutboxItem } from './types';
 
 interface OutboxState {
@@ -30,9 +30,8 @@ function removeItem(state: OutboxState, itemId: string): void {
  * tap. A later answer that was tapped within that interval would be refused as the older one.
  */
 function postdateLaterAnswers(state: OutboxState, sentItem: OutboxItem, durationMs: number): void {
-  const sentEventIds = listAnsweredEventIds(sentItem.command);
   for (const item of state.items.slice(state.items.indexOf(sentItem) + 1)) {
-    if (listAnsweredEventIds(item.command).some((eventId) => sentEventIds.includes(eventId))) {
+    if (haveCommonRsvp(sentItem.command, item.command)) {
       item.createdAt = Math.max(item.createdAt, sentItem.createdAt + durationMs + 1);
     }
   }

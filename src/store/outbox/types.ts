@@ -4,6 +4,8 @@ export interface RsvpCommand {
   kind: 'rsvp';
   groupId: number;
   eventId: number;
+  /** Set when a captain answers for another member. */
+  memberId?: number;
   answer: RsvpRequest['answer'];
 }
 

@@ -1,0 +1,80 @@
+import { buildEventDetail, buildRsvp } from '@dev/testing/builders/events';
+import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
+import { screen, userEvent } from '@testing-library/react-native';
+
+const answerRoute = 'PUT /events/1/rsvps/2';
+const mia = {
+  id: 2,
+  displayName: 'Mia',
+  isSub: false,
+  isAnsweredByCaptain: false,
+  rsvp: buildRsvp(),
+};
+
+function createServer({ group, event, attendee } = {}) {
+  return createServerWithGroup(group)
+    .setReply('GET /events/1', buildEventDetail({ attendees: [{ ...mia, ...attendee }], ...event }))
+    .setHandler(answerRoute, ({ body }) => buildRsvp({ answer: body.answer }));
+}
+
+async function pressAnswer(server, name) {
+  await renderApp('/groups/1/events/1/players', server);
+  await userEvent.press(await screen.findByText('Answer for players'));
+  await userEvent.press(await screen.findByRole('radio', { name }));
+}
+
+test('sends a captain’s answer for a member', async () => {
+  const server = createServer();
+
+  await pressAnswer(server, 'Mia is in');
+
+  expect(server.listRequests(answerRoute)).toMatchObject([{ body: { answer: 'in' } }]);
+});
+
+test('asks before answering Out for a member on a court', async () => {
+  const server = createServer({ attendee: { rsvp: buildRsvp({ answer: 'in', courtNumber: 1 }) } });
+
+  await pressAnswer(server, 'Mia is out');
+
+  expect(await screen.findByText('Give up this spot?')).toBeOnTheScreen();
+  expect(server.listRequests(answerRoute)).toEqual([]);
+});
+
+test('marks a refused answer as not sent', async () => {
+  await pressAnswer(
+    createServer().setError(answerRoute, 409, { message: 'Too late.' }),
+    'Mia is in',
+  );
+
+  expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Mia is in' })).not.toBeChecked();
+});
+
+test.each([
+  ['to a player', { group: { myRole: 'player' } }],
+  ['at a cancelled event', { event: { state: 'cancelled' } }],
+])('does not offer answering for others %s', async (_, overrides) => {
+  await renderApp('/groups/1/events/1/players', createServer(overrides));
+
+  expect(await screen.findByText('Mia')).toBeOnTheScreen();
+  expect(screen.queryByText('Answer for players')).not.toBeOnTheScreen();
+});
+
+test.each(['/groups/1/events/1', '/groups/1/events/1/players'])(
+  '%s tells a member that the captain answered',
+  async (path) => {
+    const group = { myRole: 'player', myMemberId: mia.id };
+    const rsvp = buildRsvp({ answer: 'in' });
+
+    await renderApp(
+      path,
+      createServer({
+        group,
+        event: { myRsvp: rsvp },
+        attendee: { rsvp, isAnsweredByCaptain: true },
+      }),
+    );
+
+    expect(await screen.findByText('Answered by the captain')).toBeOnTheScreen();
+  },
+);

@@ -1,0 +1,16 @@
+import type { Attendee, RsvpStatus } from '@/api';
+import { formatOrdinal } from '@/utils/numbers';
+
+export const answeredByCaptainText = 'Answered by the captain';
+
+/** Empty for a regular who answered for themselves. */
+export function describeAttendee({ isSub, isAnsweredByCaptain }: Attendee): string {
+  return [isSub && 'Sub', isAnsweredByCaptain && answeredByCaptainText].filter(Boolean).join(' · ');
+}
+
+export function describePosition(rsvp: RsvpStatus): string | null {
+  if (rsvp.courtNumber !== null) return `Court ${rsvp.courtNumber}`;
+  if (rsvp.waitlistPosition !== null)
+    return `${formatOrdinal(rsvp.waitlistPosition)} on the waitlist`;
+  return rsvp.isStandby ? 'On standby' : null;
+}
