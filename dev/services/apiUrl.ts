@@ -1,14 +1,10 @@
-import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
 /** The dev server runs on the machine that serves the bundle. */
-function deriveApiUrl(bundleUrl: string): string {
-  return `http://${new URL(bundleUrl).hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
-}
-
 export function getDevApiUrl(): string {
-  if (Platform.OS !== 'web')
-    return deriveApiUrl(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
   // Each browser test worker stores the address of its own server.
-  return localStorage.getItem('apiUrl') ?? deriveApiUrl(window.location.href);
+  const storedUrl = Platform.OS === 'web' ? localStorage.getItem('apiUrl') : null;
+  // On a phone, @expo/metro-runtime sets `location` to the origin of the bundle.
+  const { hostname } = window.location;
+  return storedUrl ?? `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 }

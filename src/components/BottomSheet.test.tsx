@@ -1,11 +1,20 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { BackHandler, Platform } from 'react-native';
+import { AccessibilityInfo, BackHandler, Platform, Text } from 'react-native';
 
 import { BottomSheet } from './BottomSheet';
 import { UiProvider } from './UiProvider';
 
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
+
+function RosterScreen({ isSheetOpen }) {
+  return (
+    <>
+      <Text>Roster</Text>
+      <BottomSheet visible={isSheetOpen} title="Ana Ruiz" onClose={jest.fn()} />
+    </>
+  );
+}
 
 async function renderClosingSheet() {
   await render(<BottomSheet visible title="Ana Ruiz" onClose={jest.fn()} />, {
@@ -35,4 +44,22 @@ test('closes on the Android back button', async () => {
   handleBackPress();
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('hides the screen below it from screen readers until it closes', async () => {
+  await render(<RosterScreen isSheetOpen />, { wrapper: UiProvider });
+  expect(screen.queryByText('Roster')).toBeNull();
+
+  await screen.rerender(<RosterScreen isSheetOpen={false} />);
+
+  expect(screen.getByText('Roster')).toBeOnTheScreen();
+});
+
+test('takes the focus of a screen reader when it opens', async () => {
+  jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
+  await render(<RosterScreen isSheetOpen />, { wrapper: UiProvider });
+
+  await act(() => jest.advanceTimersByTime(500));
+
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus');
 });

@@ -4,11 +4,12 @@ import { Portal } from 'react-native-paper';
 
 import { durationsMs } from '@/theme';
 
+import { useSheetRegistration } from './SheetHost';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
 /**
  * A modal sheet. It uses a portal because iOS cannot present a `Modal` while another is closing.
- * `children` mount under the nearest `Portal.Host` and see only the contexts above that host.
+ * `children` mount under the nearest `SheetHost` and see only the contexts above that host.
  */
 export function BottomSheet(props: SheetPanelProps): ReactNode {
   const { visible, onClose } = props;
@@ -17,6 +18,8 @@ export function BottomSheet(props: SheetPanelProps): ReactNode {
   // sheet's data in the same update that hides it.
   const [renderedProps, setRenderedProps] = useState<SheetPanelProps | null>(null);
   if (visible && renderedProps !== props) setRenderedProps(props);
+
+  useSheetRegistration(visible);
 
   useEffect(() => {
     if (visible || !renderedProps) return;

@@ -17,7 +17,8 @@ export function BusyOverlay({ visible, message }: BusyOverlayProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <SpinnerOverlay visible={visible} overlayColor={colors.backdrop}>
+    // The default key is the current time, which remounts the content on every render.
+    <SpinnerOverlay spinnerKey="busy" visible={visible} overlayColor={colors.backdrop}>
       <View style={styles.container}>
         <View style={styles.panel}>
           <Spinner size="large" />

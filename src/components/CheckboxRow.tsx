@@ -13,7 +13,7 @@ const icons = {
 
 interface CheckboxRowProps extends Pick<
   ListRowProps,
-  'title' | 'subtitle' | 'avatar' | 'trailing' | 'disabled'
+  'title' | 'subtitle' | 'avatar' | 'trailing' | 'disabled' | 'aria-label'
 > {
   value: boolean;
   onChange: (value: boolean) => void;

@@ -14,11 +14,14 @@ import {
   useTheme,
 } from '@/theme';
 
+import { CheckboxRow } from './CheckboxRow';
 import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
+import { ListCard } from './ListCard';
 import { Row } from './Row';
 import { Text } from './Text';
 import { useInputStyles } from './useInputStyles';
+import { useIsVoiceOverRunning } from './useIsVoiceOverRunning';
 
 export interface SelectOption<Value> {
   value: Value;
@@ -48,6 +51,7 @@ export function SelectField<Value extends string | number>({
   const styles = useStyles();
   const inputStyles = useInputStyles();
   const { colors } = useTheme();
+  const isVoiceOverRunning = useIsVoiceOverRunning();
   // Dropdown writes an `_index` property to each item, so it receives copies.
   const items = options.map((option) => ({ ...option }));
   const selectedItem = items.find((item) => item.value === value);
@@ -68,6 +72,28 @@ export function SelectField<Value extends string | number>({
         </View>
         {isSelected && <Icon name="checkmark" color="onPrimaryContainer" />}
       </Row>
+    );
+  }
+
+  // Dropdown wraps its list in one accessible view, whose children VoiceOver cannot select.
+  if (isVoiceOverRunning) {
+    return (
+      <Field label={label} helperText={helperText} error={error}>
+        <ListCard>
+          {options.map((option) => (
+            <CheckboxRow
+              key={option.value}
+              role="radio"
+              aria-label={[label, option.label, option.description].filter(Boolean).join(', ')}
+              title={option.label}
+              subtitle={option.description}
+              disabled={disabled}
+              value={option.value === value}
+              onChange={() => onChange(option.value)}
+            />
+          ))}
+        </ListCard>
+      </Field>
     );
   }
 

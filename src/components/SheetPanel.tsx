@@ -15,6 +15,7 @@ import { createStyles, durationsMs, gutter, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useScreenReaderFocus } from './useScreenReaderFocus';
 
 const closeDragDistance = 80;
 
@@ -38,6 +39,7 @@ export function SheetPanel({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
+  const titleRef = useScreenReaderFocus(visible);
   const openProgress = useSharedValue(0);
   const dragDistance = useSharedValue(0);
 
@@ -88,9 +90,9 @@ export function SheetPanel({
             <View>
               <View style={styles.handle} />
               <View style={styles.header}>
-                <Text role="heading" variant="title" style={styles.title}>
-                  {title}
-                </Text>
+                <View ref={titleRef} accessible role="heading" style={styles.title}>
+                  <Text variant="title">{title}</Text>
+                </View>
                 <IconButton icon="close" label="Close" color="onSurfaceVariant" onPress={onClose} />
               </View>
             </View>

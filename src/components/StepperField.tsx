@@ -75,6 +75,8 @@ export function StepperField({
           ref={ref}
           aria-label={label}
           inputMode="numeric"
+          // The number pad of iOS has no key that closes it without this.
+          returnKeyType="done"
           selectTextOnFocus
           readOnly={disabled}
           value={draftText ?? String(value)}

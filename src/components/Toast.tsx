@@ -8,13 +8,14 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Portal, Snackbar } from 'react-native-paper';
+import { Snackbar } from 'react-native-paper';
 
 import { createStyles, fontFamilies, gutter, radii, spacing } from '@/theme';
 import { playErrorHaptic, playSuccessHaptic } from '@/utils/haptics';
 
 import type { Action } from './Button';
 import { Icon } from './Icon';
+import { SheetHost } from './SheetHost';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -58,7 +59,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <ToastContext value={showToast}>
       {/* Sheets mount inside this host, so they can show toasts and never cover one. */}
-      <Portal.Host>{children}</Portal.Host>
+      <SheetHost>{children}</SheetHost>
       {toast && <Toast key={toast.id} {...toast} />}
     </ToastContext>
   );

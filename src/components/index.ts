@@ -50,6 +50,7 @@ export * from './SearchField';
 export * from './SectionHeader';
 export * from './SectionLabel';
 export * from './SelectField';
+export { SheetHost } from './SheetHost';
 export * from './Skeleton';
 export * from './Spinner';
 export * from './StatRow';

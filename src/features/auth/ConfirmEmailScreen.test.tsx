@@ -70,3 +70,14 @@ test('signs out to Welcome', async () => {
 
   expect(await screen.findByText('Your league night, sorted.')).toBeOnTheScreen();
 });
+
+test('deletes the unconfirmed account', async () => {
+  const server = createAuthServer().setReply('DELETE /me', null);
+  await submitSignUp(server);
+  await pressButton('Delete account');
+
+  await pressButton('Delete for good');
+
+  expect(await screen.findByText('Your league night, sorted.')).toBeOnTheScreen();
+  expect(server.listRequests('DELETE /me')).toHaveLength(1);
+});

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button, ScreenHeader } from '@/components';
+import { Button, ButtonRow, ScreenHeader } from '@/components';
 import { useProfile } from '@/hooks/useProfile';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectHasJustConfirmedEmail, signedOut } from '@/store/session';
@@ -8,6 +8,7 @@ import { selectHasJustConfirmedEmail, signedOut } from '@/store/session';
 import { AuthScreen } from './AuthScreen';
 import { ConfirmCodeForm } from './ConfirmCodeForm';
 import { CorrectEmailSheet } from './CorrectEmailSheet';
+import { DeleteAccountButton } from './DeleteAccountButton';
 
 export function ConfirmEmailScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -23,7 +24,10 @@ export function ConfirmEmailScreen(): ReactNode {
         variant="text"
         onPress={() => setIsCorrectingEmail(true)}
       />
-      <Button label="Sign out" variant="textNeutral" onPress={() => dispatch(signedOut())} />
+      <ButtonRow>
+        <Button label="Sign out" variant="textNeutral" onPress={() => dispatch(signedOut())} />
+        <DeleteAccountButton />
+      </ButtonRow>
     </>
   );
 

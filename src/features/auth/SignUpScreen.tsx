@@ -15,6 +15,7 @@ import { NewPasswordField, newPasswordSchema } from '@/widgets/NewPasswordField'
 import { SubmitButton } from '@/widgets/SubmitButton';
 
 import { AuthScreen } from './AuthScreen';
+import { TermsNotice } from './TermsNotice';
 
 const schema = z.object({
   displayName: displayNameSchema,
@@ -66,6 +67,7 @@ export function SignUpScreen(): ReactNode {
       <FormField form={form} name="password">
         {(field) => <NewPasswordField {...field} label="Password" onSubmitEditing={form.submit} />}
       </FormField>
+      <TermsNotice />
       <SubmitButton form={form} label="Create account" />
     </AuthScreen>
   );

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { Avatar, Pill, Text } from '@/components';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { createStyles, gutter, radii, spacing } from '@/theme';
 import { formatDayHeading, formatTime } from '@/utils/dates';
 import { OutboxStatus } from '@/widgets/OutboxStatus';
 
 import type { Bubble } from './bubbles';
 import { splitLinks } from './links';
-import { useOpenLink } from '@/hooks/useOpenLink';
 
 const avatarSize = 30;
 const accessibilityActions = [{ name: 'longpress', label: 'Message options' }];

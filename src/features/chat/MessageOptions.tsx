@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { BottomSheet, ListCard, ListRow, Text, useToast } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
+import { useOpenLink } from '@/hooks/useOpenLink';
 import { reportMessage } from '@/store/chat/requests';
 import { useAppDispatch } from '@/store/hooks';
 import { BlockSheet } from '@/widgets/BlockSheet';
@@ -10,7 +11,6 @@ import { ReportSheet } from '@/widgets/ReportSheet';
 
 import type { Bubble } from './bubbles';
 import { splitLinks } from './links';
-import { useOpenLink } from '@/hooks/useOpenLink';
 
 export interface MessageSelection {
   bubble: Bubble;

@@ -1,9 +1,8 @@
 import { Redirect, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { Portal } from 'react-native-paper';
 
 import { type GroupListItem, useListGroupsQuery } from '@/api';
-import { EmptyState, ListSkeleton, ScrollScreen } from '@/components';
+import { EmptyState, ListSkeleton, ScrollScreen, SheetHost } from '@/components';
 import { GroupContext } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
 import { selectIsRequestFresh } from '@/store/freshness';
@@ -26,9 +25,9 @@ function GroupScreens({ group }: { group: GroupListItem }): ReactNode {
   return (
     <GroupContext value={group}>
       {/* A host inside the context lets sheet content call useGroup. */}
-      <Portal.Host>
+      <SheetHost>
         <StackLayout />
-      </Portal.Host>
+      </SheetHost>
     </GroupContext>
   );
 }

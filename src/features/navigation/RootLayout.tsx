@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Portal } from 'react-native-paper';
 
+import { SheetHost } from '@/components';
 import { useAppSelector } from '@/store/hooks';
 import { selectUser } from '@/store/session';
 
@@ -11,7 +11,7 @@ export function RootLayout(): ReactNode {
   const user = useAppSelector(selectUser);
   return (
     // A host inside the router lets sheet content use the router's hooks.
-    <Portal.Host>
+    <SheetHost>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="index" />
         <Stack.Protected guard={user === null} redirectTo="index">
@@ -25,6 +25,6 @@ export function RootLayout(): ReactNode {
         </Stack.Protected>
       </Stack>
       <RemovalNoticeSheet />
-    </Portal.Host>
+    </SheetHost>
   );
 }

@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabBar } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
@@ -15,6 +16,13 @@ const icons = {
   me: 'person',
 } as const;
 
+/** Removes the bottom inset from a tab's screen, because the tab bar already covers it. */
+function TabScreenInsets({ children }: PropsWithChildren): ReactNode {
+  const insets = useSafeAreaInsets();
+  const screenInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  return <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>;
+}
+
 export function TabsLayout(): ReactNode {
   // The tabs stay mounted below every other screen of the group.
   useRsvpRefusalToast();
@@ -23,6 +31,7 @@ export function TabsLayout(): ReactNode {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScreenInsets>{children}</TabScreenInsets>}
       tabBar={(props) => <TabBar {...props} icons={icons} />}
     >
       <Tabs.Screen name="index" options={{ title: 'Home' }} />

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { type GroupToDelete, useDeleteAccountMutation } from '@/api';
-import { Banner, useToast } from '@/components';
-import { useAppDispatch } from '@/store/hooks';
-import { signedOut } from '@/store/session';
+import type { GroupToDelete } from '@/api';
+import { Banner } from '@/components';
+import { useAccountDeletion } from '@/hooks/useAccountDeletion';
 import { formatCount } from '@/utils/numbers';
 import { ConfirmRequestSheet } from '@/widgets/ConfirmRequestSheet';
 
@@ -20,18 +19,10 @@ export function DeleteAccountSheet({
   eraseMessages,
   onClose,
 }: DeleteAccountSheetProps): ReactNode {
-  const dispatch = useAppDispatch();
-  const showToast = useToast();
-  const [deleteAccount] = useDeleteAccountMutation();
+  const deleteAccount = useAccountDeletion();
   const messagesOutcome = eraseMessages
     ? 'Your messages will be erased too.'
     : 'Your messages will stay, from “Former member”.';
-
-  async function confirmDeletion(): Promise<void> {
-    await deleteAccount({ body: { eraseMessages } }).unwrap();
-    dispatch(signedOut());
-    showToast('Your account is deleted');
-  }
 
   return (
     <ConfirmRequestSheet
@@ -41,7 +32,7 @@ export function DeleteAccountSheet({
       confirmLabel="Delete for good"
       cancelLabel="Keep my account"
       destructive
-      onConfirm={confirmDeletion}
+      onConfirm={() => deleteAccount({ eraseMessages })}
       onClose={onClose}
     >
       {groupsToDelete.length > 0 && (

@@ -2,6 +2,7 @@ import { createAuthServer } from '@dev/testing/createAuthServer';
 import { FakeServer } from '@dev/testing/FakeServer';
 import { renderApp } from '@dev/testing/renderApp';
 import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { commandQueued } from '@/store/outbox/slice';
 
@@ -49,4 +50,17 @@ test('warns about unsent items before signing out', async () => {
   await userEvent.press(await screen.findByText('Sign out'));
 
   expect(await screen.findByText('1 item not sent yet')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Help and support', 'http://localhost/support'],
+  ['Terms of use', 'http://localhost/terms'],
+  ['Privacy policy', 'http://localhost/privacy'],
+])('opens %s in the browser', async (title, expectedUrl) => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await renderApp('/settings', createAuthServer());
+
+  await userEvent.press(await screen.findByText(title));
+
+  expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { ListCard, ListRow, ScrollScreen, SectionLabel, Text } from '@/components';
+import { useOpenLegalPage } from '@/hooks/useOpenLegalPage';
 import { useProfile } from '@/hooks/useProfile';
 import { AppHeader } from '@/widgets/AppHeader';
 
@@ -11,6 +12,7 @@ import { SignOutSheet } from './SignOutSheet';
 
 export function SettingsScreen(): ReactNode {
   const user = useProfile();
+  const openLegalPage = useOpenLegalPage();
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   return (
@@ -46,6 +48,28 @@ export function SettingsScreen(): ReactNode {
           title="Blocked users"
           subtitle="People whose messages you don’t see"
           onPress={() => router.push('/settings/blocked')}
+        />
+      </ListCard>
+
+      <SectionLabel>About</SectionLabel>
+      <ListCard>
+        <ListRow
+          icon="help-circle-outline"
+          title="Help and support"
+          role="link"
+          onPress={() => openLegalPage('support')}
+        />
+        <ListRow
+          icon="document-text-outline"
+          title="Terms of use"
+          role="link"
+          onPress={() => openLegalPage('terms')}
+        />
+        <ListRow
+          icon="lock-closed-outline"
+          title="Privacy policy"
+          role="link"
+          onPress={() => openLegalPage('privacy')}
         />
       </ListCard>
 
