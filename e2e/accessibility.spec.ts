@@ -86,12 +86,6 @@ test('a captain’s screens have no serious violation', async ({ club, openApp }
   await checkSheet(page, 'Cancel event', 'Keep event');
   await pressButton(page, 'Back');
   await checkChildScreen(page, /^Notifications/, 'Notifications');
-  await openTab(page, 'Chat');
-  await pressButton(page, /Say hello to the group/);
-  await page.getByRole('textbox').fill('Directions: https://example.com');
-  await pressButton(page, 'Send');
-  await checkScreen(page, 'https://example.com');
-  await pressButton(page, 'Back');
 
   await pressButton(page, 'Manage group');
   await checkScreen(page, 'Group details');
@@ -105,6 +99,14 @@ test('a captain’s screens have no serious violation', async ({ club, openApp }
   await pressButton(page, /^Series/);
   await checkScreen(page, 'Running');
   await checkChildScreen(page, 'New series', 'Series name');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Back');
+
+  await openTab(page, 'Chat');
+  await pressButton(page, /Say hello to the group/);
+  await page.getByRole('textbox').fill('Directions: https://example.com');
+  await pressButton(page, 'Send');
+  await checkScreen(page, 'https://example.com');
 });
 
 test('the legal pages have no serious violation', async ({ server, page }) => {

@@ -37,7 +37,7 @@ test('a direct message is unread until its thread is opened', async ({ club, ope
   await postMessage(sam, await sam.put(`/members/${club.captain.memberId}/thread`), 'Need a lift?');
 
   await openTab(page, 'Chat, 1 new');
-  await pressButton(page, 'Sam Okafor, 1 unread, Need a lift?');
+  await pressButton(page, /^Sam Okafor, 1 unread .* Need a lift\?$/);
   await expect(page.getByLabel(/: Need a lift\?/)).toBeVisible();
   await pressButton(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Chat', exact: true })).toBeVisible();

@@ -47,7 +47,7 @@ test('Ladder movement promotes the winners of court 2', async ({ club, openApp }
 
   await pressButton(page, 'See standings');
   for (const name of winners)
-    await expect(page.getByRole('button', { name: `${name},` })).toContainText('↑ Court 1');
+    await expect(page.getByRole('button', { name })).toContainText('↑ Court 1');
   await page.goto(`${club.path}/events/${event.id}/courts`);
   for (const name of winners) await expect(findChip(findCourt(page, 1), name)).toBeVisible();
 });

@@ -84,6 +84,6 @@ test('a new captain and three new players get from sign-up to standings', async 
   await pressButton(captain, /^Approve 1 result/);
   await pressButton(captain, 'Approve');
 
-  const winnerRows = ana.getByRole('button', { name: /matches 1–0, sets 2–0, games 12–7/ });
+  const winnerRows = ana.getByRole('button', { name: /matches 1–0 sets 2–0 games 12–7/ });
   await expect(winnerRows).toContainText(['Ana Ruiz', 'Zoe Quinn']);
 });

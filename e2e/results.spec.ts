@@ -21,7 +21,7 @@ test('Approval drives standings: 6–3 6–4 counts once approved', async ({ clu
   await pressButton(page, 'See standings');
 
   const winnerRows = page.getByRole('button', {
-    name: /matches 1–0, sets 2–0, games 12–7, 100\.0%/,
+    name: /matches 1–0 sets 2–0 games 12–7 100\.0%/,
   });
   await expect(winnerRows).toContainText(['Ana Ruiz', 'Marco Bianchi']);
 });

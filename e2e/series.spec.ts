@@ -17,7 +17,7 @@ test('Series generates events: ten weeks share a weekday and a time', async ({ c
 
   await expect(page.getByRole('tab', { name: 'Schedule', selected: true })).toBeVisible();
   await expect(page.getByTestId('event-row')).toHaveCount(10);
-  await expect(page.getByRole('button', { name: /^Spring Doubles, Thu .*18:30/ })).toHaveCount(10);
+  await expect(page.getByRole('button', { name: /^Spring Doubles Thu .*18:30/ })).toHaveCount(10);
 });
 
 test('a venue with pasted coordinates shows a map', async ({ club, openApp }) => {

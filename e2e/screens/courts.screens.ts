@@ -23,12 +23,12 @@ test('ladder proposal', async ({ club, openApp }) => {
   await club.answerEvent(event, players.slice(0, 7));
   const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
 
-  await startDrag(page, 'Elena Vidal');
-  await movePointerTo(page, findChip(page, 'Ben Carter'));
+  await startDrag(page, 'Elena V.');
+  await movePointerTo(page, findChip(page, 'Ben C.'));
   await page.screenshot({ path: 'screenshots/courts-dragging.390.light.png' });
   await page.mouse.up();
 
-  await findChip(page, 'Jonas Keller').click();
+  await findChip(page, 'Jonas K.').click();
   await captureScreen(page, 'courts-selected');
   await pressButton(page, 'Take off court');
   await pressButton(page, 'Publish to 7 players');
@@ -57,7 +57,7 @@ test('manual ladder', async ({ club, openApp }) => {
   await club.answerEvent(event, players);
   const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
 
-  await findChip(page, 'Elena Vidal').click();
+  await findChip(page, 'Elena V.').click();
   await findChip(findCourt(page, 1), 'Open spot').first().click();
   await captureScreen(page, 'courts-manual');
 

@@ -18,7 +18,8 @@ interface PlayerChipProps {
   selected?: boolean;
   dimmed?: boolean;
   onPress?: () => void;
-  'aria-label'?: string;
+  /** Read by screen readers after the name of a pressable chip. */
+  description?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,11 +29,12 @@ export function PlayerChip({
   selected = false,
   dimmed = false,
   onPress,
-  'aria-label': ariaLabel = player?.name ?? 'Open spot',
+  description,
   style,
 }: PlayerChipProps): ReactNode {
   const styles = useStyles();
   const shortName = player ? getShortName(player.name) : 'Open spot';
+  const label = isCurrentUser ? 'You' : shortName;
   const chipStyle = [
     styles.chip,
     player ? styles.filled : styles.open,
@@ -45,6 +47,9 @@ export function PlayerChip({
     <>
       {player && <Avatar id={player.id} name={player.name} size={28} />}
       <Text
+        aria-label={
+          onPress && [label, description, selected && 'selected'].filter(Boolean).join(', ')
+        }
         variant="bodySmall"
         weight="semibold"
         color={player ? 'onCourtChip' : 'onCourt'}
@@ -52,21 +57,21 @@ export function PlayerChip({
         maxFontSizeMultiplier={maxFontScale.compact}
         style={styles.name}
       >
-        {isCurrentUser ? 'You' : shortName}
+        {label}
       </Text>
     </>
   );
 
   if (!onPress) {
     return (
-      <View accessible role="group" aria-label={ariaLabel} style={chipStyle}>
+      <View accessible role="group" aria-label={player?.name ?? label} style={chipStyle}>
         {content}
       </View>
     );
   }
   return (
     <Touchable
-      aria-label={selected ? `${ariaLabel}, selected` : ariaLabel}
+      accessibilityHint={player?.name}
       hitSlop={(minTouchTarget - chipHeight) / 2}
       onPress={() => onPress()}
       style={chipStyle}

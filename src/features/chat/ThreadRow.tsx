@@ -31,13 +31,10 @@ export function ThreadRow({ thread }: { thread: ThreadResponse }): ReactNode {
   const { otherMember, lastMessage, unreadCount, isMuted } = thread;
   const title = otherMember?.displayName ?? group.name;
   const isUnread = unreadCount > 0;
-  const labelParts = [title, isMuted && 'muted', isUnread && `${unreadCount} unread`, preview];
+  const labelParts = [title, isMuted && 'muted', isUnread && `${unreadCount} unread`];
 
   return (
-    <Touchable
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      onPress={() => router.push(`/groups/${group.id}/threads/${thread.id}`)}
-    >
+    <Touchable onPress={() => router.push(`/groups/${group.id}/threads/${thread.id}`)}>
       <Row gap="md" style={styles.row}>
         {otherMember ? (
           <Avatar id={otherMember.id} name={title} size={avatarSize} />
@@ -46,7 +43,12 @@ export function ThreadRow({ thread }: { thread: ThreadResponse }): ReactNode {
         )}
         <View style={styles.lines}>
           <Row>
-            <Text weight="semibold" numberOfLines={1} style={styles.text}>
+            <Text
+              aria-label={labelParts.filter(Boolean).join(', ')}
+              weight="semibold"
+              numberOfLines={1}
+              style={styles.text}
+            >
               {title}
             </Text>
             {lastMessage && (

@@ -6,7 +6,7 @@ import { createStyles, radii } from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
 
 import { type BoardLocation, isSameLocation } from './board';
-import { describeChip } from './boardLabels';
+import { describeLocation } from './boardLabels';
 import { DraftPlayerChip } from './DraftPlayerChip';
 import { useDragState } from './drag/DragContext';
 import { DropZone } from './drag/DropZone';
@@ -30,7 +30,7 @@ export function SwappableChip({ location }: { location: BoardLocation }): ReactN
     <DropZone location={location}>
       <DraftPlayerChip
         player={player}
-        aria-label={describeChip(player, location, state.draft.event.playType)}
+        description={describeLocation(location, state.draft.event.playType)}
         selected={isSameLocation(source ? target : state.selection, location)}
         dimmed={isDragged}
         onPress={isDragged ? undefined : handlePress}

@@ -50,16 +50,11 @@ export function describeAutoFill(slotCount: number): string {
     : `Publishing gives ${slotCount} open spots to the players off court, in waitlist order.`;
 }
 
-/** "Ana Ruiz, court 1, side A", for screen readers. */
-export function describeChip(
-  player: DraftPlayer | null,
-  location: BoardLocation,
-  playType: PlayType,
-): string {
-  const name = player?.displayName ?? 'Open spot';
-  if (location.type === 'tray') return `${name}, off court`;
+/** "court 1, side A", for screen readers. */
+export function describeLocation(location: BoardLocation, playType: PlayType): string {
+  if (location.type === 'tray') return 'off court';
   const side = location.slotIndex < sideSizes[playType] ? 'A' : 'B';
-  return `${name}, court ${location.courtNumber}, side ${side}`;
+  return `court ${location.courtNumber}, side ${side}`;
 }
 
 export function describeTrayPlayer(player: DraftPlayer): string {

@@ -41,7 +41,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
   const timeLabel = formatTime(createdAt);
   return (
     <Touchable
-      aria-label={[isNew && 'New', title, body, eventLabel, timeLabel].filter(Boolean).join(', ')}
+      aria-label={[isNew && 'New', title, timeLabel, body, eventLabel].filter(Boolean).join(', ')}
       onPress={() => router.push(getNotificationRoute(target))}
       style={styles.row}
     >

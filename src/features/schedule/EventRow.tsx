@@ -22,7 +22,7 @@ function DayTile({ startsAt }: { startsAt: string }): ReactNode {
   const styles = useStyles();
   const { weekday, day } = getEventDayParts(startsAt);
   return (
-    <View style={styles.day}>
+    <View aria-hidden style={styles.day}>
       <Text
         variant="overline"
         color="onSurfaceVariant"
@@ -50,10 +50,6 @@ export const EventRow = memo(function EventRow({ event, phase, isNext }: EventRo
     <Card padded={false} highlighted={isNext} testID="event-row">
       <View style={[styles.row, !isNext && styles.withoutEdge]}>
         <Touchable
-          aria-label={`${event.seriesName}, ${dateTime}, ${event.venue.name}`}
-          accessibilityHint={[status.label, courtLabel, event.cancelReason]
-            .filter(Boolean)
-            .join(', ')}
           style={styles.link}
           onPress={() => router.push(`/groups/${event.groupId}/events/${event.id}`)}
         >
@@ -67,7 +63,12 @@ export const EventRow = memo(function EventRow({ event, phase, isNext }: EventRo
             >
               {event.seriesName}
             </Text>
-            <Text variant="caption" color="onSurfaceVariant" numberOfLines={needsAnswer ? 1 : 2}>
+            <Text
+              aria-label={`${dateTime}, ${event.cancelReason || event.venue.name}`}
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={needsAnswer ? 1 : 2}
+            >
               {event.cancelReason || `${formatEventTime(event.startsAt)} · ${event.venue.name}`}
             </Text>
             {needsAnswer && (

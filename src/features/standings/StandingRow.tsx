@@ -5,8 +5,9 @@ import type { StandingResponse } from '@/api';
 import { Text, Touchable } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { type ColorToken, createStyles, minTouchTarget } from '@/theme';
+import { formatCount, formatOrdinal } from '@/utils/numbers';
 
-import { describeStanding, formatNextCourt, formatStats } from './standingLabels';
+import { describeNextCourt, describeStats, formatNextCourt, formatStats } from './standingLabels';
 import { TableCells } from './TableCells';
 import type { TableLayout } from './tableLayout';
 
@@ -26,16 +27,25 @@ export function StandingRow({ standing, layout, isRanked }: StandingRowProps): R
   const styles = useStyles();
   const group = useGroup();
   const isCurrentUser = standing.memberId === group.myMemberId;
-  const description = describeStanding(standing, isRanked);
   const stats = formatStats(standing);
+  const statLabels = describeStats(stats);
   const nextCourt = formatNextCourt(standing);
   const player = (
     <>
-      <Text variant="bodySmall" weight="semibold" numberOfLines={2}>
+      <Text
+        aria-label={isCurrentUser ? `${standing.displayName}, you` : undefined}
+        variant="bodySmall"
+        weight="semibold"
+        numberOfLines={2}
+      >
         {standing.displayName}
       </Text>
       {nextCourt !== null && (
-        <Text variant="caption" color={getMovementColor(standing.courtMovement)}>
+        <Text
+          aria-label={describeNextCourt(standing)}
+          variant="caption"
+          color={getMovementColor(standing.courtMovement)}
+        >
           {nextCourt}
         </Text>
       )}
@@ -44,25 +54,29 @@ export function StandingRow({ standing, layout, isRanked }: StandingRowProps): R
 
   return (
     <Touchable
-      aria-label={isCurrentUser ? `${description}, you` : description}
       onPress={() => router.push(`/groups/${group.id}/members/${standing.memberId}`)}
       style={[styles.row, isCurrentUser && styles.currentUser]}
     >
       <TableCells
         layout={layout}
         rank={
-          <Text variant="bodySmall" weight="semibold" tabular>
+          <Text
+            aria-label={isRanked ? formatOrdinal(standing.rank) : 'Unranked'}
+            variant="bodySmall"
+            weight="semibold"
+            tabular
+          >
             {isRanked ? standing.rank : '–'}
           </Text>
         }
         player={player}
         points={
-          <Text weight="bold" tabular>
+          <Text aria-label={formatCount(standing.points, 'point')} weight="bold" tabular>
             {standing.points}
           </Text>
         }
         renderStat={({ key }) => (
-          <Text variant="caption" color="onSurfaceVariant" tabular>
+          <Text aria-label={statLabels[key]} variant="caption" color="onSurfaceVariant" tabular>
             {stats[key]}
           </Text>
         )}

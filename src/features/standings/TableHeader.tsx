@@ -15,7 +15,7 @@ function renderTitle(title: string): ReactNode {
   );
 }
 
-/** Hidden from screen readers, because each row's label names its columns. */
+/** Hidden from screen readers, because each cell's label names its column. */
 export function TableHeader({ layout }: { layout: TableLayout }): ReactNode {
   const styles = useStyles();
   return (

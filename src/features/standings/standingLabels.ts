@@ -1,5 +1,5 @@
 import type { StandingResponse, StandingsSeries } from '@/api';
-import { formatCount, formatOrdinal, formatWinPercentage } from '@/utils/numbers';
+import { formatWinPercentage } from '@/utils/numbers';
 
 export function describeProgress({ status, latestWeekNumber }: StandingsSeries): string {
   if (status === 'finished') return 'Finished';
@@ -32,26 +32,23 @@ export function formatNextCourt({
   return `${courtMovement > 0 ? '↑' : '↓'} Court ${nextCourtNumber}`;
 }
 
-function describeNextCourt({ nextCourtNumber, courtMovement }: StandingResponse): string | null {
-  if (nextCourtNumber === null) return null;
+/** "up to court 1", for screen readers. `nextCourtNumber` must not be null. */
+export function describeNextCourt({ nextCourtNumber, courtMovement }: StandingResponse): string {
   if (courtMovement === 0) return `stays on court ${nextCourtNumber}`;
   return `${courtMovement > 0 ? 'up' : 'down'} to court ${nextCourtNumber}`;
 }
 
-/** The whole row as one phrase, for screen readers. */
-export function describeStanding(standing: StandingResponse, isRanked: boolean): string {
-  const stats = formatStats(standing);
-  const record =
-    standing.played === 0
-      ? 'no matches yet'
-      : `matches ${stats.matches}, sets ${stats.sets}, games ${stats.games}, ${stats.winPercentage} won`;
-  return [
-    isRanked && formatOrdinal(standing.rank),
-    standing.displayName,
-    formatCount(standing.points, 'point'),
-    record,
-    describeNextCourt(standing),
-  ]
-    .filter(Boolean)
-    .join(', ');
+/** Each stat with the name of its column, for screen readers. */
+export function describeStats({
+  matches,
+  sets,
+  games,
+  winPercentage,
+}: StandingStats): StandingStats {
+  return {
+    matches: `matches ${matches}`,
+    sets: `sets ${sets}`,
+    games: `games ${games}`,
+    winPercentage: `${winPercentage} won`,
+  };
 }
