@@ -12,13 +12,13 @@
   <li><strong>Security records:</strong> request logs, which can include your IP address, and short-lived counts of attempts to sign up or sign in.</li>
   <li><strong>If you have no account:</strong> the name or email address that a captain entered for you, and your RSVPs and results.</li>
 </ul>
-<p>The app never reads your location or your contacts. If you add matches to your calendar, that happens on your phone and we receive nothing from your calendar.</p>
+<p>The app never reads your location or your contacts. If you add matches to your calendar, the app searches it on your phone to keep them up to date, and we receive nothing from it.</p>
 
 <h2>Who sees it</h2>
 <ul>
   <li>Members of a group see your name, RSVPs, results and group messages in that group. Only its captains see your email address.</li>
   <li>A direct message is shown to the two of you. If it’s reported, the group’s captains see that one message.</li>
-  <li>Courts, results and standings can be shared or exported from the app. A captain can also turn on a public link to a series, which shows first names and initials.</li>
+  <li>Courts, results and standings can be shared or exported from the app. A captain can also turn on a public link to a series, which shows first names and initials, with the time and venue of the matches.</li>
 </ul>
 
 <h2>Services that we use</h2>
