@@ -31,7 +31,8 @@ def load_settings() -> ProductionSettings:
         return ProductionSettings()
     except ValidationError as error:
         problems = [
-            f"{str(detail['loc'][0]).upper()}: {detail['msg']}" for detail in error.errors()
+            f"{str(detail['loc'][0]).upper()}: {detail['msg'].removeprefix('Value error, ')}"
+            for detail in error.errors()
         ]
         sys.exit("Set these environment variables and start again.\n" + "\n".join(problems))
 

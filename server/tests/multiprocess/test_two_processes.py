@@ -133,10 +133,10 @@ async def test_chat_resumes_after_redis_restarts(servers, redis, club, ana, thre
     assert await receiver.receive_text() == "Back again"
 
 
-async def test_lost_broadcast_closes_sockets_on_other_process(servers, redis_relay, ana):
+async def test_lost_broadcast_closes_sockets_on_other_process(servers, redis_relay, ana, thread):
     first_client, second_client = [await connect_with_retries(server, ana) for server in servers]
     redis_relay.is_dropping_data = True
-    await servers[0].bind_user(ana).post("/auth/logout")
+    await send_message(servers[0].bind_user(ana), thread)
     await wait_for_close_code(first_client)
 
     redis_relay.is_dropping_data = False

@@ -6,8 +6,8 @@ import pytest
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import select, text
-from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 
+from tests.support.outages import exhaust_pool
 from upcourt.api.dependencies import RequestContext
 from upcourt.api.error_handlers import register_error_handlers
 from upcourt.models.accounts import User
@@ -50,22 +50,13 @@ async def test_lost_connection_answers_503(client):
     assert (response.status_code, response.json()["code"]) == (503, "unavailable")
 
 
-@pytest.fixture
-async def exhausted_pool(runtime, monkeypatch):
-    engine = create_async_engine(runtime.engine.url, pool_size=1, max_overflow=0, pool_timeout=0.01)
-    monkeypatch.setattr(runtime, "session_factory", async_sessionmaker(engine))
-    async with engine.connect():
-        yield
-    await engine.dispose()
-
-
-@pytest.mark.usefixtures("exhausted_pool")
 async def test_pool_timeout_answers_503(api):
-    response = await api.client.get("/health/ready")
+    async with exhaust_pool(api.runtime):
+        response = await api.client.get("/health/ready")
 
     assert response.status_code == 503
 
 
-@pytest.mark.usefixtures("exhausted_pool")
 async def test_liveness_needs_no_database(api):
-    assert await api.anonymous.get("/health/live") == {"status": "live"}
+    async with exhaust_pool(api.runtime):
+        assert await api.anonymous.get("/health/live") == {"status": "live"}

@@ -49,6 +49,8 @@ class RedisBroker:
         while True:
             try:
                 async with self._create_client() as client, asyncio.TaskGroup() as tasks:
+                    if self._has_lost_payloads:
+                        await client.publish(self._channel, GAP_NOTICE)
                     tasks.create_task(self._receive_payloads(client, handle_gap))
                     tasks.create_task(self._send_payloads(client))
             except* Exception as errors:
@@ -90,8 +92,6 @@ class RedisBroker:
                 is_reply_due = message is None
 
     async def _send_payloads(self, client: Redis) -> None:
-        if self._has_lost_payloads:
-            await client.publish(self._channel, GAP_NOTICE)
         while True:
             self._has_lost_payloads = False
             payload = await self._unsent_payloads.get()

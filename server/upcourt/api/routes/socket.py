@@ -17,7 +17,7 @@ async def run_hub(app: FastAPI) -> AsyncIterator[dict[str, SocketHub]]:
     hub = SocketHub(app.state.runtime)
     broker = hub.runtime.gateways.broker
     broker.subscribe(hub.handle_broadcast)
-    renewal = asyncio.create_task(hub.renew_presences_periodically())
+    renewal = asyncio.create_task(hub.renew_connections_periodically())
     async with broker.connect(hub.close_connections):
         yield {"socket_hub": hub}
     renewal.cancel()

@@ -88,16 +88,25 @@ class SocketHub:
         for connection in self._connections:
             connection.request_close(status.WS_1013_TRY_AGAIN_LATER)
 
-    async def renew_presences_periodically(self) -> None:
+    async def renew_connections_periodically(self) -> None:
         while True:
             await asyncio.sleep(presence.PRESENCE_RENEWAL_INTERVAL.total_seconds())
-            presence_ids = [connection.presence_id for connection in self._connections]
             try:
-                async with open_transaction(self.runtime) as context:
-                    await presence.delete_expired_presences(context)
-                    await presence.renew_presences(context, presence_ids)
+                await self._renew_connections(list(self._connections))
             except SQLAlchemyError as error:
-                logger.warning("presence_renewal_failed", cause=describe_error(error))
+                logger.warning("connection_renewal_failed", cause=describe_error(error))
+
+    async def _renew_connections(self, connections: list[Connection]) -> None:
+        presence_ids = [connection.presence_id for connection in connections]
+        token_ids = {connection.caller.token_id for connection in connections}
+        async with open_transaction(self.runtime) as context:
+            await presence.delete_expired_presences(context)
+            await presence.renew_presences(context, presence_ids)
+            # A process that dies right after it revokes a token broadcasts nothing.
+            revoked_token_ids = await presence.find_revoked_token_ids(context, token_ids)
+        for connection in connections:
+            if connection.caller.token_id in revoked_token_ids:
+                connection.request_close(status.WS_1008_POLICY_VIOLATION)
 
     async def _reload_access(self, connection: Connection) -> set[int]:
         """Return the groups joined or left. Close `connection` unless its access is confirmed."""

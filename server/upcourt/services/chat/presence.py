@@ -31,6 +31,11 @@ async def load_token_group_ids(context: Context, token_id: str) -> set[int]:
     return {group_id for group_id in group_ids if group_id is not None}
 
 
+async def find_revoked_token_ids(context: Context, token_ids: set[str]) -> set[str]:
+    stored_ids = await context.db.scalars(select(AuthToken.id).where(AuthToken.id.in_(token_ids)))
+    return token_ids - set(stored_ids)
+
+
 async def create_presence(context: Context, user_id: int) -> int:
     expires_at = context.get_current_time() + PRESENCE_LIFETIME
     presence = SocketPresence(user_id=user_id, expires_at=expires_at)
