@@ -7,7 +7,7 @@ test('Blocking hides group messages and prevents a direct thread', async ({ club
   const thread = await getGroupThread(club);
   const xaviPage = await openApp(`${club.path}/chat`, xavi);
   const yaraPage = await openApp(thread.path, yara);
-  await pressButton(xaviPage, /^Riverside Padel, Say hello/);
+  await pressButton(xaviPage, /^Riverside Padel Say hello/);
   await sendFromComposer(yaraPage, 'Before the block');
 
   await longPressMessage(xaviPage, 'Before the block');
