@@ -1,4 +1,2 @@
-import type { CsvFile } from '@/api';
-
-/** Opens the system share sheet with `file`. */
-export type ShareCsvFile = (file: CsvFile) => Promise<void>;
+/** Opens the system share sheet with a file named `fileName` that holds `content` as UTF-8. */
+export type ShareCsvFile = (fileName: string, content: string) => Promise<void>;

@@ -8,6 +8,7 @@ export function AddToCalendarRow({ event }: { event: EventSummary }): ReactNode 
   const { addEvents, isAdding } = useAddToCalendar(async () => [event]);
   return (
     <ListRow
+      aria-label="Add to calendar"
       icon="calendar-outline"
       title="Add to calendar"
       trailing={isAdding ? <Spinner /> : <Icon name="add" />}

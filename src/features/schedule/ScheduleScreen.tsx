@@ -133,7 +133,8 @@ export function ScheduleScreen(): ReactNode {
 }
 
 const useStyles = createStyles(() => ({
-  toolbar: { padding: gutter, paddingBottom: spacing.md },
-  list: { paddingHorizontal: gutter, paddingBottom: spacing.xs },
+  toolbar: { padding: gutter, paddingBottom: spacing.xs },
+  // The top padding keeps the touch target of the calendar link inside the list.
+  list: { paddingHorizontal: gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
   item: { paddingBottom: spacing.md },
 }));

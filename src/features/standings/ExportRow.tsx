@@ -29,7 +29,8 @@ export function ExportRow({
         { seriesId, decimalSeparator: getDecimalSeparator() },
         { subscribe: false, forceRefetch: true },
       );
-      await shareCsvFile(await dispatch(request).unwrap());
+      const { fileName, content } = await dispatch(request).unwrap();
+      await shareCsvFile(fileName, content);
     } catch (error) {
       showToast(getErrorMessage(error), { tone: 'error' });
     }

@@ -5,6 +5,7 @@ import { Button, ButtonRow, HeroCard, Text, useToast } from '@/components';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useShareText } from '@/hooks/useShareText';
 import { useAppDispatch } from '@/store/hooks';
+import { createStyles, spacing } from '@/theme';
 
 interface PublicLinkCardProps {
   seriesId: number;
@@ -13,6 +14,7 @@ interface PublicLinkCardProps {
 
 export function PublicLinkCard({ seriesId, link }: PublicLinkCardProps): ReactNode {
   const { seriesName, url } = link;
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const shareText = useShareText();
   const openLink = useOpenLink();
@@ -30,7 +32,7 @@ export function PublicLinkCard({ seriesId, link }: PublicLinkCardProps): ReactNo
       <Text role="heading" variant="title" color="onHero">
         {url ? 'The page is on' : 'The page is off'}
       </Text>
-      <Text variant="bodySmall" color="onHero" selectable={url !== null}>
+      <Text variant="bodySmall" color="onHero" selectable={url !== null} style={styles.description}>
         {url ??
           'Only members can see this series. Turn on its page to get a link that anyone can open.'}
       </Text>
@@ -60,3 +62,7 @@ export function PublicLinkCard({ seriesId, link }: PublicLinkCardProps): ReactNo
     </HeroCard>
   );
 }
+
+const useStyles = createStyles(() => ({
+  description: { marginBottom: spacing.sm },
+}));

@@ -31,6 +31,7 @@ function RevokeLinkRow({ seriesId }: { seriesId: number }): ReactNode {
     <>
       <ListCard>
         <ListRow
+          aria-label="Turn off the page"
           icon="close-circle-outline"
           title="Turn off the page"
           destructive

@@ -42,7 +42,9 @@ test.each(['standings', 'results'])('shares the %s as a file', async (kind) => {
 
   await pressButton(new RegExp(`Export ${kind}`));
 
-  await waitFor(() => expect(services.shareCsvFile).toHaveBeenCalledWith(file));
+  await waitFor(() =>
+    expect(services.shareCsvFile).toHaveBeenCalledWith(file.fileName, file.content),
+  );
 });
 
 test('says why an export failed', async () => {

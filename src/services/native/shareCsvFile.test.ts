@@ -14,18 +14,18 @@ jest.mock('expo-file-system', () => ({
   })),
 }));
 
-const file = { fileName: 'results.csv', content: '\ufeffí' };
+const content = '\ufeffí';
 
 afterEach(() => jest.clearAllMocks());
 
 test('writes UTF-8 with the byte order mark', async () => {
-  await shareCsvFile(file);
+  await shareCsvFile('results.csv', content);
 
   expect([...mockWrite.mock.calls[0][0]]).toEqual([0xef, 0xbb, 0xbf, 0xc3, 0xad]);
 });
 
 test('shares the cached file as CSV', async () => {
-  await shareCsvFile(file);
+  await shareCsvFile('results.csv', content);
 
   expect(shareAsync).toHaveBeenCalledWith(
     'file:///cache/results.csv',
@@ -36,6 +36,6 @@ test('shares the cached file as CSV', async () => {
 test('shares nothing if the write fails', async () => {
   mockWrite.mockRejectedValueOnce(new Error('ENOSPC'));
 
-  await expect(shareCsvFile(file)).rejects.toThrow('ENOSPC');
+  await expect(shareCsvFile('results.csv', content)).rejects.toThrow('ENOSPC');
   expect(shareAsync).not.toHaveBeenCalled();
 });

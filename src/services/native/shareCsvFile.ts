@@ -1,9 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { CsvFile } from '@/api';
-
-export async function shareCsvFile({ fileName, content }: CsvFile): Promise<void> {
+export async function shareCsvFile(fileName: string, content: string): Promise<void> {
   // The file stays in the cache, because the receiving app may read it after the sheet closes.
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });

@@ -149,6 +149,7 @@ async def test_page_escapes_markup(club):
         ("Anne-Marie van der Berg", "Anne-Marie B."),
         ("José Álvarez", "José Á."),
         ("Mei", "Mei"),
+        ("Ruiz, Ana", "Ana R."),
         ("Tom Walsh 🎾", "Tom W."),
         ("ana.ruiz@example.com", "ana R."),
         ("ana_ruiz", "ana R."),

@@ -4,8 +4,9 @@ import re
 
 from upcourt.services.accounts.deletion import FORMER_MEMBER_NAME
 
-# A display name can be an email address, or have the form "ana.ruiz".
+# A display name can be an email address, or have the form "ana.ruiz" or "Ruiz, Ana".
 EMAIL_DOMAIN = re.compile(r"(?<=\S)@\S+")
+SURNAME_FIRST = re.compile(r"^(\S+),(.+)")
 NAME_WORD = re.compile(r"[^\W_][^\s._,]*")
 
 
@@ -13,6 +14,7 @@ def abbreviate_name(display_name: str) -> str:
     """Return the first name and the last initial of `display_name`, such as "Marco B."."""
     if display_name == FORMER_MEMBER_NAME:
         return display_name
-    words: list[str] = NAME_WORD.findall(EMAIL_DOMAIN.sub("", display_name))
+    name = SURNAME_FIRST.sub(r"\2 \1", EMAIL_DOMAIN.sub("", display_name))
+    words: list[str] = NAME_WORD.findall(name)
     first_name, *other_words = words or ["Player"]
     return f"{first_name} {other_words[-1][0].upper()}." if other_words else first_name
