@@ -3,14 +3,21 @@
 import asyncio
 
 import pytest
+import uvloop
 from fastapi import FastAPI
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import select, text
+from sqlalchemy import make_url, select, text
 
+from dev.fakes import Fakes
+from dev.settings import build_dev_settings
 from tests.support.outages import exhaust_pool
+from tests.support.processes import HOST
+from tests.support.tcp_relay import TcpRelay
 from upcourt.api.dependencies import RequestContext
 from upcourt.api.error_handlers import register_error_handlers
+from upcourt.database_errors import DATABASE_OUTAGE_ERRORS
 from upcourt.models.accounts import User
+from upcourt.services.runtime import Runtime
 
 
 @pytest.fixture
@@ -60,3 +67,21 @@ async def test_pool_timeout_answers_503(api):
 async def test_liveness_needs_no_database(api):
     async with exhaust_pool(api.runtime):
         assert await api.anonymous.get("/health/live") == {"status": "live"}
+
+
+async def query_after_tcp_reset(database_url):
+    url = make_url(database_url)
+    async with TcpRelay(url.host, url.port or 3306) as relay:
+        relay_url = url.set(host=HOST, port=relay.port).render_as_string(hide_password=False)
+        engine = Runtime(build_dev_settings(relay_url), Fakes().build_gateways()).engine
+        async with engine.connect() as connection:
+            relay.reset_connections()
+            # While a second connection opens, the event loop receives the reset of the first.
+            async with engine.connect() as second_connection:
+                await second_connection.invalidate()
+            await connection.execute(select(1))
+
+
+async def test_tcp_reset_under_uvloop_is_database_outage(database_url):
+    with pytest.raises(DATABASE_OUTAGE_ERRORS):
+        await asyncio.to_thread(uvloop.run, query_after_tcp_reset(database_url))

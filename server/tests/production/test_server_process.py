@@ -2,11 +2,9 @@
 
 import asyncio
 import re
-from http import HTTPStatus
 from urllib.parse import urlsplit
 
 import pytest
-from sqlalchemy import make_url
 from websockets import CloseCode
 
 from tests.support.api import PASSWORD, Api
@@ -14,7 +12,6 @@ from tests.support.chat import get_group_thread, send_message
 from tests.support.mailbox import run_mailbox
 from tests.support.processes import HOST, ServerProcess, wait_until
 from tests.support.sockets import build_send_frame
-from tests.support.tcp_relay import TcpRelay
 from upcourt.services.notifications.subscriptions import build_unsubscribe_url
 
 
@@ -25,17 +22,8 @@ async def mailbox(tmp_path):
 
 
 @pytest.fixture
-async def database_relay(database_url):
-    url = make_url(database_url)
-    async with TcpRelay(url.host, url.port or 3306) as relay:
-        yield relay
-
-
-@pytest.fixture
-async def server(runtime, database_relay, mailbox, tmp_path):
-    url = make_url(runtime.settings.database_url).set(host=HOST, port=database_relay.port)
-    variables = {"DATABASE_URL": url.render_as_string(hide_password=False)}
-    async with ServerProcess(runtime.settings, tmp_path, mailbox.port, **variables) as server:
+async def server(runtime, mailbox, tmp_path):
+    async with ServerProcess(runtime.settings, tmp_path, mailbox.port) as server:
         yield server
 
 
@@ -88,19 +76,3 @@ async def test_socket_message_over_64_kb_closes_socket(server, club):
     await client.connection.send("x" * (64 * 1024 + 1))
 
     assert await wait_until(lambda: client.connection.close_code) == CloseCode.MESSAGE_TOO_BIG
-
-
-async def test_reset_database_connection_is_temporary_failure(server, database_relay):
-    statuses = set()
-
-    async def is_ready():
-        response = await server.client.get("/health/ready")
-        statuses.add(response.status_code)
-        return response.is_success
-
-    await wait_until(is_ready)
-    database_relay.reset_connections()
-    await wait_until(is_ready)
-
-    # A background job may be the first to use a connection, and then no request fails.
-    assert statuses <= {HTTPStatus.OK, HTTPStatus.SERVICE_UNAVAILABLE}
