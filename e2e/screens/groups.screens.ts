@@ -35,8 +35,8 @@ test('invitation and removal notice', async ({ server, club, openApp }) => {
     sport: 'tennis',
     captainName: 'Maximiliana Featherstonehaugh-Cholmondel',
   });
-  const emails = [player.session.user.email];
-  await otherClub.captain.post(`${otherClub.path}/invitations`, { emails });
+  const items = [{ email: player.session.user.email }];
+  await otherClub.captain.post(`${otherClub.path}/members/import`, { items });
   const page = await openApp('/groups', player);
   await expect(findText(page, 'Accept')).toBeVisible();
   await captureScreen(page, 'groups-invitation');

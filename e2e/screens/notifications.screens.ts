@@ -34,7 +34,9 @@ test('account and group emails', async ({ server, club, page }) => {
   await page.setContent((await waitForEmail(server, invitee, 'Upcourt code')).html);
   await captureScreen(page, 'email-code');
 
-  await club.captain.post(`${club.path}/invitations`, { emails: [invitee.session.user.email] });
+  await club.captain.post(`${club.path}/members/import`, {
+    items: [{ email: invitee.session.user.email }],
+  });
   await page.setContent((await waitForEmail(server, invitee, 'invited you')).html);
   await captureScreen(page, 'email-group-invitation');
 });

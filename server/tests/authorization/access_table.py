@@ -35,7 +35,6 @@ ACCESS_TABLE = {
     "merge_guest": CAPTAIN,
     "update_member": CAPTAIN,
     "remove_member": CAPTAIN,  # Or the member themself.
-    "invite_members": CAPTAIN,
     "preview_import": CAPTAIN,
     "import_members": CAPTAIN,
     "resend_invitation": CAPTAIN,

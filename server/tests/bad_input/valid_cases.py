@@ -20,7 +20,6 @@ def build_examples(club, resources):
         "clientId": "client-1",
         "code": club.invite_code,
         "email": "newcomer@example.com",
-        "emails": ["newcomer@example.com"],
         "role": "player",
         "password": PASSWORD,
         "currentPassword": PASSWORD,

@@ -54,6 +54,10 @@ def test_table_layouts(header, row, delimiter):
         "Ana Muñoz <ana@example.com>, Ben O'Hara <ben@example.com>",
         '"Ana Muñoz" <ana@example.com>;\n"Ben O\'Hara" <ben@example.com>,',
         "Ana Muñoz, ana@example.com, Ben O'Hara, ben@example.com",
+        "To: 'Ana Muñoz' <ana@example.com>\nCc: Ben O'Hara <ben@example.com>",
+        "Ana, Muñoz <ana@example.com>\nBen, O'Hara <ben@example.com>",
+        "Ana Muñoz\nana@example.com\nBen O'Hara\nben@example.com",
+        "Name Email\nAna Muñoz ana@example.com\nBen O'Hara ben@example.com",
         "1. Ana Muñoz - ana@example.com\n2. Ben O'Hara (ben@example.com)",
         "ana@example.com Ana Muñoz\nBen O'Hara: mailto:ben@example.com",
     ],
@@ -75,6 +79,8 @@ def test_addresses_without_names(separator):
         "Ana Muñoz\n\nBen O'Hara\rCy",
         "Ana Muñoz, Ben O'Hara, Cy",
         "Ana Muñoz, Ben O'Hara,\nCy",
+        "Ana Muñoz & Ben O'Hara\nCy",
+        "[09/01/2027, 18:02] Zoe: 1. Ana Muñoz 2. Ben O'Hara 3. Cy",
         "Players:\n- Ana Muñoz\n• Ben O'Hara\n* Cy",
         "1.\u2060 \u2060Ana Muñoz 🎾\n2) Ben\u00a0O'Hara ✅\n3 Cy 07700 900123",
     ],
@@ -107,6 +113,11 @@ def test_placeholder_is_not_an_address(cell):
 
 def test_address_with_a_space_is_not_shortened_to_another_address():
     assert parse_pairs("Name,Email\nAna,ana m@example.com") == [("Ana", "ana m@example.com")]
+
+
+@pytest.mark.parametrize("address", ["ana.example.com", "ana @example.es"])
+def test_mistyped_address_is_not_a_name(address):
+    assert parse_pairs(f"Ana Muñoz, {address}") == [("Ana Muñoz", address)]
 
 
 def test_unrelated_column_is_not_a_name():

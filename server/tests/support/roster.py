@@ -15,8 +15,9 @@ async def remove_member(club, player):
 
 
 async def invite_emails(club, emails, expected_status=None):
-    path = f"/groups/{club.group_id}/invitations"
-    return await club.captain.post(path, {"emails": emails}, expected_status=expected_status)
+    path = f"/groups/{club.group_id}/members/import"
+    body = {"items": [{"email": email} for email in emails]}
+    return await club.captain.post(path, body, expected_status=expected_status)
 
 
 async def create_invitation(club, email):

@@ -12,8 +12,8 @@ test.each([
   expect(suggestNextName(name, 2027)).toBe(expectedName);
 });
 
-test('starts on the next occurrence of the same weekday', () => {
-  const previous = buildSeries({ firstDate: '2026-12-15' });
+test('starts on the same weekday, late enough for the invitation', () => {
+  const previous = buildSeries({ firstDate: '2026-12-15', inviteHoursBefore: 120 });
 
-  expect(buildNextSeasonValues(previous, new Date(2027, 2, 2)).firstDate).toBe('2027-03-09');
+  expect(buildNextSeasonValues(previous, new Date(2027, 2, 1)).firstDate).toBe('2027-03-09');
 });

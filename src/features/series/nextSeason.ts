@@ -1,4 +1,4 @@
-import { type Day, nextDay } from 'date-fns';
+import { addHours, type Day, nextDay } from 'date-fns';
 
 import { formatPickerValue } from '@/utils/pickerValues';
 
@@ -17,9 +17,10 @@ export function suggestNextName(name: string, year: number): string {
   return nextName.length <= seriesBounds.name.maxLength ? nextName : name;
 }
 
-/** Returns the settings of `previous`, starting on the next occurrence of its weekday. */
+/** Returns the settings of `previous`, on the first such weekday that leaves time to invite. */
 export function buildNextSeasonValues(previous: SeriesValues, now = new Date()): SeriesValues {
-  const firstDate = nextDay(now, getWeekday(previous.firstDate) as Day);
+  const earliestStart = addHours(now, previous.inviteHoursBefore);
+  const firstDate = nextDay(earliestStart, getWeekday(previous.firstDate) as Day);
   return {
     ...previous,
     name: suggestNextName(previous.name, firstDate.getFullYear()),

@@ -3,6 +3,7 @@ import pytest
 from tests.support.api import ApiUser
 from tests.support.club import create_club
 from tests.support.notifications import find_link
+from tests.support.roster import invite_emails
 
 ONE_CLICK_FORM = {"List-Unsubscribe": "One-Click"}
 
@@ -120,12 +121,12 @@ async def test_unsubscribe_shows_in_settings(api, invite, player):
 
 async def test_unsubscribe_works_without_account(api, club, jobs):
     invitee = ApiUser(api.client, email="guest@example.com")
-    body = {"emails": [invitee.email]}
-    await club.captain.post(f"/groups/{club.group_id}/invitations", body)
+    emails = [invitee.email]
+    await invite_emails(club, emails)
     [invitation] = await jobs.collect_emails(invitee)
 
     await api.client.post(invitation.unsubscribe_url, data=ONE_CLICK_FORM)
     other_club = await create_club(api, "Oak Hill")
-    await other_club.captain.post(f"/groups/{other_club.group_id}/invitations", body)
+    await invite_emails(other_club, emails)
 
     assert await jobs.collect_emails(invitee) == [invitation]

@@ -3,14 +3,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, Depends
 
-from upcourt.api.authorization import GroupForCaptain, restrict_to_captains
+from upcourt.api.authorization import restrict_to_captains
 from upcourt.api.dependencies import ConfirmedCaller, RequestContext
 from upcourt.models.invitations import Invitation
 from upcourt.schemas.base import RowId
 from upcourt.schemas.groups import GroupResponse
-from upcourt.schemas.invitations import InviteRequest, InviteResponse
 from upcourt.services.access import Access, load_access
-from upcourt.services.groups import additions, received_invitations, sent_invitations
+from upcourt.services.groups import received_invitations, sent_invitations
 
 router = APIRouter(tags=["invitations"])
 
@@ -24,13 +23,6 @@ async def authorize_invitation(
 InvitationForCaptain = Annotated[
     Access[Invitation], Depends(restrict_to_captains(authorize_invitation))
 ]
-
-
-@router.post("/groups/{group_id}/invitations", status_code=HTTPStatus.CREATED)
-async def invite_members(
-    body: InviteRequest, access: GroupForCaptain, context: RequestContext
-) -> InviteResponse:
-    return await additions.invite_members(context, access.member, body.emails)
 
 
 @router.post("/invitations/{invitation_id}/resend", status_code=HTTPStatus.NO_CONTENT)

@@ -11,6 +11,8 @@ ADDRESS_CHARACTER = r"""[^\s<>()\[\],;:"“”]"""
 ADDRESS_PATTERN = re.compile(
     rf"(?:mailto:)?(?<!{ADDRESS_CHARACTER})({ADDRESS_CHARACTER}+@{ADDRESS_CHARACTER}*)"
 )
+# "ana.example.com" or "ana @example.com".
+MISTYPED_ADDRESS_PATTERN = re.compile(r"\w ?@ ?\w+\.\w|\w\.(?:com|net|org|co\.uk)$")
 LIST_MARKER_PATTERN = re.compile(r"^(?:#?\d{1,4}(?: ?[.):-] ?| |\ufe0f?\u20e3 ?)|[-–*•·] ?)")
 PHONE_NUMBER_PATTERN = re.compile(r"[+(]{0,2}\d[\d ()./-]{6,20}\d\)?")
 EMOJI_PATTERN = re.compile("[\u2600-\u27bf\u2b50\U0001f000-\U0001faff][\ufe0f\u200d]*")
@@ -38,6 +40,8 @@ def parse_contacts(cell: str) -> list[Contact]:
     parts = ADDRESS_PATTERN.split(cell)
     names = [clean_name(part) for part in parts[::2]]
     addresses = [part.strip(".'") for part in parts[1::2]]
+    if not addresses and MISTYPED_ADDRESS_PATTERN.search(cell):
+        return [Contact("", cell)]
     if len(addresses) == 1:
         return [Contact(names[0] or names[1], addresses[0])]
     pairs = zip(names, [*addresses, ""], strict=True)
@@ -49,6 +53,8 @@ def clean_name(text: str) -> str:
     text = EMOJI_PATTERN.sub("", PHONE_NUMBER_PATTERN.sub("", text)).strip()
     text = LIST_MARKER_PATTERN.sub("", text)
     name = " ".join(text.lstrip(NAME_PADDING + ")").rstrip(NAME_PADDING + "(").split())
+    if name.startswith("'") and name.endswith("'"):
+        name = name.strip("' ")
     has_letter = any(character.isalpha() for character in name)
     # Mail apps repeat the address as the name of an unnamed recipient.
     return name if has_letter and not ADDRESS_PATTERN.search(name) else ""

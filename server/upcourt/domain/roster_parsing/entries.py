@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice, takewhile
 
-from upcourt.domain.roster_parsing.contacts import LIST_MARKER_PATTERN, Contact
+from upcourt.domain.roster_parsing.contacts import ADDRESS_PATTERN, LIST_MARKER_PATTERN, Contact
 from upcourt.domain.roster_parsing.errors import MAX_ROW_COUNT, TooManyRowsError
 from upcourt.domain.roster_parsing.header import Header, parse_header
 from upcourt.domain.roster_parsing.headerless import infer_contacts
@@ -65,6 +65,7 @@ def _iterate_table(rows: list[Row], header: Header, cell_count: int) -> Iterator
 
 
 def _iterate_list(rows: list[Row]) -> Iterator[RosterEntry]:
+    rows = _join_alternating_rows(rows)
     title_count = _count_title_rows(rows)
     for index, row in enumerate(rows):
         is_title = index < title_count or _is_subheading(row)
@@ -72,6 +73,22 @@ def _iterate_list(rows: list[Row]) -> Iterator[RosterEntry]:
             yield from _build_entries(row, [])
         else:
             yield from _build_entries(row, infer_contacts(row.cells, is_only_row=len(rows) == 1))
+
+
+def _join_alternating_rows(rows: list[Row]) -> list[Row]:
+    """Join the rows in pairs if every name is followed by a row with only an address."""
+    name_rows, address_rows = rows[::2], rows[1::2]
+    is_alternating = (
+        len(name_rows) == len(address_rows) > 1
+        and not any(map(_has_address, name_rows))
+        and all(ADDRESS_PATTERN.fullmatch(" ".join(row.cells)) for row in address_rows)
+    )
+    if not is_alternating:
+        return rows
+    return [
+        Row(name_row.line_number, name_row.cells + address_row.cells)
+        for name_row, address_row in zip(name_rows, address_rows, strict=True)
+    ]
 
 
 def _count_title_rows(rows: list[Row]) -> int:

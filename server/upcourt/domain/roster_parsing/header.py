@@ -16,7 +16,7 @@ LAST_NAME_PATTERN = re.compile(
     f"({PERSON})?(last|family|sur)name|last|nachname|apellidos?|cognome|nomdefamille"
 )
 # The full name, or the remaining part beside a first name or last name column.
-NAME_PATTERN = re.compile("names?|nombre|nom|nome|naam|namn")
+NAME_PATTERN = re.compile("names?((and)?emails?)?|nombre|nom|nome|naam|namn")
 PERSON_PATTERN = re.compile(f"{PERSON}|who|.{{1,30}}your(full)?name|jugador(es)?|spieler|joueurs?")
 EMAIL_PATTERN = re.compile(
     f"({PERSON}|primary|home|work|adresse)?e?mails?[0-9]?(address(es)?|adresse|value)?[0-9]?"

@@ -17,10 +17,13 @@ from upcourt.domain.roster_parsing.errors import (
 
 # The first one wins a tie, because a comma also occurs inside names.
 DELIMITERS = "\t;|,"
+DELIMITER_SAMPLE_LENGTH = 64 * 1024
 # Title rows and the header.
 MAX_PREAMBLE_ROW_COUNT = 20
 # Byte order marks, and the zero-width and direction marks that chat apps insert.
 INVISIBLE_PATTERN = re.compile("[\ufeff\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069]")
+# "To: " from an email, or "[09/01/2027, 18:02] Zoe: " from a chat.
+LINE_PREFIX_PATTERN = re.compile(r"^(?:to|b?cc|\[\d[^\]\n]{4,30}\] [^:\n]{1,40}): ", re.I | re.M)
 WHITESPACE_PATTERN = re.compile(r"[\s\x00-\x1f\x7f-\x9f]+")
 
 
@@ -32,7 +35,8 @@ class Row:
 
 def split_rows(text: str) -> list[Row]:
     """Return the non-empty rows of `text`, with trimmed cells."""
-    text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text)).rstrip()
+    text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text))
+    text = LINE_PREFIX_PATTERN.sub("", text).rstrip()
     max_count = MAX_PREAMBLE_ROW_COUNT + MAX_ROW_COUNT
     try:
         rows = list(islice(_iterate_rows(text), max_count + 1))
@@ -45,7 +49,7 @@ def split_rows(text: str) -> list[Row]:
 
 def _select_delimiter(text: str) -> str:
     """Return the delimiter that most lines contain. csv.Sniffer fails on title rows."""
-    lines = re.sub(r'"[^"]*"', "", text).splitlines()
+    lines = re.sub(r'"[^"]*"', "", text[:DELIMITER_SAMPLE_LENGTH]).splitlines()
     return max(DELIMITERS, key=lambda delimiter: sum(delimiter in line for line in lines))
 
 

@@ -7,10 +7,9 @@ from dataclasses import dataclass
 from sqlalchemy import exists, insert, select
 
 from upcourt.domain.names import normalize_name
-from upcourt.errors import ConflictError, InvalidFieldError
+from upcourt.errors import ConflictError
 from upcourt.models.groups import Membership
 from upcourt.models.invitations import Invitation
-from upcourt.schemas.invitations import InviteResponse
 from upcourt.services.context import Context
 from upcourt.services.groups.members import (
     IS_GUEST,
@@ -61,17 +60,6 @@ async def add_members(
     if guests:
         await _insert_guests(context, group_id, guests)
     return AdditionCounts(guest_count=len(guests), invited_count=len(invitees))
-
-
-async def invite_members(
-    context: Context, captain: Membership, emails: list[str]
-) -> InviteResponse:
-    counts = await add_members(context, captain, [NewMember(None, email) for email in emails])
-    if not counts.invited_count:
-        raise InvalidFieldError("emails", "They’re already in the group or invited.")
-    return InviteResponse(
-        invited_count=counts.invited_count, skipped_count=len(set(emails)) - counts.invited_count
-    )
 
 
 async def _select_invitees(

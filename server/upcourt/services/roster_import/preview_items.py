@@ -31,7 +31,8 @@ def _parse_source(source: bytes | str) -> list[RosterEntry]:
     except UnsupportedFileError as error:
         message = (
             "We can only read CSV and plain text. In Excel, Numbers or Google Sheets, open the "
-            "File menu, choose Save As, Export or Download, and pick CSV. Or paste the names here."
+            "File menu, choose Save As, Export or Download, and pick CSV (UTF-8). "
+            "You can also paste the names instead."
         )
         raise InvalidInputError("unsupported_file", message) from error
     except TooManyRowsError as error:
