@@ -1,7 +1,6 @@
-import { generatedApi, type ImportPreview } from './generated';
+import type { UploadFile } from '@/utils/uploadFile';
 
-/** React Native's FormData reads a local file from its URI. */
-export type UploadFile = { uri: string; name: string; type: string } | Blob;
+import { generatedApi, type ImportPreview } from './generated';
 
 /** Pasted text, or a file. */
 export type RosterSource = string | UploadFile;

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
-import { getErrorMessage, type UploadFile } from '@/api';
+import { getErrorMessage } from '@/api';
 import { useServices } from '@/services';
 import { playErrorHaptic } from '@/utils/haptics';
+import type { UploadFile } from '@/utils/uploadFile';
 
 interface FileUpload {
   chooseFile: () => Promise<void>;

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import type { UploadFile } from '@/api';
+import type { UploadFile } from '@/utils/uploadFile';
 
 export async function pickFile(): Promise<UploadFile | null> {
   // No MIME filter: Android providers label CSV files inconsistently, and a filter disables them.
