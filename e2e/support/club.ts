@@ -27,6 +27,11 @@ export class Club {
     return players;
   }
 
+  addGuests(displayNames: string[]) {
+    const items = displayNames.map((displayName) => ({ displayName }));
+    return this.captain.post(`${this.path}/members/import`, { items });
+  }
+
   /** Creates a series whose first event is `startsInDays` from today, and returns its events. */
   async createEvents({ startsInDays = 8, ...overrides } = {}) {
     const firstDate = addDays(new Date(), startsInDays);

@@ -5,9 +5,6 @@ from dataclasses import dataclass
 from tests.support.accounts import deliver_emails, receive_code
 from tests.support.notifications import find_link
 from tests.support.roster import get_roster
-from upcourt.models.groups import Membership
-from upcourt.services.context import open_transaction
-from upcourt.services.groups.additions import NewMember, add_members
 
 EMAIL = "mia@example.com"
 
@@ -19,9 +16,8 @@ class AccountlessMember:
 
 
 async def add_entry(club, display_name, email=None):
-    async with open_transaction(club.api.runtime) as context:
-        captain = await context.db.get_one(Membership, club.captain.member_id)
-        await add_members(context, captain, [NewMember(display_name, email)])
+    body = {"items": [{"displayName": display_name, "email": email}]}
+    await club.captain.post(f"/groups/{club.group_id}/members/import", body)
 
 
 async def find_member(club, display_name, caller=None):
