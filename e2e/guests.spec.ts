@@ -38,7 +38,7 @@ async function recordResults(captain: Page) {
     await pressButton(captain, 'Submit score');
   }
   await pressButton(captain, 'Enter/approve results');
-  await pressButton(captain, /^Approve all \(?3/);
+  await pressButton(captain, 'Approve all 3');
   await expect(findText(captain, '3 of 3 approved')).toBeVisible();
 }
 

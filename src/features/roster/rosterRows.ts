@@ -38,7 +38,7 @@ export function buildRosterRows(
     .filter(({ displayName, email }) => matchesSearch(`${displayName} ${email ?? ''}`, searchText))
     .map((member): RosterEntry => ({ type: 'member', member }));
   const invitations = (filter === 'all' || filter === 'invited' ? roster.invitations : [])
-    .filter(({ email }) => matchesSearch(email, searchText))
+    .filter(({ inviteeName, email }) => matchesSearch(`${inviteeName ?? ''} ${email}`, searchText))
     .map((invitation): RosterEntry => ({ type: 'invitation', invitation }));
   return [
     ...buildSection(formatCount(members.length, 'member'), members),

@@ -1,4 +1,5 @@
 from tests.support.accounts import deliver_emails, find_tables_containing
+from tests.support.chat import open_direct_thread
 from tests.support.guests import (
     EMAIL,
     accept_on_web,
@@ -74,6 +75,32 @@ async def test_altered_invitation_link_is_refused(api, club):
     response = await api.client.post(url[:-1] + "x", data={"display_name": "Mia"})
 
     assert response.status_code == 404
+
+
+async def test_accepting_turns_emails_back_on(api, club):
+    await add_entry(club, "Mia", EMAIL)
+    [invitation_email] = await deliver_emails(api, EMAIL)
+    await api.client.post(find_link(invitation_email, "Unsubscribe"))
+
+    await accept_on_web(api)
+
+    assert (await receive_reminder(club, await club.create_event())).subject.startswith("Reminder")
+
+
+async def test_member_cannot_be_blocked(club):
+    member = await add_email_member(club)
+
+    error = await club.captain.put(f"/members/{member.member_id}/block", expected_status=409)
+
+    assert error["code"] == "cannot_block"
+
+
+async def test_member_cannot_be_messaged(club):
+    member = await add_email_member(club)
+
+    error = await open_direct_thread(club.captain, member, expected_status=403)
+
+    assert error["code"] == "member_unreachable"
 
 
 async def test_player_does_not_see_address(club):

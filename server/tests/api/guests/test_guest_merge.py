@@ -1,3 +1,5 @@
+import asyncio
+
 from tests.support.club import create_club
 from tests.support.guests import (
     add_guest,
@@ -77,6 +79,17 @@ async def test_merge_leaves_member_once_in_draft(club):
 
     [court] = (await club.captain.get(f"/events/{event['id']}/courts"))["courts"]
     assert court["sideA"] + court["sideB"] == [player.member_id]
+
+
+async def test_second_simultaneous_merge_finds_no_guest(club):
+    path = f"/members/{(await add_guest(club)).member_id}/merge"
+    body = {"memberId": club.captain.member_id}
+
+    responses = await asyncio.gather(
+        *(club.captain.send_request("POST", path, body) for _ in range(2))
+    )
+
+    assert sorted(response.status_code for response in responses) == [204, 404]
 
 
 async def test_opponents_cannot_be_merged(club):

@@ -12,6 +12,7 @@ from upcourt.services.groups.invitation_links import (
 )
 from upcourt.services.groups.joining import activate_membership, admit_user, claim_membership
 from upcourt.services.locks import lock_group
+from upcourt.services.notifications.subscriptions import hash_address, set_subscription
 
 
 async def accept_invitation_link(context: Context, token: str, display_name: str) -> Membership:
@@ -31,6 +32,8 @@ async def accept_invitation_link(context: Context, token: str, display_name: str
     member = await claim_membership(context, group.id, former_member, invitation.guest_id)
     member.email = invitation.email
     await activate_membership(context, member, display_name)
+    # Accepting is a request for league email, which overrides an earlier unsubscription.
+    await set_subscription(context, hash_address(context.settings, member.email), is_enabled=True)
     return member
 
 

@@ -6,6 +6,7 @@ from upcourt.domain.enums import MemberKind
 from upcourt.errors import ConflictError, InvalidFieldError
 from upcourt.models.groups import Membership
 from upcourt.models.invitations import Invitation
+from upcourt.services.access import require_captain
 from upcourt.services.context import Context
 from upcourt.services.groups.guest_merge import has_shared_event, merge_history
 from upcourt.services.groups.members import is_active_member_of, load_member_emails
@@ -57,5 +58,6 @@ async def merge_guest(
 
 async def _lock_guest(context: Context, guest: Membership, captain: Membership) -> None:
     await lock_roster(context, guest, captain)
+    require_captain(captain)
     if guest.kind is not MemberKind.GUEST:
         raise ConflictError("not_a_guest", f"{guest.display_name} has already joined the group.")

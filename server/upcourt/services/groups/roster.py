@@ -96,10 +96,11 @@ async def lock_roster(context: Context, member: Membership, caller: Membership) 
     """Reload both memberships, which the previous holder of the lock may have changed."""
     await lock_group(context, member.group_id)
     await context.db.refresh(caller)
-    await context.db.refresh(member)
+    # A guest who was merged into another member has no row any more.
+    is_deleted = await context.db.get(Membership, member.id, populate_existing=True) is None
     if caller.removed_at is not None:
         raise MembershipRemovedError
-    if member.removed_at is not None:
+    if is_deleted or member.removed_at is not None:
         raise NotFoundError(f"{member.display_name} is no longer in this group.")
 
 

@@ -39,8 +39,8 @@ async def create_series(
     context.db.add(series)
     await context.db.flush()
     await insert_events(context, series, plan_weeks(series))
-    await update_series_status(context, series)
     await rebuild_standings(context, series)
+    await update_series_status(context, series)
     context.mark_group_changed(group_id)
     return SeriesResponse.model_validate(series)
 
