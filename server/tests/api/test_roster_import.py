@@ -6,6 +6,7 @@ from tests.support.roster import get_roster, insert_members
 
 ANA = {"displayName": "Ana Muñoz", "email": "ana@example.com"}
 BEN = {"displayName": "Ben O'Hara", "email": None}
+WIDE_ROW = b"ab," * 120 + b"\n"
 
 
 async def request_preview(club, source):
@@ -96,6 +97,8 @@ async def test_second_person_with_a_shared_address_becomes_a_guest(club):
         pytest.param(b"Name,Email\n", 422, "no players", id="empty"),
         pytest.param(b'Ana\n"Ben\nCy', 422, "line 2", id="unclosed_quote"),
         pytest.param(b"Ana\n" * 6_000, 422, "5,000 rows", id="row_limit"),
+        pytest.param(WIDE_ROW * 300, 422, "25,000 cells", id="cell_limit"),
+        pytest.param(b"Name,Email\n" + WIDE_ROW * 300, 422, "25,000 cells", id="short_header"),
         pytest.param(b"a" * (2 * 1024 * 1024 + 1), 413, "2 MB", id="size_limit"),
     ],
 )
@@ -110,6 +113,15 @@ async def test_file_can_exceed_the_default_body_limit(club):
     rows = "".join(f"Player {index},{'note ' * 200}\n" for index in range(300))
 
     assert len(await preview_items(club, f"Name,Notes\n{rows}".encode())) == 300
+
+
+async def test_61st_preview_in_an_hour_is_refused(club):
+    for _ in range(60):
+        await preview_items(club, "Ana")
+
+    response = await request_preview(club, "Ana")
+
+    assert response.status_code == 429
 
 
 async def test_import_adds_guests_and_invitations(club):

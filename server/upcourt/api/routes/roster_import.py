@@ -19,7 +19,7 @@ async def preview_import(
 ) -> ImportPreview:
     """Read a roster from `file`, or else from `text`. Saves nothing."""
     source = await file.read() if file else text
-    return await importing.preview_import(context, access.resource.id, source)
+    return await importing.preview_import(context, access.member, source)
 
 
 @router.post("/groups/{group_id}/members/import")

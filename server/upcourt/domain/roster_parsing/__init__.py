@@ -1,0 +1,1 @@
+"""Reads names and email addresses from a CSV file or from pasted text."""

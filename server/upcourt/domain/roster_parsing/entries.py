@@ -6,7 +6,12 @@ from dataclasses import dataclass
 from itertools import islice, takewhile
 
 from upcourt.domain.roster_parsing.contacts import ADDRESS_PATTERN, LIST_MARKER_PATTERN, Contact
-from upcourt.domain.roster_parsing.errors import MAX_ROW_COUNT, TooManyRowsError
+from upcourt.domain.roster_parsing.errors import (
+    MAX_ROW_COUNT,
+    MAX_UNNAMED_CELL_COUNT,
+    TooManyRowsError,
+    TooManyUnnamedCellsError,
+)
 from upcourt.domain.roster_parsing.header import Header, parse_header
 from upcourt.domain.roster_parsing.headerless import infer_contacts
 from upcourt.domain.roster_parsing.rows import MAX_PREAMBLE_ROW_COUNT, Row, split_rows
@@ -56,15 +61,16 @@ def _iterate_table(rows: list[Row], header: Header, cell_count: int) -> Iterator
     if cell_count == 1:
         yield from _iterate_list(rows)
         return
+    _check_unnamed_cell_count([row for row in rows if _is_misaligned(row, cell_count)])
     for row in rows:
-        is_misaligned = any(row.cells[cell_count:]) or len(row.cells) == 1
-        if is_misaligned:
+        if _is_misaligned(row, cell_count):
             yield from _build_entries(row, infer_contacts(row.cells, is_only_row=False))
         else:
             yield from _build_entries(row, [header.read_contact(row.cells)])
 
 
 def _iterate_list(rows: list[Row]) -> Iterator[RosterEntry]:
+    _check_unnamed_cell_count(rows)
     rows = _join_alternating_rows(rows)
     title_count = _count_title_rows(rows)
     for index, row in enumerate(rows):
@@ -101,6 +107,16 @@ def _build_entries(row: Row, contacts: list[Contact]) -> Iterator[RosterEntry]:
     for contact in contacts or [EMPTY_CONTACT]:
         is_remark = not contact.address and REMARK_PATTERN.search(contact.name)
         yield RosterEntry(row, "" if is_remark else contact.name, contact.address)
+
+
+def _check_unnamed_cell_count(rows: list[Row]) -> None:
+    cell_count = sum(len(row.cells) - row.cells.count("") for row in rows)
+    if cell_count > MAX_UNNAMED_CELL_COUNT:
+        raise TooManyUnnamedCellsError(cell_count)
+
+
+def _is_misaligned(row: Row, header_cell_count: int) -> bool:
+    return any(row.cells[header_cell_count:]) or len(row.cells) == 1
 
 
 def _is_subheading(row: Row) -> bool:

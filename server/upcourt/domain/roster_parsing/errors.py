@@ -1,6 +1,8 @@
 """Reasons why a whole roster cannot be parsed."""
 
 MAX_ROW_COUNT = 5_000
+# Bounds the CPU time of a parse, because every cell without a column name is searched for contacts.
+MAX_UNNAMED_CELL_COUNT = 25_000
 
 
 class UnsupportedFileError(ValueError):
@@ -11,6 +13,14 @@ class UnsupportedFileError(ValueError):
 class TooManyRowsError(ValueError):
     def __init__(self) -> None:
         super().__init__(f"text must have at most {MAX_ROW_COUNT} rows")
+
+
+class TooManyUnnamedCellsError(ValueError):
+    def __init__(self, cell_count: int) -> None:
+        super().__init__(
+            f"text must have at most {MAX_UNNAMED_CELL_COUNT} cells without a column name, "
+            f"got {cell_count}"
+        )
 
 
 class UnclosedQuoteError(ValueError):

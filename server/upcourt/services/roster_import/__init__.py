@@ -1,0 +1,1 @@
+"""The preview and the import of a list of players."""

@@ -2,6 +2,7 @@
 
 import asyncio
 from dataclasses import dataclass
+from datetime import timedelta
 
 from upcourt.domain.names import normalize_name
 from upcourt.models.groups import Membership
@@ -17,7 +18,15 @@ from upcourt.services.groups.additions import NewMember, add_members
 from upcourt.services.groups.members import load_active_members, load_member_emails
 from upcourt.services.groups.sent_invitations import load_invitations
 from upcourt.services.locks import lock_group
+from upcourt.services.rate_limits import RateLimit, consume_attempts
 from upcourt.services.roster_import.preview_items import build_preview_items
+
+IMPORT_PREVIEWS_LIMIT = RateLimit(
+    name="import_previews",
+    max_attempts=60,
+    window=timedelta(hours=1),
+    message="You can preview 60 lists an hour. Please try again later.",
+)
 
 
 @dataclass(frozen=True)
@@ -34,10 +43,13 @@ class KnownPlayers:
         return self.statuses_by_name.get(normalize_name(player.display_name or ""))
 
 
-async def preview_import(context: Context, group_id: int, source: bytes | str) -> ImportPreview:
+async def preview_import(
+    context: Context, captain: Membership, source: bytes | str
+) -> ImportPreview:
+    await consume_attempts(context, IMPORT_PREVIEWS_LIMIT, str(captain.user_id))
     # Validating thousands of addresses is CPU-bound and would block the event loop.
     items = await asyncio.to_thread(build_preview_items, source)
-    known_players = await _load_known_players(context, group_id)
+    known_players = await _load_known_players(context, captain.group_id)
     for item in items:
         if item.status is not ImportStatus.UNREADABLE:
             item.status = known_players.find_status(item) or item.status

@@ -5,7 +5,9 @@ from upcourt.domain.roster_parsing.decoding import decode_roster
 from upcourt.domain.roster_parsing.entries import RosterEntry, parse_roster
 from upcourt.domain.roster_parsing.errors import (
     MAX_ROW_COUNT,
+    MAX_UNNAMED_CELL_COUNT,
     TooManyRowsError,
+    TooManyUnnamedCellsError,
     UnclosedQuoteError,
     UnsupportedFileError,
 )
@@ -38,6 +40,12 @@ def _parse_source(source: bytes | str) -> list[RosterEntry]:
     except TooManyRowsError as error:
         message = f"This list is too long. The limit is {MAX_ROW_COUNT:,} rows."
         raise InvalidInputError("too_many_rows", message) from error
+    except TooManyUnnamedCellsError as error:
+        message = (
+            f"This list has more than {MAX_UNNAMED_CELL_COUNT:,} cells without a heading. "
+            "Keep only the name and email columns, then try again."
+        )
+        raise InvalidInputError("too_many_cells", message) from error
     except UnclosedQuoteError as error:
         message = f"A quotation mark on line {error.line_number} is never closed. Please remove it."
         raise InvalidInputError("unclosed_quote", message) from error
