@@ -57,6 +57,28 @@ async def test_merge_gives_guests_court_to_waitlisted_member(club):
     assert (await get_rsvp(player, event))["courtNumber"] == 1
 
 
+async def test_merge_keeps_guests_earlier_queue_position(club):
+    guest, event = await add_guest(club), await club.create_event(playType="singles")
+    *other_players, player = await club.add_players("ABC")
+    await answer_for_member(club, event, guest)
+    await club.answer_event(event, [*other_players, player])
+
+    await merge_guest(club, guest, player)
+
+    assert (await get_rsvp(player, event))["waitlistPosition"] is None
+
+
+async def test_merge_frees_guests_court_if_member_answered_out_since(club):
+    guest, player = await add_guest(club), await club.add_player()
+    event, _ = await publish_singles(club, guest)
+    await send_answer(player, event, "out")
+
+    await merge_guest(club, guest, player)
+
+    rsvp = await get_rsvp(player, event)
+    assert (rsvp["answer"], rsvp["courtNumber"]) == ("out", None)
+
+
 async def test_merge_announces_spot_that_duplicate_held(club):
     guest, event = await add_guest(club), await club.create_event(playType="singles")
     player, waitlisted_player = await club.add_players("AB")

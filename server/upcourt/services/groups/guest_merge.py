@@ -2,9 +2,12 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
+from datetime import datetime
 
-from sqlalchemy import Select, delete, exists, select, update
+from sqlalchemy import Select, and_, delete, exists, or_, select, tuple_, update
+from sqlalchemy.orm import aliased
 
+from upcourt.domain.enums import RsvpAnswer
 from upcourt.domain.waitlist import Lineup
 from upcourt.models.courts import CourtAssignment, CourtSlot, DraftSlot
 from upcourt.models.events import Event, Rsvp
@@ -16,12 +19,15 @@ from upcourt.services.locks import lock_future_events
 from upcourt.services.results.standings_cache import rebuild_standings
 from upcourt.services.schedule.change_notifications import notify_spot_changes
 from upcourt.services.schedule.lineups import load_lineups
+from upcourt.services.schedule.rsvps import store_answer
+
+GuestRsvp = aliased(Rsvp)
 
 
 async def has_shared_event(context: Context, guest_id: int, member_id: int) -> bool:
     """Whether both have a published slot in one event, which one person cannot."""
     is_shared = exists().where(
-        CourtSlot.member_id == member_id, CourtSlot.event_id.in_(_select_played_events(guest_id))
+        CourtSlot.member_id == member_id, CourtSlot.event_id.in_(_select_slot_event_ids(guest_id))
     )
     return bool(await context.db.scalar(select(is_shared)))
 
@@ -38,6 +44,7 @@ async def merge_history(context: Context, guest: Membership, member: Membership)
         select(Series).join(Standing).where(Standing.member_id == guest.id)
     )
 
+    out_times = await _load_newer_out_times(context, guest.id, member.id)
     await _delete_duplicate_rsvps(context, guest.id, member.id)
     await _delete_duplicate_draft_slots(context, guest.id, member.id)
     for model in (Rsvp, CourtSlot, DraftSlot):
@@ -48,6 +55,10 @@ async def merge_history(context: Context, guest: Membership, member: Membership)
     await context.db.delete(guest)
 
     await notify_spot_changes(context, open_events, previous_lineups)
+    # The guest's slot came with its In. Storing the member's Out again frees that slot.
+    for event in open_events:
+        if event.id in out_times:
+            await store_answer(context, event, member, RsvpAnswer.OUT, out_times[event.id])
     for series in affected_series:
         await rebuild_standings(context, series)
     context.mark_group_changed(member.group_id)
@@ -69,21 +80,48 @@ async def _load_merged_lineups(
     }
 
 
-def _select_played_events(member_id: int) -> Select[int]:
+def _select_slot_event_ids(member_id: int) -> Select[int]:
     return select(CourtSlot.event_id).where(CourtSlot.member_id == member_id).correlate(None)
 
 
 async def _delete_duplicate_rsvps(context: Context, guest_id: int, member_id: int) -> None:
-    """Where both answered, keep the member's answer, unless the guest's holds a slot."""
+    """Keep the member's RSVP, unless the guest's holds a slot or is the same answer and earlier."""
+    rows = await context.db.execute(
+        select(
+            Rsvp.event_id,
+            or_(
+                Rsvp.event_id.in_(_select_slot_event_ids(guest_id)),
+                and_(GuestRsvp.answer == Rsvp.answer, GuestRsvp.answered_at < Rsvp.answered_at),
+            ),
+        )
+        .join(GuestRsvp, GuestRsvp.event_id == Rsvp.event_id)
+        .where(Rsvp.member_id == member_id, GuestRsvp.member_id == guest_id)
+    )
+    duplicate_keys = [
+        (event_id, member_id if keeps_guest_rsvp else guest_id)
+        for event_id, keeps_guest_rsvp in rows
+    ]
     await context.db.execute(
-        delete(Rsvp).where(
-            Rsvp.member_id == member_id, Rsvp.event_id.in_(_select_played_events(guest_id))
+        delete(Rsvp).where(tuple_(Rsvp.event_id, Rsvp.member_id).in_(duplicate_keys))
+    )
+
+
+async def _load_newer_out_times(
+    context: Context, guest_id: int, member_id: int
+) -> dict[int, datetime]:
+    """Map event ids to the `submitted_at` of each member's Out that follows a guest's In."""
+    rows = await context.db.execute(
+        select(Rsvp.event_id, Rsvp.submitted_at)
+        .join(GuestRsvp, GuestRsvp.event_id == Rsvp.event_id)
+        .where(
+            Rsvp.member_id == member_id,
+            Rsvp.answer == RsvpAnswer.OUT,
+            GuestRsvp.member_id == guest_id,
+            GuestRsvp.answer == RsvpAnswer.IN,
+            GuestRsvp.submitted_at < Rsvp.submitted_at,
         )
     )
-    event_ids = await context.db.scalars(select(Rsvp.event_id).filter_by(member_id=member_id))
-    await context.db.execute(
-        delete(Rsvp).where(Rsvp.member_id == guest_id, Rsvp.event_id.in_(event_ids.all()))
-    )
+    return dict(rows.all())
 
 
 async def _delete_duplicate_draft_slots(context: Context, guest_id: int, member_id: int) -> None:
