@@ -150,6 +150,8 @@ async def test_page_escapes_markup(club):
         ("José Álvarez", "José Á."),
         ("Mei", "Mei"),
         ("Ruiz, Ana", "Ana R."),
+        ("García López, María", "María L."),
+        ("Tom Walsh, Jr.", "Tom W."),
         ("Tom Walsh 🎾", "Tom W."),
         ("ana.ruiz@example.com", "ana R."),
         ("ana_ruiz", "ana R."),
