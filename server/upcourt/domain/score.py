@@ -101,11 +101,17 @@ def _validate_tiebreak(sets: Sequence[SetScore], tiebreak: SetScore) -> None:
         raise TiebreakMismatchError
 
 
-def format_score(sets: Sequence[SetScore], tiebreak: SetScore | None) -> str:
-    """Return text such as "6–4 3–6 [10–8]", with side A first."""
-    parts = [f"{set_score.a}–{set_score.b}" for set_score in sets]
+def format_score(
+    sets: Sequence[SetScore], tiebreak: SetScore | None, first_side: CourtSide = CourtSide.A
+) -> str:
+    """Return text such as "6–4 3–6 [10–8]"."""
+
+    def format_pair(score: SetScore) -> str:
+        return f"{score.a}–{score.b}" if first_side is CourtSide.A else f"{score.b}–{score.a}"
+
+    parts = [format_pair(set_score) for set_score in sets]
     if tiebreak is not None:
-        parts[-1] = f"[{tiebreak.a}–{tiebreak.b}]"
+        parts[-1] = f"[{format_pair(tiebreak)}]"
     return " ".join(parts)
 
 

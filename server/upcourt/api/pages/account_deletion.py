@@ -42,7 +42,7 @@ async def submit_code_form(
     context: RequestContext, email: FormText = "", code: FormText = ""
 ) -> HTMLResponse:
     try:
-        preview = await deletion_by_code.preview_with_code(context, email, code)
+        preview = await deletion_by_code.preview_deletion_with_code(context, email, code)
     except (InvalidFieldError, RateLimitError) as error:
         return _render_code_error(email, error)
     return render_page(
@@ -59,7 +59,7 @@ async def submit_confirmation_form(
 ) -> HTMLResponse:
     request = DeleteAccountRequest(erase_messages=erase_messages)
     try:
-        await deletion_by_code.delete_with_code(context, email, code, request)
+        await deletion_by_code.delete_account_with_code(context, email, code, request)
     except (InvalidFieldError, RateLimitError) as error:
         return _render_code_error(email, error)
     return render_page(

@@ -1,41 +1,20 @@
-"""The pages behind the links in emails. Only POST changes state: mail scanners follow links."""
+"""The RSVP and unsubscribe pages. Only POST changes state: mail scanners follow links."""
 
-from collections.abc import Callable, Coroutine
 from http import HTTPStatus
-from typing import Annotated, Any, Literal
+from typing import Annotated, Literal
 
-from fastapi import APIRouter, Form, Request, Response
-from fastapi.exceptions import RequestValidationError
+from fastapi import APIRouter, Form
 from fastapi.responses import HTMLResponse, RedirectResponse
-from fastapi.routing import APIRoute
 
 from upcourt.api.dependencies import RequestContext
+from upcourt.api.pages.email_action_route import EmailActionRoute
 from upcourt.api.pages.rendering import render_page
 from upcourt.domain.enums import RsvpAnswer
-from upcourt.errors import AppError
 from upcourt.services.notifications import rsvp_links, subscriptions
 from upcourt.services.notifications.event_labels import format_event_start
-from upcourt.services.notifications.link_tokens import InvalidLinkError
 from upcourt.services.schedule.rsvps import store_answer
 
 AnswerChoice = Literal["in", "out"]
-
-
-class EmailActionRoute(APIRoute):
-    """Replies to an error with a page instead of JSON."""
-
-    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
-        handle_request = super().get_route_handler()
-
-        async def handle_request_or_error(request: Request) -> Response:
-            try:
-                return await handle_request(request)
-            except RequestValidationError:
-                return _render_error(InvalidLinkError())
-            except AppError as error:
-                return _render_error(error)
-
-        return handle_request_or_error
 
 
 router = APIRouter(include_in_schema=False, route_class=EmailActionRoute)
@@ -81,9 +60,3 @@ async def submit_subscription_page(
     address_hash = subscriptions.read_address_hash(context.settings, token)
     await subscriptions.set_subscription(context, address_hash, is_enabled=is_subscribed)
     return render_page("subscription", is_subscribed=is_subscribed, is_saved=True)
-
-
-def _render_error(error: AppError) -> HTMLResponse:
-    return render_page(
-        "message", error.status, heading="This link can’t be used", message=error.message
-    )

@@ -9,7 +9,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from upcourt.api.dependencies import RequestContext
 from upcourt.api.error_handlers import describe_validation_error
-from upcourt.api.pages.email_actions import EmailActionRoute
+from upcourt.api.pages.email_action_route import EmailActionRoute
 from upcourt.api.pages.rendering import render_page
 from upcourt.models.groups import Group
 from upcourt.schemas.base import DisplayName

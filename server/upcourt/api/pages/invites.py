@@ -6,7 +6,7 @@ from fastapi.responses import HTMLResponse
 from upcourt.api.pages.rendering import render_page
 from upcourt.domain.invite_codes import has_invite_code_format, normalize_invite_code
 
-router = APIRouter(tags=["pages"], include_in_schema=False)
+router = APIRouter(include_in_schema=False)
 
 
 @router.get("/join/{typed_code}")

@@ -94,9 +94,9 @@ async def _lock_unconfirmed_user(context: Context, user_id: int) -> User:
 
 async def _assign_email(context: Context, user: User, email: str) -> None:
     """Store `user` under `email`, deleting any unconfirmed account that has that address."""
-    holder = await lock_user_by_email(context, email)
-    if holder is not None and not holder.email_verified:
-        await delete_user(context, holder.id)
+    existing_user = await lock_user_by_email(context, email)
+    if existing_user is not None and not existing_user.email_verified:
+        await delete_user(context, existing_user.id)
     user.email = email
     context.db.add(user)
     try:

@@ -1,4 +1,4 @@
-"""Account deletion. Each group keeps an anonymous membership, so that its results stay whole."""
+"""Account deletion. Each group keeps an anonymous membership, which its results reference."""
 
 from sqlalchemy import delete, exists, select
 from sqlalchemy.orm import aliased
@@ -68,7 +68,7 @@ async def _delete_group(context: Context, group_id: int) -> None:
 
 async def _anonymize_member(context: Context, member: Membership) -> None:
     if member.removed_at is None:
-        # The successor comes first, so that a captain hears about the slots that become free.
+        # The successor comes first, so that a captain is notified of the freed slots.
         await _ensure_other_captain(context, member)
         await end_membership(context, member)
     await context.db.execute(delete(Rsvp).where(Rsvp.member_id == member.id))

@@ -12,12 +12,14 @@ async def request_deletion_code(context: Context, email: str) -> None:
     await request_code(context, email, CodePurpose.DELETE_ACCOUNT)
 
 
-async def preview_with_code(context: Context, email: str, code: str) -> AccountDeletionPreview:
+async def preview_deletion_with_code(
+    context: Context, email: str, code: str
+) -> AccountDeletionPreview:
     email_code = await verify_code(context, email, CodePurpose.DELETE_ACCOUNT, code)
     return await preview_deletion(context, email_code.user_id)
 
 
-async def delete_with_code(
+async def delete_account_with_code(
     context: Context, email: str, code: str, request: DeleteAccountRequest
 ) -> None:
     user = await redeem_code(context, email, CodePurpose.DELETE_ACCOUNT, code)

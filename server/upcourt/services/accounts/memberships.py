@@ -1,4 +1,4 @@
-"""Carries a change of an account over to its memberships."""
+"""Propagates a change of an account to its memberships."""
 
 from collections.abc import Sequence
 
@@ -27,7 +27,7 @@ async def confirm_address(context: Context, user: User) -> None:
 
 async def attach_account(context: Context, member: Membership, user_id: int) -> None:
     if member.user_id is None:
-        # News from the time without an account would fill the inbox as unread.
+        # Notifications from before the account existed would all be listed as unread.
         await context.db.execute(delete(Notification).where(Notification.member_id == member.id))
     member.user_id = user_id
     member.email = None

@@ -1,4 +1,4 @@
-"""What a captain does to hand a guest's history to the person behind it."""
+"""Inviting a guest by email, and merging a guest into another member."""
 
 from sqlalchemy import delete, select
 

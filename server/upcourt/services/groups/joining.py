@@ -50,7 +50,7 @@ async def join_group(context: Context, user_id: int, typed_code: str) -> GroupRe
 async def admit_user(context: Context, group: Group, user: User) -> Membership:
     """Return the active membership of `user`, which is created or restored if necessary.
 
-    This uses up an invitation to the user's address. The caller holds the lock of `group`.
+    This deletes any invitation to the user's address. The caller holds the lock of `group`.
     """
     invitation = await find_invitation(context, group.id, user.email)
     if invitation:

@@ -1,4 +1,4 @@
-"""The figures of the Manage group screen."""
+"""The counts and venue names of the Manage group screen."""
 
 from sqlalchemy import ColumnElement, ScalarSelect, func, select
 

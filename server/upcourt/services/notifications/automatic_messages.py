@@ -89,7 +89,7 @@ async def _process_batch(context: Context, event_ids: Sequence[int]) -> None:
         if PromptStep.LAST_CALL in steps and event.subs_opened_at is None
     ]
     if opened_events:
-        await _notify_placed_subs(context, opened_events)
+        await _notify_promoted_subs(context, opened_events)
 
 
 async def _lock_due_events(
@@ -124,10 +124,10 @@ async def _run_steps(
     context.mark_group_changed(event.group_id)
 
 
-async def _notify_placed_subs(context: Context, events: list[Event]) -> None:
+async def _notify_promoted_subs(context: Context, events: list[Event]) -> None:
     """The last call ends the standby of the subs who answered In before it."""
     lineups = await load_lineups(context, events)
     sub_answers = await load_answers(context, list(lineups), Membership.is_sub.is_(True))
     for event_id, lineup in lineups.items():
-        placed_ids = sub_answers[event_id].keys() & lineup.playing
-        await notify_members(context, NotificationKind.SPOT_GIVEN, placed_ids, event_id=event_id)
+        promoted_ids = sub_answers[event_id].keys() & lineup.playing
+        await notify_members(context, NotificationKind.SPOT_GIVEN, promoted_ids, event_id=event_id)

@@ -64,7 +64,7 @@ def _render_league_email(
     rsvp_url = None
     if event and details.kind in KINDS_WITH_RSVP_LINK:
         rsvp_url = build_rsvp_url(settings, details.member_id, event.id)
-    # An email has no screen behind it that shows whose score it is.
+    # Unlike a push, an email opens no screen that names the players.
     matchup_text = describe_matchup(details.matchup) if details.result and details.matchup else None
     leave_url = None
     if recipient.user_id is None:

@@ -27,8 +27,8 @@ async def call_subs(context: Context, event: Event) -> EventMessageResponse:
 
     standby_ids = set((await load_lineup(context, event)).standby)
     event.subs_opened_at = event.subs_opened_at or current_time
-    placed_ids = standby_ids.intersection((await load_lineup(context, event)).playing)
-    await notify_members(context, NotificationKind.SPOT_GIVEN, placed_ids, event_id=event.id)
+    promoted_ids = standby_ids.intersection((await load_lineup(context, event)).playing)
+    await notify_members(context, NotificationKind.SPOT_GIVEN, promoted_ids, event_id=event.id)
 
     answers = await load_answers(context, [event.id], Membership.is_sub.is_(True), ~IS_GUEST)
     called_ids = [
@@ -38,7 +38,7 @@ async def call_subs(context: Context, event: Event) -> EventMessageResponse:
     if called_ids:
         event.subs_called_at = current_time
     context.mark_group_changed(event.group_id)
-    return EventMessageResponse(recipient_count=len(placed_ids) + len(called_ids))
+    return EventMessageResponse(recipient_count=len(promoted_ids) + len(called_ids))
 
 
 async def remind_members(context: Context, event: Event) -> EventMessageResponse:

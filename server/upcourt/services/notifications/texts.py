@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from upcourt.domain.enums import CourtSide, ResultState
+from upcourt.domain.score import format_score
 from upcourt.models.events import Event
 from upcourt.models.notifications import NotificationKind
 from upcourt.models.results import Result
@@ -79,11 +80,13 @@ def _list_event_texts(
 def _list_result_texts(
     details: NotificationDetails, result: Result
 ) -> dict[NotificationKind, tuple[str, str]]:
-    own_score = _format_score(result, details.matchup.side if details.matchup else CourtSide.A)
+    own_side = details.matchup.side if details.matchup else CourtSide.A
+    score = format_score(result.set_scores, result.tiebreak_points)
+    own_score = format_score(result.set_scores, result.tiebreak_points, own_side)
     return {
         NotificationKind.RESULT_SUBMITTED: (
             "Result to approve" if result.state is ResultState.PENDING else "Result entered",
-            f"{result.submitted_by.display_name} entered {_format_score(result, CourtSide.A)}.",
+            f"{result.submitted_by.display_name} entered {score}.",
         ),
         NotificationKind.RESULT_APPROVED: ("Result approved", f"The score was {own_score}."),
         NotificationKind.RESULT_REJECTED: (
@@ -113,11 +116,3 @@ def describe_matchup(matchup: Matchup) -> str:
     if matchup.opponent_names:
         parts.append(f"against {' and '.join(matchup.opponent_names)}")
     return ", ".join(parts) + "."
-
-
-def _format_score(result: Result, first_side: CourtSide) -> str:
-    template = "{a}–{b}" if first_side is CourtSide.A else "{b}–{a}"
-    set_labels = [template.format_map(games) for games in result.sets]
-    if result.tiebreak:
-        set_labels[-1] = f"[{template.format_map(result.tiebreak)}]"
-    return " ".join(set_labels)

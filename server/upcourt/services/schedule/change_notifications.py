@@ -22,7 +22,9 @@ async def notify_respondents(
     """Notify the members who answered In or Out for any of `events`."""
     if events:
         answers = [RsvpAnswer.IN, RsvpAnswer.OUT]
-        await _notify_once(context, kind, await _load_respondent_ids(context, events, answers))
+        await _notify_members_once(
+            context, kind, await _load_respondent_ids(context, events, answers)
+        )
 
 
 async def notify_members_not_out(
@@ -33,7 +35,9 @@ async def notify_members_not_out(
         return
     member_ids = {member.id for member in await load_active_members(context, events[0].group_id)}
     out_ids = await _load_respondent_ids(context, events, [RsvpAnswer.OUT])
-    await _notify_once(context, kind, {event: member_ids - out_ids[event] for event in events})
+    await _notify_members_once(
+        context, kind, {event: member_ids - out_ids[event] for event in events}
+    )
 
 
 async def notify_spot_changes(
@@ -49,8 +53,8 @@ async def notify_spot_changes(
         current_ids = set(lineups[event.id].playing)
         promoted_ids[event] = current_ids - previous_ids
         demoted_ids[event] = previous_ids - current_ids
-    await _notify_once(context, NotificationKind.SPOT_GIVEN, promoted_ids)
-    await _notify_once(context, NotificationKind.SPOT_LOST, demoted_ids)
+    await _notify_members_once(context, NotificationKind.SPOT_GIVEN, promoted_ids)
+    await _notify_members_once(context, NotificationKind.SPOT_LOST, demoted_ids)
 
 
 async def _load_respondent_ids(
@@ -71,7 +75,7 @@ async def _load_respondent_ids(
     return {event: member_ids[event.id] for event in events}
 
 
-async def _notify_once(
+async def _notify_members_once(
     context: Context, kind: NotificationKind, member_ids_by_event: Mapping[Event, set[int]]
 ) -> None:
     notified_ids: set[int] = set()

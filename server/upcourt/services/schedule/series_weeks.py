@@ -79,7 +79,10 @@ async def cancel_surplus_weeks(
 
 
 async def update_weeks(context: Context, series: Series, events: Sequence[Event]) -> set[Event]:
-    """Apply the settings of `series` to its editable and restorable events. Return the changed."""
+    """Apply the settings of `series` to its editable and restorable events.
+
+    Return the events that changed.
+    """
     current_time = context.get_current_time()
     plans = {plan.week_number: plan for plan in plan_weeks(series)}
     rescheduled_events = []
@@ -139,7 +142,7 @@ def _reschedule_event(event: Event, plan: WeekPlan, current_time: datetime) -> N
 
 
 def _check_start_times_differ(rescheduled_events: Sequence[Event], events: Sequence[Event]) -> None:
-    """A rescheduled event must not land on one that the edit skipped."""
+    """A rescheduled event must not share its `starts_at` with one that the edit skipped."""
     for event, other in product(rescheduled_events, events):
         is_other_event = other is not event and other.state is not EventState.CANCELLED
         if is_other_event and other.starts_at == event.starts_at:

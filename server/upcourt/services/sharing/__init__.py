@@ -1,1 +1,1 @@
-"""What leaves the app: the public page of a series and the CSV exports."""
+"""The public page of a series and the CSV exports."""
