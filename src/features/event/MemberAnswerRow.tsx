@@ -8,7 +8,7 @@ import { useRsvp } from '@/hooks/useRsvp';
 import { cardPadding, createStyles, spacing } from '@/theme';
 import { OutboxStatus } from '@/widgets/OutboxStatus';
 
-import { describeAttendee, describePosition } from './attendeeText';
+import { describePosition } from './attendeeText';
 
 interface MemberAnswerRowProps {
   event: EventDetail;
@@ -23,10 +23,10 @@ export function MemberAnswerRow({
   onRequestRelease,
 }: MemberAnswerRowProps): ReactNode {
   const styles = useStyles();
-  const { id, displayName } = attendee;
+  const { id, displayName, isSub } = attendee;
   const isSelf = id === useGroup().myMemberId;
   const { rsvp, unsentItem, sendAnswer } = useRsvp(event, isSelf ? undefined : attendee);
-  const caption = [describePosition(rsvp), describeAttendee(attendee)].filter(Boolean).join(' · ');
+  const caption = describePosition(rsvp) ?? (isSub ? 'Sub' : null);
 
   function requestOut(): void {
     if (rsvp.courtNumber === null) sendAnswer('out');

@@ -10,7 +10,6 @@ export function describeAttendee({ isSub, isAnsweredByCaptain }: Attendee): stri
 
 export function describePosition(rsvp: RsvpStatus): string | null {
   if (rsvp.courtNumber !== null) return `Court ${rsvp.courtNumber}`;
-  if (rsvp.waitlistPosition !== null)
-    return `${formatOrdinal(rsvp.waitlistPosition)} on the waitlist`;
+  if (rsvp.waitlistPosition !== null) return `Waitlist · ${formatOrdinal(rsvp.waitlistPosition)}`;
   return rsvp.isStandby ? 'On standby' : null;
 }
