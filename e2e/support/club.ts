@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addDays, format } from 'date-fns';
 
+import { parseSets } from '../../dev/testing/builders/results';
 import type { ApiUser, TestServer } from './server';
 
 /** A new group with a captain and a venue, arranged through the API. */
@@ -64,15 +65,11 @@ export class Club {
   }
 
   submitResult({ id, sideA, sideB }, score = '6-3 6-4', submitter = this.captain) {
-    const sets = score.split(' ').map((games) => {
-      const [a, b] = games.split('-').map(Number);
-      return { a, b };
-    });
     return submitter.post('/results', {
       assignmentId: id,
       sideA,
       sideB,
-      sets,
+      sets: parseSets(score),
       clientId: randomUUID(),
     });
   }

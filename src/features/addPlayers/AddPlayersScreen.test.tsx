@@ -1,3 +1,4 @@
+import { pressText } from '@dev/testing/actions';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -18,10 +19,6 @@ function createServer() {
   return createServerWithGroup()
     .setReply(previewRoute, { items })
     .setReply(importRoute, { invitedCount: 1, guestCount: 1 });
-}
-
-async function pressText(text: string) {
-  await userEvent.press(await screen.findByText(text));
 }
 
 async function openPreview(server = createServer()) {

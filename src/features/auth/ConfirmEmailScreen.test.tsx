@@ -2,7 +2,7 @@ import { createAuthServer, fixedCode } from '@dev/testing/createAuthServer';
 import { renderApp } from '@dev/testing/renderApp';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
-async function pressButton(name) {
+async function pressEnabledButton(name) {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
@@ -11,7 +11,7 @@ async function submitSignUp(server = createAuthServer()) {
   await fireEvent.changeText(await screen.findByLabelText('Name'), 'Ben Carter');
   await fireEvent.changeText(screen.getByLabelText('Email'), 'ben@example.com');
   await fireEvent.changeText(screen.getByLabelText('Password'), 'battery staple');
-  await pressButton('Create account');
+  await pressEnabledButton('Create account');
   await screen.findByText('We sent a 6-digit code to ben@example.com.');
 }
 
@@ -28,7 +28,7 @@ test('opens Groups with Continue after the correct code', async () => {
   await submitSignUp();
   await userEvent.paste(screen.getByLabelText('Code'), fixedCode);
 
-  await pressButton('Continue');
+  await pressEnabledButton('Continue');
 
   expect(await screen.findByText('Let’s get you on court')).toBeOnTheScreen();
 });
@@ -37,7 +37,7 @@ test('restarts the countdown after resending the code', async () => {
   await submitSignUp();
   await act(() => jest.advanceTimersByTime(30_000));
 
-  await pressButton('Resend code');
+  await pressEnabledButton('Resend code');
 
   expect(await screen.findByText('Resend code in 30 s')).toBeOnTheScreen();
 });
@@ -48,17 +48,17 @@ test('shows why a resend was refused', async () => {
   );
   await act(() => jest.advanceTimersByTime(30_000));
 
-  await pressButton('Resend code');
+  await pressEnabledButton('Resend code');
 
   expect(await screen.findByText('Too many')).toBeOnTheScreen();
 });
 
 test('sends the code to a corrected address', async () => {
   await submitSignUp();
-  await pressButton('Wrong address? Change it');
+  await pressEnabledButton('Wrong address? Change it');
   await fireEvent.changeText(await screen.findByLabelText('Email'), 'benc@example.com');
 
-  await pressButton('Send code');
+  await pressEnabledButton('Send code');
 
   expect(await screen.findByText('We sent a 6-digit code to benc@example.com.')).toBeOnTheScreen();
 });
@@ -66,7 +66,7 @@ test('sends the code to a corrected address', async () => {
 test('signs out to Welcome', async () => {
   await submitSignUp();
 
-  await pressButton('Sign out');
+  await pressEnabledButton('Sign out');
 
   expect(await screen.findByText('Your league night, sorted.')).toBeOnTheScreen();
 });
@@ -74,9 +74,9 @@ test('signs out to Welcome', async () => {
 test('deletes the unconfirmed account', async () => {
   const server = createAuthServer().setReply('DELETE /me', null);
   await submitSignUp(server);
-  await pressButton('Delete account');
+  await pressEnabledButton('Delete account');
 
-  await pressButton('Delete for good');
+  await pressEnabledButton('Delete for good');
 
   expect(await screen.findByText('Your league night, sorted.')).toBeOnTheScreen();
   expect(server.listRequests('DELETE /me')).toHaveLength(1);

@@ -1,3 +1,4 @@
+import { pressButton, pressRadio } from '@dev/testing/actions';
 import { buildMessage } from '@dev/testing/builders/chat';
 import { createChatServer } from '@dev/testing/createChatServer';
 import { FakeSocketServer } from '@dev/testing/FakeSocketServer';
@@ -15,10 +16,6 @@ async function renderThread() {
   });
   await screen.findByText('Message 1');
   return { server, socketServer };
-}
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('sends 2,000 emoji over the socket', async () => {
@@ -79,7 +76,7 @@ test('reports a message with its reason', async () => {
   const { socketServer } = await renderThread();
   await userEvent.longPress(screen.getByText('Message 1'));
   await pressButton(/Report/);
-  await userEvent.press(await screen.findByRole('radio', { name: 'Spam' }));
+  await pressRadio('Spam');
   await userEvent.paste(screen.getByLabelText('Details (optional)'), 'Third advert');
 
   await pressButton('Send report');

@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/actions';
 import {
   buildCourtDraft,
   buildDraftCourt,
@@ -5,7 +6,7 @@ import {
 } from '@dev/testing/builders/courtDrafts';
 import { buildEventHeader } from '@dev/testing/builders/events';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { CourtDraft } from '@/api';
 
@@ -19,10 +20,6 @@ async function renderDraft(overrides: Partial<CourtDraft> = {}) {
   );
   const app = await renderApp(url, server);
   return { server, ...app };
-}
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function swapBenAndCleo() {

@@ -1,17 +1,14 @@
 import { FakeCalendar } from '@dev/services/FakeCalendar';
+import { pressButton } from '@dev/testing/actions';
 import { buildEventDetail } from '@dev/testing/builders/events';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 async function renderEvent(calendar = new FakeCalendar()) {
   const server = createServerWithGroup().setReply('GET /events/1', buildEventDetail());
   await renderApp('/groups/1/events/1', server, { services: { calendar } });
   return calendar;
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('adds the event with its times, venue and link', async () => {

@@ -1,6 +1,7 @@
+import { pressRadio, pressText } from '@dev/testing/actions';
 import { buildEventDetail, buildRsvp } from '@dev/testing/builders/events';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const answerRoute = 'PUT /events/1/rsvps/2';
 const mia = {
@@ -19,8 +20,8 @@ function createServer({ group, event, attendee } = {}) {
 
 async function pressAnswer(server, name) {
   await renderApp('/groups/1/events/1/players', server);
-  await userEvent.press(await screen.findByText('Answer for players'));
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await pressText('Answer for players');
+  await pressRadio(name);
 }
 
 test('sends a captain’s answer for a member', async () => {

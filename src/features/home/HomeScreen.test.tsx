@@ -1,3 +1,4 @@
+import { pressButton, pressRadio } from '@dev/testing/actions';
 import { buildEventHeader, buildRsvp } from '@dev/testing/builders/events';
 import { buildHome, buildHomeTasks, buildNextEvent } from '@dev/testing/builders/home';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
@@ -28,14 +29,10 @@ function createSlowServer() {
   return createServer().setHandler('PUT /events/1/rsvp', () => new Promise(() => undefined));
 }
 
-async function pressAnswer(name) {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 test('shows an answer at once, without a badge', async () => {
   await renderApp('/groups/1', createSlowServer());
 
-  await pressAnswer('In');
+  await pressRadio('In');
 
   expect(screen.getByRole('radio', { name: 'You’re in' })).toBeChecked();
   expect(screen.queryByText('Pending')).toBeNull();
@@ -43,7 +40,7 @@ test('shows an answer at once, without a badge', async () => {
 
 test('shows Pending once the server is slow to accept an answer', async () => {
   await renderApp('/groups/1', createSlowServer());
-  await pressAnswer('In');
+  await pressRadio('In');
 
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
@@ -54,7 +51,7 @@ test('reverts a refused answer and shows the reason', async () => {
   const message = 'This event was cancelled.';
   await renderApp('/groups/1', createServer().setError('PUT /events/1/rsvp', 409, { message }));
 
-  await pressAnswer('In');
+  await pressRadio('In');
 
   expect(await screen.findByText('Not sent')).toBeOnTheScreen();
   expect(screen.getByText(message)).toBeOnTheScreen();
@@ -69,9 +66,9 @@ test('names the partner and the opponents on a published court', async () => {
 
 test('queues no answer when the user decides to keep a published spot', async () => {
   const { store } = await renderApp('/groups/1', createServer({ nextEvent: eventWithCourt }));
-  await pressAnswer('Out');
+  await pressRadio('Out');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Keep my spot' }));
+  await pressButton('Keep my spot');
 
   expect(selectOutboxItems(store.getState())).toEqual([]);
 });

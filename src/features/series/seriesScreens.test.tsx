@@ -11,7 +11,7 @@ function createServer(series: Partial<SeriesDetail> = {}) {
     .setReply('GET /series/1', { ...buildSeries(), hasPublishedCourts: false, ...series });
 }
 
-async function pressButton(name: string) {
+async function pressByLabel(name: string) {
   await userEvent.press(await screen.findByLabelText(name));
 }
 
@@ -20,7 +20,7 @@ test('creates a series from a name alone, in the time zone of the device', async
   await renderApp('/groups/1/series/new', server);
 
   await userEvent.paste(await screen.findByLabelText('Series name'), 'Spring');
-  await pressButton('Create series');
+  await pressByLabel('Create series');
 
   expect(server.listRequests('POST /groups/1/series')[0]?.body).toMatchObject({
     name: 'Spring',
@@ -34,8 +34,8 @@ test('moves the first date with the weekday', async () => {
   const server = createServer({ firstDate: '2027-01-12' });
   await renderApp('/groups/1/series/1', server);
 
-  await pressButton('Thursday');
-  await pressButton('Save changes');
+  await pressByLabel('Thursday');
+  await pressByLabel('Save changes');
 
   expect(server.listRequests('PUT /series/1')[0]?.body).toMatchObject({
     firstDate: '2027-01-14',
@@ -61,7 +61,7 @@ test('merges newer server values into the fields that were not edited', async ()
     store.dispatch(api.endpoints.getSeries.initiate({ seriesId: 1 }, { forceRefetch: true })),
   );
   await screen.findByDisplayValue('12');
-  await pressButton('Save changes');
+  await pressByLabel('Save changes');
 
   expect(server.listRequests('PUT /series/1')[0]?.body).toMatchObject({
     name: 'Spring',
@@ -78,15 +78,15 @@ test('lists a series as finished after the confirmation', async () => {
   });
   await renderApp('/groups/1/series', server);
 
-  await pressButton('Finish Winter Ladder');
-  await pressButton('Finish series');
+  await pressByLabel('Finish Winter Ladder');
+  await pressByLabel('Finish series');
 
   expect(await screen.findByText('Finished')).toBeOnTheScreen();
 });
 
 describe('next season', () => {
   async function submitNextSeason(server) {
-    await pressButton('Create series');
+    await pressByLabel('Create series');
     return server.listRequests('POST /groups/1/series')[0]?.body;
   }
 

@@ -1,14 +1,11 @@
+import { pressButton } from '@dev/testing/actions';
 import { buildStanding, buildStandingsSeries } from '@dev/testing/builders/standings';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 const file = { fileName: 'Winter.csv', content: '"Rank"' };
 const disabledLink = { seriesName: 'Winter Ladder', url: null };
 const enabledLink = { ...disabledLink, url: 'https://upcourt.test/league/abc' };
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openShareSheet({ myRole = 'captain', latestWeekNumber = 4 } = {}) {
   const runnerUp = { memberId: 2, displayName: 'Mei Lin', rank: 2, points: 1, won: 0, lost: 1 };

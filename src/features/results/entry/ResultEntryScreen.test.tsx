@@ -1,7 +1,8 @@
+import { pressButton } from '@dev/testing/actions';
 import { buildEventDetail } from '@dev/testing/builders/events';
 import { buildFullCourt, buildResult, parseSets } from '@dev/testing/builders/results';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const entryUrl = '/groups/1/events/1/score/1';
 
@@ -11,7 +12,7 @@ function createServer({ myRole = 'player', result = null } = {}) {
 }
 
 async function pressButtons(names: string[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole('button', { name }));
+  for (const name of names) await pressButton(name);
 }
 
 test('submits the score with both sides of the court', async () => {
