@@ -1,6 +1,6 @@
-import { getErrorMessage, useOpenDirectThreadMutation } from '@/api';
-import { useToast } from '@/components';
+import { useOpenDirectThreadMutation } from '@/api';
 
+import { useErrorToast } from './useErrorToast';
 import { useGroup } from './useGroup';
 
 interface DirectThreadOpener {
@@ -12,14 +12,14 @@ interface DirectThreadOpener {
 /** Passes the path of the direct thread with a member to `navigate`, or shows why there is none. */
 export function useDirectThread(navigate: (path: string) => void): DirectThreadOpener {
   const group = useGroup();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [openDirectThread, { isLoading, originalArgs }] = useOpenDirectThreadMutation();
 
   async function openThread(memberId: number): Promise<void> {
     if (isLoading) return;
     const { data, error } = await openDirectThread({ memberId });
     if (data) navigate(`/groups/${group.id}/threads/${data.id}`);
-    else showToast(getErrorMessage(error), { tone: 'error' });
+    else showError(error);
   }
 
   return { openThread, pendingMemberId: isLoading ? originalArgs?.memberId : undefined };

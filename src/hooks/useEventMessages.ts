@@ -1,11 +1,8 @@
-import {
-  type EventMessageResponse,
-  getErrorMessage,
-  useCallSubsMutation,
-  useRemindMembersMutation,
-} from '@/api';
+import { type EventMessageResponse, useCallSubsMutation, useRemindMembersMutation } from '@/api';
 import { useToast } from '@/components';
 import { formatCount } from '@/utils/numbers';
+
+import { useErrorToast } from './useErrorToast';
 
 interface EventMessages {
   callSubs: () => void;
@@ -17,6 +14,7 @@ interface EventMessages {
 /** A captain's "Call subs" and "Remind now". Each reports its outcome in a toast. */
 export function useEventMessages(eventId: number): EventMessages {
   const showToast = useToast();
+  const showError = useErrorToast();
   const [requestSubs, { isLoading: isCallingSubs }] = useCallSubsMutation();
   const [requestReminder, { isLoading: isReminding }] = useRemindMembersMutation();
 
@@ -28,10 +26,6 @@ export function useEventMessages(eventId: number): EventMessages {
   function showReminderOutcome({ recipientCount }: EventMessageResponse): void {
     if (recipientCount > 0) showToast(`Reminded ${formatCount(recipientCount, 'player')}`);
     else showToast('There’s nobody left to remind.', { tone: 'info' });
-  }
-
-  function showError(error: unknown): void {
-    showToast(getErrorMessage(error), { tone: 'error' });
   }
 
   return {

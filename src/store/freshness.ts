@@ -52,7 +52,8 @@ export const freshnessSlice = createSlice({
       .addMatcher(isNetworkRestored, () => initialState);
   },
   selectors: {
-    selectIsRequestFresh: (state, requestId: string) => state.requestIds.includes(requestId),
+    selectIsRequestFresh: (state, requestId: string | undefined) =>
+      requestId !== undefined && state.requestIds.includes(requestId),
   },
 });
 

@@ -22,7 +22,7 @@ const offlineEndpointNames = [
   'listGroups',
 ];
 
-/** Each part of the state has its own storage `key`, so that an unreadable part costs no other. */
+/** Each part of the state has its own storage `key`, so that a corrupt entry affects no other. */
 export function createPersistedReducer<State>(
   key: string,
   reducer: Reducer<State>,

@@ -9,7 +9,7 @@ import { groupOpened, selectLastGroupId } from './session';
 import type { AppDispatch, AppThunk, SagaDependencies } from './types';
 
 const prefetchedEventCount = 3;
-/** Leaves the connection to the visible screen first. */
+/** Lets the requests of the visible screen finish first. */
 const startDelayMs = 2_000;
 const minIntervalMs = 30_000;
 
@@ -22,7 +22,7 @@ function prefetchGroup(groupId: number): AppThunk<Promise<void>> {
     const state = getState();
     if (selectLastGroupId(state) !== groupId) return;
 
-    function buildOptions({ requestId = '' }: { requestId?: string }): {
+    function buildOptions({ requestId }: { requestId?: string }): {
       subscribe: false;
       forceRefetch: boolean;
     } {

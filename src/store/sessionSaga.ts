@@ -30,7 +30,7 @@ function* revokeTokenWithRetries(httpClient: AxiosInstance, token: string): Saga
   yield put(tokenRevoked(token));
 }
 
-/** Keeps the cache, the crash reporter and the server in step with who is signed in. */
+/** Applies each change of session to the cache, the crash reporter and the server. */
 export function* watchSession({ services }: SagaDependencies): SagaIterator {
   yield put(confirmationApplied());
   const storedTokens: string[] = yield select(selectTokensToRevoke);

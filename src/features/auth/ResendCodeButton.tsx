@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
-import { getErrorMessage } from '@/api';
 import { Button, Text, useToast } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import { useCountdown } from './useCountdown';
 
@@ -14,6 +14,7 @@ interface ResendCodeButtonProps {
 
 export function ResendCodeButton({ onResend }: ResendCodeButtonProps): ReactNode {
   const showToast = useToast();
+  const showError = useErrorToast();
   const { remainingSeconds, restartCountdown } = useCountdown(resendDelaySeconds);
   const [isSending, setIsSending] = useState(false);
 
@@ -24,7 +25,7 @@ export function ResendCodeButton({ onResend }: ResendCodeButtonProps): ReactNode
       restartCountdown();
       showToast('A new code is on its way');
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
     }
     setIsSending(false);
   }

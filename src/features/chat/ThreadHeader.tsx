@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { getErrorMessage, type ThreadResponse, useSetThreadMutedMutation } from '@/api';
+import { type ThreadResponse, useSetThreadMutedMutation } from '@/api';
 import { BottomSheet, IconButton, ListCard, ListRow, Spinner, useToast } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useGroup } from '@/hooks/useGroup';
 import { AppHeader } from '@/widgets/AppHeader';
 import { BlockSheet } from '@/widgets/BlockSheet';
@@ -10,6 +11,7 @@ import { BlockSheet } from '@/widgets/BlockSheet';
 export function ThreadHeader({ thread }: { thread: ThreadResponse }): ReactNode {
   const group = useGroup();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [openSheet, setOpenSheet] = useState<'options' | 'block' | null>(null);
   const [setThreadMuted, { isLoading }] = useSetThreadMutedMutation();
   const { id: threadId, otherMember, isMuted } = thread;
@@ -19,7 +21,7 @@ export function ThreadHeader({ thread }: { thread: ThreadResponse }): ReactNode 
   async function toggleMute(): Promise<void> {
     const { error } = await setThreadMuted({ threadId, muteRequest: { isMuted: !isMuted } });
     closeSheet();
-    if (error) showToast(getErrorMessage(error), { tone: 'error' });
+    if (error) showError(error);
     else showToast(isMuted ? 'Conversation unmuted' : 'Conversation muted');
   }
 

@@ -6,8 +6,8 @@ import { useListThreadsQuery } from '@/api';
 import { EmptyState } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
+import { useIsQueryCurrent } from '@/hooks/useIsQueryCurrent';
 import { selectThreads } from '@/store/chat/selectors';
-import { selectIsRequestFresh } from '@/store/freshness';
 import { useAppSelector } from '@/store/hooks';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
@@ -37,8 +37,7 @@ export function ThreadScreen(): ReactNode {
     shallowEqual,
   );
   // A stale list also lacks a thread that has just been created.
-  const isFresh = useAppSelector((state) => selectIsRequestFresh(state, query.requestId ?? ''));
-  const isListCurrent = isFresh && query.isSuccess && !query.isFetching;
+  const isListCurrent = useIsQueryCurrent(query);
 
   return (
     <QueryScreen

@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import {
   type CourtDraft,
-  getErrorMessage,
   isRefusal,
   useProposeCourtsMutation,
   usePublishCourtsMutation,
   useSaveCourtsMutation,
 } from '@/api';
 import { useToast } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 
 import { convertToCourtRequest } from './board';
 import type { Editor } from './EditorContext';
@@ -26,6 +26,7 @@ export function useDraftRequests(
   refetchDraft: () => unknown,
 ): DraftRequests {
   const showToast = useToast();
+  const showError = useErrorToast();
   const [isBusy, setIsBusy] = useState(false);
   const [saveCourts] = useSaveCourtsMutation();
   const [proposeCourts] = useProposeCourtsMutation();
@@ -45,7 +46,7 @@ export function useDraftRequests(
     } catch (error) {
       // A refusal means that the courts or the answers changed, and the board must show how.
       if (isRefusal(error)) await refetchDraft();
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
       return false;
     } finally {
       setIsBusy(false);

@@ -2,24 +2,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import type { HomeTasks, ScoreTask } from '@/api';
+import type { HomeTasks } from '@/api';
 import { ListCard, ListRow, SectionHeader } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useAppSelector } from '@/store/hooks';
-import { selectResultItem } from '@/store/outbox/results';
-import type { RootState } from '@/store/types';
+import { selectHasQueuedResult } from '@/store/outbox/results';
 
 import { buildTaskRows } from './taskRows';
-
-function selectHasQueuedScore(state: RootState, { assignmentId }: ScoreTask): boolean {
-  const item = selectResultItem(state, assignmentId);
-  return item !== undefined && item.status !== 'refused';
-}
 
 export function TaskSection({ tasks }: { tasks: HomeTasks }): ReactNode {
   const group = useGroup();
   const scoresToEnter = useAppSelector(
-    (state) => tasks.scoresToEnter.filter((task) => !selectHasQueuedScore(state, task)),
+    (state) =>
+      tasks.scoresToEnter.filter((task) => !selectHasQueuedResult(state, task.assignmentId)),
     shallowEqual,
   );
   const rows = buildTaskRows({ ...tasks, scoresToEnter });

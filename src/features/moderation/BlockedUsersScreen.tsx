@@ -1,11 +1,6 @@
 import type { ReactNode } from 'react';
 
-import {
-  type BlockedUser,
-  getErrorMessage,
-  useListBlockedUsersQuery,
-  useUnblockUserMutation,
-} from '@/api';
+import { type BlockedUser, useListBlockedUsersQuery, useUnblockUserMutation } from '@/api';
 import {
   Button,
   EmptyState,
@@ -16,16 +11,18 @@ import {
   Text,
   useToast,
 } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryContent } from '@/widgets/QueryContent';
 
 function BlockedUserRow({ user: { id, displayName } }: { user: BlockedUser }): ReactNode {
   const showToast = useToast();
+  const showError = useErrorToast();
   const [unblockUser, { isLoading }] = useUnblockUserMutation();
 
   async function requestUnblock(): Promise<void> {
     const { error } = await unblockUser({ userId: id });
-    if (error) showToast(getErrorMessage(error), { tone: 'error' });
+    if (error) showError(error);
     else showToast(`${displayName} is unblocked`);
   }
 

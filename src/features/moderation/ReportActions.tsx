@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import {
-  getErrorMessage,
   type ReportResponse,
   useDismissReportMutation,
   useRemoveReportedMessageMutation,
 } from '@/api';
 import { Banner, Button, Row, useToast } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useGroup } from '@/hooks/useGroup';
 import { ConfirmRequestSheet } from '@/widgets/ConfirmRequestSheet';
 
@@ -16,13 +16,14 @@ const buttonStyle = { flexGrow: 1 };
 export function ReportActions({ report }: { report: ReportResponse }): ReactNode {
   const group = useGroup();
   const showToast = useToast();
+  const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const [dismissReport, dismissal] = useDismissReportMutation();
   const [removeMessage] = useRemoveReportedMessageMutation();
 
   async function requestDismissal(): Promise<void> {
     const { error } = await dismissReport({ reportId: report.id });
-    if (error) showToast(getErrorMessage(error), { tone: 'error' });
+    if (error) showError(error);
     else showToast('Report dismissed');
   }
 

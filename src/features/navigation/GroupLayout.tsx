@@ -5,8 +5,8 @@ import { type GroupListItem, useListGroupsQuery } from '@/api';
 import { EmptyState, ListSkeleton, ScrollScreen, SheetHost } from '@/components';
 import { GroupContext } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
-import { selectIsRequestFresh } from '@/store/freshness';
-import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { useIsQueryCurrent } from '@/hooks/useIsQueryCurrent';
+import { useAppDispatch } from '@/store/hooks';
 import { groupOpened } from '@/store/session';
 import { resetHistory } from '@/utils/navigation';
 import { AppHeader } from '@/widgets/AppHeader';
@@ -51,9 +51,9 @@ export function GroupLayout(): ReactNode {
   const groupId = useIdParam('groupId');
   const query = useListGroupsQuery();
   const group = query.currentData?.items.find(({ id }) => id === groupId);
-  const isFresh = useAppSelector((state) => selectIsRequestFresh(state, query.requestId ?? ''));
+  const isListCurrent = useIsQueryCurrent(query);
   // A stale list also lacks a group that the user has just joined.
-  const hasMembershipEnded = !group && isFresh && query.isSuccess && !query.isFetching;
+  const hasMembershipEnded = !group && isListCurrent;
   const hasRemovalNotice = query.currentData?.removalNotices.some(
     (notice) => notice.groupId === groupId,
   );

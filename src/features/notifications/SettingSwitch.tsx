@@ -1,42 +1,33 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import { api, getErrorMessage, useUpdateNotificationSettingMutation } from '@/api';
-import { SwitchRow, useToast } from '@/components';
+import { api, useUpdateNotificationSettingMutation } from '@/api';
+import { SwitchRow } from '@/components';
+import { useOptimisticSwitch } from '@/hooks/useOptimisticSwitch';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
 import type { Setting } from './settingSections';
 
 const selectSettings = api.endpoints.getNotificationSettings.select();
 
-/** Moves at once, and moves back if the change cannot be saved. */
 export function SettingSwitch({ setting }: { setting: Setting }): ReactNode {
   const { name, ...rowProps } = setting;
   const dispatch = useAppDispatch();
-  const showToast = useToast();
   const [updateSetting] = useUpdateNotificationSettingMutation();
-  // As a prop, the saved value would arrive one frame after `pendingValue` is cleared.
+  // As a prop, the saved value would arrive one frame after the optimistic value is cleared.
   const savedValue = useAppSelector(
     (state) => !selectSettings(state).data?.disabledNames.includes(name),
   );
-  const [pendingValue, setPendingValue] = useState<boolean | null>(null);
+  const switchProps = useOptimisticSwitch(savedValue, saveValue);
 
   async function saveValue(isEnabled: boolean): Promise<void> {
-    // Two requests in flight could reach the server in either order.
-    if (pendingValue !== null) return;
-    setPendingValue(isEnabled);
-    const { error } = await updateSetting({ name, notificationSettingRequest: { isEnabled } });
-    if (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
-    } else {
-      dispatch(
-        api.util.updateQueryData('getNotificationSettings', undefined, (settings) => {
-          const otherNames = settings.disabledNames.filter((otherName) => otherName !== name);
-          settings.disabledNames = isEnabled ? otherNames : [...otherNames, name];
-        }),
-      );
-    }
-    setPendingValue(null);
+    await updateSetting({ name, notificationSettingRequest: { isEnabled } }).unwrap();
+    dispatch(
+      api.util.updateQueryData('getNotificationSettings', undefined, (settings) => {
+        const otherNames = settings.disabledNames.filter((otherName) => otherName !== name);
+        settings.disabledNames = isEnabled ? otherNames : [...otherNames, name];
+      }),
+    );
   }
 
-  return <SwitchRow {...rowProps} value={pendingValue ?? savedValue} onChange={saveValue} />;
+  return <SwitchRow {...rowProps} {...switchProps} />;
 }

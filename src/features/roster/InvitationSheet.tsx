@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
 import {
-  getErrorMessage,
   type SentInvitation,
   useResendInvitationMutation,
   useRevokeInvitationMutation,
 } from '@/api';
 import { BottomSheet, Button, Text, useToast } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { formatDate } from '@/utils/dates';
 
 interface InvitationActionsProps {
@@ -16,13 +16,14 @@ interface InvitationActionsProps {
 
 function InvitationActions({ invitation, onDone }: InvitationActionsProps): ReactNode {
   const showToast = useToast();
+  const showError = useErrorToast();
   const [resendInvitation, resendRequest] = useResendInvitationMutation();
   const [revokeInvitation, revokeRequest] = useRevokeInvitationMutation();
   const args = { invitationId: invitation.id };
 
   function reportOutcome({ error }: { error?: unknown }, successMessage: string): void {
     if (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
       return;
     }
     showToast(successMessage);

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { api, getErrorMessage } from '@/api';
-import { ListRow, type ListRowProps, Spinner, useToast } from '@/components';
+import { api } from '@/api';
+import { ListRow, type ListRowProps, Spinner } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useServices } from '@/services';
 import { useAppDispatch } from '@/store/hooks';
 import { getDecimalSeparator } from '@/utils/deviceLocale';
@@ -19,7 +20,7 @@ export function ExportRow({
 }: ExportRowProps): ReactNode {
   const dispatch = useAppDispatch();
   const { shareCsvFile } = useServices();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [isExporting, setIsExporting] = useState(false);
 
   async function exportFile(): Promise<void> {
@@ -32,7 +33,7 @@ export function ExportRow({
       const { fileName, content } = await dispatch(request).unwrap();
       await shareCsvFile(fileName, content);
     } catch (error) {
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
     }
     setIsExporting(false);
   }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { api, getErrorMessage, type PublicLinkResponse, useEnablePublicLinkMutation } from '@/api';
-import { Button, ButtonRow, HeroCard, Text, useToast } from '@/components';
+import { api, type PublicLinkResponse, useEnablePublicLinkMutation } from '@/api';
+import { Button, ButtonRow, HeroCard, Text } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useOpenLink } from '@/hooks/useOpenLink';
 import { useShareText } from '@/hooks/useShareText';
 import { useAppDispatch } from '@/store/hooks';
@@ -18,13 +19,13 @@ export function PublicLinkCard({ seriesId, link }: PublicLinkCardProps): ReactNo
   const dispatch = useAppDispatch();
   const shareText = useShareText();
   const openLink = useOpenLink();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const [enablePublicLink, { isLoading }] = useEnablePublicLinkMutation();
 
   async function enableLink(): Promise<void> {
     const { data, error } = await enablePublicLink({ seriesId });
     if (data) dispatch(api.util.updateQueryData('getPublicLink', { seriesId }, () => data));
-    else showToast(getErrorMessage(error), { tone: 'error' });
+    else showError(error);
   }
 
   return (

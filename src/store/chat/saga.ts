@@ -38,7 +38,7 @@ function handleNewMessage(groupId: number, threadId: number): AppThunk<Promise<v
   };
 }
 
-/** Keeps thread lists, histories and read markers in step with the server, on any screen. */
+/** Synchronizes thread lists, histories and read markers with the server, on any screen. */
 export function* watchChat({ dispatch }: SagaDependencies): SagaIterator {
   yield takeEvery(mayChangeThreadList, () => dispatch(refetchStaleThreadList()));
   yield takeEvery(messagesRemoved, ({ payload }) => dispatch(refetchThreadList(payload.groupId)));

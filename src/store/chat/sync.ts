@@ -28,7 +28,7 @@ export function refetchStaleThreadList(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const groupId = selectLastGroupId(getState());
     if (!groupId) return;
-    const { requestId = '' } = api.endpoints.listThreads.select({ groupId })(getState());
+    const { requestId } = api.endpoints.listThreads.select({ groupId })(getState());
     if (!selectIsRequestFresh(getState(), requestId)) await dispatch(refetchThreadList(groupId));
   };
 }

@@ -15,13 +15,18 @@ export function selectResultItem(
   );
 }
 
+/** Whether a score for the court `assignmentId` is queued or in flight. */
+export function selectHasQueuedResult(state: RootState, assignmentId: number): boolean {
+  const item = selectResultItem(state, assignmentId);
+  return item !== undefined && item.status !== 'refused';
+}
+
 /** Returns the stored result of `court`, unless a score that is waiting to be sent supersedes it. */
 export function selectVisibleResult(
   state: RootState,
   court: PublishedCourt,
 ): ResultResponse | null {
-  const item = selectResultItem(state, court.id);
-  return item && item.status !== 'refused' ? null : court.result;
+  return selectHasQueuedResult(state, court.id) ? null : court.result;
 }
 
 export function sendResult(

@@ -25,7 +25,7 @@ import {
 } from './slice';
 import type { OutboxItem } from './types';
 
-/** The actions after which an attempt is worth making at once. */
+/** The actions that start an attempt at once, also during a backoff delay. */
 const sendTriggers = [
   commandQueued,
   itemRetried,

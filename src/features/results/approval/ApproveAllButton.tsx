@@ -5,12 +5,12 @@ import { Button, useToast } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { formatCount } from '@/utils/numbers';
 
-import { useFailureToast } from './useFailureToast';
+import { useResultErrorHandler } from './useResultErrorHandler';
 
 export function ApproveAllButton({ resultIds }: { resultIds: number[] }): ReactNode {
   const group = useGroup();
   const showToast = useToast();
-  const showFailure = useFailureToast();
+  const handleError = useResultErrorHandler();
   const [approveResults, { isLoading }] = useApproveResultsMutation();
 
   function showOutcome({ approvedCount, skippedCount }: ApproveResultsResponse): void {
@@ -22,7 +22,7 @@ export function ApproveAllButton({ resultIds }: { resultIds: number[] }): ReactN
   function handlePress(): void {
     approveResults({ groupId: group.id, approveResultsRequest: { resultIds } })
       .unwrap()
-      .then(showOutcome, showFailure);
+      .then(showOutcome, handleError);
   }
 
   return (

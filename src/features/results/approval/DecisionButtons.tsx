@@ -5,13 +5,13 @@ import { Avatar, BottomSheet, Button, ButtonRow, Row, Text, useToast } from '@/c
 import { useGroup } from '@/hooks/useGroup';
 
 import { RejectForm } from './RejectForm';
-import { useFailureToast } from './useFailureToast';
+import { useResultErrorHandler } from './useResultErrorHandler';
 
 /** The submitter of the pending `result`, with Reject and Approve. */
 export function DecisionButtons({ result }: { result: ResultResponse }): ReactNode {
   const { myMemberId } = useGroup();
   const showToast = useToast();
-  const showFailure = useFailureToast();
+  const handleError = useResultErrorHandler();
   const [approveResult, { isLoading }] = useApproveResultMutation();
   // Fixed when the sheet opens, so that the reason never applies to a replacement of that result.
   const [resultIdToReject, setResultIdToReject] = useState<number | null>(null);
@@ -20,7 +20,7 @@ export function DecisionButtons({ result }: { result: ResultResponse }): ReactNo
   function handleApprove(): void {
     approveResult({ resultId })
       .unwrap()
-      .then(() => showToast('Score approved'), showFailure);
+      .then(() => showToast('Score approved'), handleError);
   }
 
   function closeSheet(): void {

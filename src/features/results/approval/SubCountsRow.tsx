@@ -4,7 +4,7 @@ import { api, type CourtPlayer, useUpdateSubSlotMutation } from '@/api';
 import { CheckboxRow } from '@/components';
 import { useAppDispatch } from '@/store/hooks';
 
-import { useFailureToast } from './useFailureToast';
+import { useResultErrorHandler } from './useResultErrorHandler';
 
 interface SubCountsRowProps {
   eventId: number;
@@ -14,7 +14,7 @@ interface SubCountsRowProps {
 
 export function SubCountsRow({ eventId, assignmentId, sub }: SubCountsRowProps): ReactNode {
   const dispatch = useAppDispatch();
-  const showFailure = useFailureToast();
+  const handleError = useResultErrorHandler();
   const [updateSubSlot, { isLoading }] = useUpdateSubSlotMutation();
 
   function updateCachedSlot(countsInStandings: boolean): void {
@@ -29,7 +29,7 @@ export function SubCountsRow({ eventId, assignmentId, sub }: SubCountsRowProps):
   function handleChange(countsInStandings: boolean): void {
     updateSubSlot({ assignmentId, memberId: sub.id, updateSlotRequest: { countsInStandings } })
       .unwrap()
-      .then(() => updateCachedSlot(countsInStandings), showFailure);
+      .then(() => updateCachedSlot(countsInStandings), handleError);
   }
 
   return (

@@ -2,8 +2,9 @@ import { nanoid, type Store } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { getErrorMessage, type PublishedCourt, useCorrectResultMutation } from '@/api';
+import { type PublishedCourt, useCorrectResultMutation } from '@/api';
 import { useToast } from '@/components';
+import { useErrorToast } from '@/hooks/useErrorToast';
 import { useGroup } from '@/hooks/useGroup';
 import { serverDataChanged } from '@/store/freshness';
 import { selectResultItem } from '@/store/outbox/results';
@@ -45,6 +46,7 @@ export function useScoreSubmission(eventId: number, court: PublishedCourt): Scor
   const store = useStore<RootState>();
   const groupId = useGroup().id;
   const showToast = useToast();
+  const showError = useErrorToast();
   const [correctResult] = useCorrectResultMutation();
   const [status, setStatus] = useState<ScoreSubmission['status']>('editing');
 
@@ -74,7 +76,7 @@ export function useScoreSubmission(eventId: number, court: PublishedCourt): Scor
     if (error) {
       // The next attempt must name the current result, which may be the outcome of this one.
       store.dispatch(serverDataChanged());
-      showToast(getErrorMessage(error), { tone: 'error' });
+      showError(error);
       setStatus('editing');
       return;
     }
