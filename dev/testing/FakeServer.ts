@@ -5,7 +5,7 @@ import type { ErrorResponse } from '@/api';
 /** A method and a path, such as `GET /groups`. */
 type Route = `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
 
-export interface FakeRequest {
+interface FakeRequest {
   route: string;
   body: Record<string, unknown>;
   params: Record<string, unknown>;

@@ -2,17 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createStyles, radii, spacing } from '@/theme';
+import { sideSizes } from '@/utils/matchSides';
+import type { CourtSide } from '@/utils/scores';
 
 import { CourtMarkings, type CourtSport } from './CourtMarkings';
 
-export type CourtSide = 'a' | 'b';
-
 const sides: CourtSide[] = ['a', 'b'];
-const positionsByPlayType = { singles: [0], doubles: [0, 1] };
 
 interface CourtDiagramProps {
   sport: CourtSport;
-  playType: keyof typeof positionsByPlayType;
+  playType: keyof typeof sideSizes;
   /** `position` is the player's zero-based index within `side`. */
   renderSlot: (side: CourtSide, position: number) => ReactNode;
 }
@@ -24,7 +23,7 @@ export function CourtDiagram({ sport, playType, renderSlot }: CourtDiagramProps)
       <CourtMarkings sport={sport} inset={spacing.sm} />
       {sides.map((side) => (
         <View key={side} role="group" aria-label={`Side ${side.toUpperCase()}`} style={styles.side}>
-          {positionsByPlayType[playType].map((position) => (
+          {Array.from({ length: sideSizes[playType] }, (_, position) => (
             <View key={position} style={styles.slot}>
               {renderSlot(side, position)}
             </View>

@@ -2,16 +2,13 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { createStyles, maxFontScale, spacing } from '@/theme';
-import { getOpposingSide } from '@/utils/scores';
+import { type CourtSide, getOpposingSide, type SetScore } from '@/utils/scores';
 
-import type { CourtSide } from './CourtDiagram';
 import { Row } from './Row';
 import { Text, type TextProps } from './Text';
 
 const setColumnWidth = 22;
 const tiebreakColumnWidth = 36;
-
-type SetScore = Record<CourtSide, number>;
 
 interface ScoreLinesProps {
   sideAName: string;

@@ -16,3 +16,7 @@ export function usesMonthFirstDates(): boolean {
 export function getDecimalSeparator(): '.' | ',' {
   return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
 }
+
+export function getDeviceTimeZone(): string {
+  return getCalendars()[0].timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

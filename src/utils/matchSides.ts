@@ -1,6 +1,7 @@
 import { getShortName } from './names';
+import type { CourtSide } from './scores';
 
-export const courtSizes = { singles: 2, doubles: 4 } as const;
+export const sideSizes = { singles: 1, doubles: 2 } as const;
 
 interface Player {
   id: number;
@@ -10,6 +11,10 @@ interface Player {
 export interface MatchSides {
   sideA: Player[];
   sideB: Player[];
+}
+
+export function countSpots(courtCount: number, playType: keyof typeof sideSizes): number {
+  return courtCount * 2 * sideSizes[playType];
 }
 
 export function getCourtSides(court: {
@@ -23,12 +28,12 @@ export function getCourtSides(court: {
   };
 }
 
-export function getSidePlayers(sides: MatchSides, side: 'a' | 'b'): Player[] {
+export function getSidePlayers(sides: MatchSides, side: CourtSide): Player[] {
   return side === 'a' ? sides.sideA : sides.sideB;
 }
 
 /** Returns the side of `memberId`, or side A for a member who is not on the court. */
-export function getMemberSide({ sideB }: MatchSides, memberId: number): 'a' | 'b' {
+export function getMemberSide({ sideB }: MatchSides, memberId: number): CourtSide {
   return sideB.some(({ id }) => id === memberId) ? 'b' : 'a';
 }
 

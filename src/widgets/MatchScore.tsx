@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
 import type { ScoreRequest } from '@/api';
-import { type CourtSide, ScoreLines } from '@/components';
+import { ScoreLines } from '@/components';
 import {
   getMemberSide,
   getSidePlayers,
   listPlayerNames,
   type MatchSides,
 } from '@/utils/matchSides';
-import { getWinningSide } from '@/utils/scores';
+import { type CourtSide, getWinningSide } from '@/utils/scores';
 
 const winnerSuffixes = { completed: '', retired: '', walkover: ' (walkover)' };
 const loserSuffixes = { completed: '', retired: ' (retired)', walkover: '' };

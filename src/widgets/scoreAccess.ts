@@ -1,11 +1,11 @@
 import type { EventHeader, GroupListItem, PublishedCourt } from '@/api';
-import { courtSizes } from '@/utils/matchSides';
+import { countSpots } from '@/utils/matchSides';
 
 /** `enter` and `replace` submit a score for approval. `correct` approves it at once. */
 export type ScoreAction = 'enter' | 'replace' | 'correct';
 
 export function isCourtFull(event: EventHeader, court: PublishedCourt): boolean {
-  return court.players.length === courtSizes[event.playType];
+  return court.players.length === countSpots(1, event.playType);
 }
 
 /** Returns what the user may do with the score of `court`, or null if they can only read it. */

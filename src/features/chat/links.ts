@@ -1,4 +1,4 @@
-export interface TextSegment {
+interface TextSegment {
   text: string;
   /** Set if `text` is a web address. */
   url?: string;

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Card, CourtDiagram, type CourtSide, Pill, Row, Text } from '@/components';
+import { Card, CourtDiagram, Pill, Row, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
+import { sideSizes } from '@/utils/matchSides';
+import type { CourtSide } from '@/utils/scores';
+import { MemberChip } from '@/widgets/MemberChip';
 
-import { type BoardCourt, type BoardLocation, sideSizes } from './board';
+import type { BoardCourt, BoardLocation } from './board';
 import { describeMovement, describeWithdrawals, listEarnedCourtHints } from './boardLabels';
-import { DraftPlayerChip } from './DraftPlayerChip';
 import { useEditor } from './EditorContext';
 import {
   getPlayerAt,
@@ -50,7 +52,7 @@ export function CourtCard({ court }: CourtCardProps): ReactNode {
   function renderSlot(side: CourtSide, position: number): ReactNode {
     const slotIndex = position + (side === 'a' ? 0 : sideSizes[playType]);
     const location: BoardLocation = { type: 'slot', courtNumber, slotIndex };
-    if (court.isLocked) return <DraftPlayerChip player={getPlayerAt(state, location)} />;
+    if (court.isLocked) return <MemberChip player={getPlayerAt(state, location)} />;
     return <SwappableChip location={location} />;
   }
 

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import { Icon } from '@/components';
 import { createStyles, radii } from '@/theme';
 import { playSelectionHaptic } from '@/utils/haptics';
+import { MemberChip } from '@/widgets/MemberChip';
 
 import { type BoardLocation, isSameLocation } from './board';
 import { describeLocation } from './boardLabels';
-import { DraftPlayerChip } from './DraftPlayerChip';
 import { useDragState } from './drag/DragContext';
 import { DropZone } from './drag/DropZone';
 import { useEditor } from './EditorContext';
@@ -28,7 +28,7 @@ export function SwappableChip({ location }: { location: BoardLocation }): ReactN
 
   return (
     <DropZone location={location}>
-      <DraftPlayerChip
+      <MemberChip
         player={player}
         description={describeLocation(location, state.draft.event.playType)}
         selected={isSameLocation(source ? target : state.selection, location)}

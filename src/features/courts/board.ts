@@ -1,6 +1,5 @@
 import type { CourtRequest, DraftCourt, PlayType } from '@/api';
-
-export const sideSizes: Record<PlayType, number> = { singles: 1, doubles: 2 };
+import { sideSizes } from '@/utils/matchSides';
 
 export interface BoardCourt {
   courtNumber: number;

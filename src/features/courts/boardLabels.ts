@@ -1,7 +1,9 @@
 import type { DraftPlayer, PlayType } from '@/api';
+import { joinDetails } from '@/utils/labels';
+import { sideSizes } from '@/utils/matchSides';
 import { formatCount } from '@/utils/numbers';
 
-import { type BoardCourt, type BoardLocation, countOpenSlots, sideSizes } from './board';
+import { type BoardCourt, type BoardLocation, countOpenSlots } from './board';
 
 /** [1, 2, 3] → "1, 2 and 3". */
 function formatList(items: (string | number)[]): string {
@@ -14,20 +16,16 @@ export function describeMovement(courtNumber: number, players: DraftPlayer[]): s
   const previousNumbers = players.flatMap((player) => player.previousCourtNumber ?? []);
   if (previousNumbers.length === 0) return null;
 
-  const parts = [
-    {
-      count: previousNumbers.filter((number) => number === courtNumber).length,
-      one: 'stays',
-      other: 'stay',
-    },
-    { count: previousNumbers.filter((number) => number > courtNumber).length, one: 'moved up' },
-    { count: previousNumbers.filter((number) => number < courtNumber).length, one: 'moved down' },
-    { count: players.length - previousNumbers.length, one: 'joins', other: 'join' },
-  ];
-  return parts
-    .filter(({ count }) => count > 0)
-    .map(({ count, one, other = one }) => formatCount(count, one, other))
-    .join(' · ');
+  const stayCount = previousNumbers.filter((previous) => previous === courtNumber).length;
+  const upCount = previousNumbers.filter((previous) => previous > courtNumber).length;
+  const downCount = previousNumbers.filter((previous) => previous < courtNumber).length;
+  const joinCount = players.length - previousNumbers.length;
+  return joinDetails(
+    stayCount > 0 && formatCount(stayCount, 'stays', 'stay'),
+    upCount > 0 && `${upCount} moved up`,
+    downCount > 0 && `${downCount} moved down`,
+    joinCount > 0 && formatCount(joinCount, 'joins', 'join'),
+  );
 }
 
 export function describePartialCourts(courts: BoardCourt[]): string {
@@ -58,13 +56,13 @@ export function describeLocation(location: BoardLocation, playType: PlayType): s
 }
 
 export function describeTrayPlayer(player: DraftPlayer): string {
-  const details = [
+  const details = joinDetails(
     !player.isIn && 'Not In',
     player.waitlistPosition !== null && `Waitlist ${player.waitlistPosition}`,
     player.isSub && 'Sub',
     player.earnedCourtNumber !== null && `Earned court ${player.earnedCourtNumber}`,
-  ].filter(Boolean);
-  return details.length > 0 ? details.join(' · ') : 'In';
+  );
+  return details || 'In';
 }
 
 /** "Ana Ruiz earned court 1", for each of `players` who is on another court than they earned. */

@@ -20,6 +20,7 @@ import { useIdParam } from '@/hooks/useIdParam';
 import { gutter, spacing } from '@/theme';
 import { getEventPhase } from '@/utils/eventPhase';
 import { formatEventDate } from '@/utils/eventTimes';
+import { formatMemberName } from '@/utils/labels';
 import { formatOrdinal } from '@/utils/numbers';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
@@ -43,7 +44,7 @@ function AttendeeRow({ attendee, heading, isLast }: AttendeeItem): ReactNode {
       <ListCardItem isFirst={heading !== null} isLast={isLast}>
         <ListRow
           avatar={{ id, name: displayName, size: 32 }}
-          title={id === group.myMemberId ? `${displayName} (you)` : displayName}
+          title={formatMemberName(displayName, id === group.myMemberId)}
           subtitle={describeAttendee(attendee)}
           trailing={<PositionPill rsvp={rsvp} />}
           onPress={() => router.push(`/groups/${group.id}/members/${id}`)}

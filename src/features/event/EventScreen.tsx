@@ -31,8 +31,8 @@ import { AddToCalendarRow } from './AddToCalendarRow';
 import { AnswersBar } from './AnswersBar';
 import { countOpenSpots } from './attendance';
 import { CaptainActions } from './CaptainActions';
-import { CourtList } from './CourtList';
 import { formatEventShareText } from './eventShareText';
+import { PublishedCourtList } from './PublishedCourtList';
 import { RsvpFooter } from './RsvpFooter';
 
 const skeleton = (
@@ -114,7 +114,7 @@ function EventContent({
       {phase !== 'cancelled' && (
         <>
           {myRole === 'captain' && <CaptainActions event={event} currentTime={currentTime} />}
-          <CourtList event={event} phase={phase} />
+          <PublishedCourtList event={event} phase={phase} />
         </>
       )}
     </ScrollScreen>

@@ -6,6 +6,7 @@ import { Avatar, Button, Row, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useRsvp } from '@/hooks/useRsvp';
 import { cardPadding, createStyles, spacing } from '@/theme';
+import { formatMemberName } from '@/utils/labels';
 import { OutboxStatus } from '@/widgets/OutboxStatus';
 
 import { describePosition } from './attendeeText';
@@ -38,7 +39,7 @@ export function MemberAnswerRow({
       <Avatar id={id} name={displayName} size={32} />
       <View style={styles.text}>
         <Text weight="semibold" numberOfLines={2}>
-          {isSelf ? `${displayName} (you)` : displayName}
+          {formatMemberName(displayName, isSelf)}
         </Text>
         {unsentItem && <OutboxStatus item={unsentItem} />}
         {!unsentItem && caption ? (

@@ -1,11 +1,12 @@
 import type { Attendee, RsvpStatus } from '@/api';
+import { joinDetails } from '@/utils/labels';
 import { formatOrdinal } from '@/utils/numbers';
 
 export const answeredByCaptainText = 'Answered by the captain';
 
 /** Empty for a regular who answered for themselves. */
 export function describeAttendee({ isSub, isAnsweredByCaptain }: Attendee): string {
-  return [isSub && 'Sub', isAnsweredByCaptain && answeredByCaptainText].filter(Boolean).join(' · ');
+  return joinDetails(isSub && 'Sub', isAnsweredByCaptain && answeredByCaptainText);
 }
 
 export function describePosition(rsvp: RsvpStatus): string | null {

@@ -2,7 +2,7 @@ import type { EventDetail, PublishedCourt } from '@/api';
 import type { EventPhase } from '@/utils/eventPhase';
 import { formatEventDateTime } from '@/utils/eventTimes';
 import { formatEventTitle } from '@/utils/labels';
-import { courtSizes, getCourtSides } from '@/utils/matchSides';
+import { getCourtSides, sideSizes } from '@/utils/matchSides';
 import { formatCount } from '@/utils/numbers';
 
 import { type AttendanceStatus, countOpenSpots, getAttendanceStatus } from './attendance';
@@ -28,7 +28,7 @@ function listParagraphs(event: EventDetail, phase: EventPhase): string[] {
   }
   const waitlist = phase === 'upcoming' ? formatAttendees(event, 'waitlist', 'Waitlist') : '';
   if (event.courts.length > 0) {
-    const sideSize = courtSizes[event.playType] / 2;
+    const sideSize = sideSizes[event.playType];
     return [...event.courts.map((court) => formatCourt(court, sideSize)), waitlist];
   }
   const openSpotCount = phase === 'upcoming' ? countOpenSpots(event) : 0;

@@ -1,12 +1,9 @@
 import type { GroupOverview } from '@/api';
+import { joinDetails } from '@/utils/labels';
 import { formatCount } from '@/utils/numbers';
 
-function joinParts(...parts: (string | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 export function describeSeries({ activeSeriesCount, finishedSeriesCount }: GroupOverview): string {
-  const counts = joinParts(
+  const counts = joinDetails(
     activeSeriesCount > 0 && `${activeSeriesCount} running`,
     finishedSeriesCount > 0 && `${finishedSeriesCount} finished`,
   );
@@ -14,7 +11,7 @@ export function describeSeries({ activeSeriesCount, finishedSeriesCount }: Group
 }
 
 export function describeRoster({ regularCount, subCount, invitationCount }: GroupOverview): string {
-  return joinParts(
+  return joinDetails(
     formatCount(regularCount, 'player'),
     subCount > 0 && formatCount(subCount, 'sub'),
     invitationCount > 0 && `${invitationCount} invited`,

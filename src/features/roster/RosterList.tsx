@@ -14,6 +14,7 @@ import {
 } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { createStyles, gutter, spacing } from '@/theme';
+import { formatMemberName } from '@/utils/labels';
 
 import { EmptyRoster } from './EmptyRoster';
 import { MemberPills } from './MemberPills';
@@ -55,7 +56,7 @@ export function RosterList({
         {row.type === 'member' ? (
           <ListRow
             avatar={{ id: row.member.id, name: row.member.displayName }}
-            title={row.member.displayName + (row.member.id === myMemberId ? ' (you)' : '')}
+            title={formatMemberName(row.member.displayName, row.member.id === myMemberId)}
             subtitle={row.member.email ?? undefined}
             subtitleLineCount={1}
             trailing={<MemberPills member={row.member} />}

@@ -4,7 +4,7 @@ import { matchesSearch } from '@/utils/search';
 
 export type RosterFilter = 'all' | 'captains' | 'subs' | 'invited';
 
-export type RosterEntry =
+type RosterEntry =
   { type: 'member'; member: RosterMember } | { type: 'invitation'; invitation: SentInvitation };
 
 export type RosterRow =

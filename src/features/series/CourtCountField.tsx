@@ -2,8 +2,8 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import type { PlayType, VenueResponse } from '@/api';
 import { StepperField } from '@/components';
+import { countSpots } from '@/utils/matchSides';
 
-import { countSpots } from './seriesText';
 import { seriesBounds } from './seriesValues';
 
 type ControlProps = Pick<

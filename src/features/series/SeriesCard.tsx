@@ -6,7 +6,7 @@ import type { SeriesListItem } from '@/api';
 import { Button, ButtonRow, Card, Pill, ProgressBar, Row, Text } from '@/components';
 import { spacing } from '@/theme';
 import { formatEventDate } from '@/utils/eventTimes';
-import { formatLabels, playTypeLabels } from '@/utils/labels';
+import { formatSeriesType } from '@/utils/labels';
 import { formatCount } from '@/utils/numbers';
 
 import { DetailLine } from './DetailLine';
@@ -39,10 +39,7 @@ export function SeriesCard({ series }: { series: SeriesListItem }): ReactNode {
         <Text variant="heading" style={{ flexShrink: 1 }}>
           {series.name}
         </Text>
-        <Pill
-          label={`${formatLabels[series.format]} · ${playTypeLabels[series.playType]}`}
-          tone={isActive ? 'success' : 'neutral'}
-        />
+        <Pill label={formatSeriesType(series)} tone={isActive ? 'success' : 'neutral'} />
       </Row>
       <DetailLine icon="time-outline" text={formatWeeklyTime(series)} />
       <DetailLine icon="calendar-outline" text={formatDateRange(series)} />

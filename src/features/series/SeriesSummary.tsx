@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import type { VenueResponse } from '@/api';
 import { HeroCard, Text } from '@/components';
-import { formatLabels, playTypeLabels } from '@/utils/labels';
+import { formatSeriesType } from '@/utils/labels';
+import { countSpots } from '@/utils/matchSides';
 import { formatCount } from '@/utils/numbers';
 
 import { DetailLine } from './DetailLine';
 import { formatDateRange, formatWeeklyTime } from './seriesDates';
-import { countSpots } from './seriesText';
 import type { SeriesValues } from './seriesValues';
 
 export function SeriesSummary({
@@ -17,9 +17,9 @@ export function SeriesSummary({
   values: SeriesValues;
   venue?: VenueResponse;
 }): ReactNode {
-  const { format, playType, courts } = values;
+  const { playType, courts } = values;
   return (
-    <HeroCard overline={`${formatLabels[format]} · ${playTypeLabels[playType]}`}>
+    <HeroCard overline={formatSeriesType(values)}>
       <Text variant="headline" color="onHero">
         {formatWeeklyTime(values)}
       </Text>

@@ -6,7 +6,7 @@ import type { VenueResponse } from '@/api';
 import { Row, SelectField, TextLink } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { spacing } from '@/theme';
-import { formatCount } from '@/utils/numbers';
+import { formatVenueDetails } from '@/utils/labels';
 
 interface VenueFieldProps {
   venues: VenueResponse[];
@@ -41,7 +41,7 @@ export function VenueField({ venues, value, error, onChange }: VenueFieldProps):
   const options = venues.map((venue) => ({
     value: venue.id,
     label: venue.name,
-    description: `${formatCount(venue.courtCount, 'court')} · ${venue.addressText}`,
+    description: formatVenueDetails(venue),
   }));
   return (
     <View style={{ gap: spacing.sm }}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { SeriesDetail } from '@/api';
 import { Banner, DateField, Pill, Row, TimeField } from '@/components';
 import { formatShortDate } from '@/utils/dates';
+import { getDeviceTimeZone } from '@/utils/deviceLocale';
 import { formatCount } from '@/utils/numbers';
 import { FormField } from '@/widgets/FormField';
 
@@ -11,7 +12,7 @@ import { FieldRow } from './FieldRow';
 import { FormSection } from './FormSection';
 import { getWeekday, listStartTimes, moveToWeekday } from './seriesDates';
 import { SeriesStepper } from './SeriesStepper';
-import { getDeviceTimeZone, type SeriesSectionProps } from './seriesValues';
+import type { SeriesSectionProps } from './seriesValues';
 import { WeekdayField } from './WeekdayField';
 
 export function WhenSection({

@@ -5,7 +5,7 @@ import { formatShortDate, formatTime } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';
 import { formatPickerValue, parsePickerValue } from '@/utils/pickerValues';
 
-export interface Recurrence {
+interface Recurrence {
   firstDate: string;
   startTime: string;
   weeks: number;

@@ -1,10 +1,6 @@
-import type { EventDetail, PlayType, SeriesUpdateResponse } from '@/api';
-import { courtSizes } from '@/utils/matchSides';
+import type { EventDetail, SeriesUpdateResponse } from '@/api';
+import { countSpots } from '@/utils/matchSides';
 import { formatCount } from '@/utils/numbers';
-
-export function countSpots(courtCount: number, playType: PlayType): number {
-  return courtCount * courtSizes[playType];
-}
 
 export function describeSeriesUpdate({
   changedEventCount,

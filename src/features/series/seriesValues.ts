@@ -1,4 +1,3 @@
-import { getCalendars } from 'expo-localization';
 import { addWeeks } from 'date-fns';
 import { z } from 'zod';
 
@@ -57,10 +56,6 @@ export interface SeriesSectionProps {
 
 export function getDefaultRule(format: SeriesFormat): AssignRule {
   return format === 'ladder' ? 'ranking' : 'rotation';
-}
-
-export function getDeviceTimeZone(): string {
-  return getCalendars()[0].timeZone ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 export function buildDefaultValues(venue: VenueResponse): SeriesValues {

@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import { type CreateSeriesRequest, useCreateSeriesMutation } from '@/api';
 import { useToast } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
+import { getDeviceTimeZone } from '@/utils/deviceLocale';
 import { formatCount } from '@/utils/numbers';
-
-import { getDeviceTimeZone } from './seriesValues';
 
 /** Returns a function that creates a series in the device's time zone, then opens the schedule. */
 export function useCreateSeries(): (

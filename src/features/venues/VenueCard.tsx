@@ -5,8 +5,8 @@ import type { VenueResponse } from '@/api';
 import { Card, Divider, ListRow, Row, TextLink } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { cardPadding } from '@/theme';
+import { formatVenueDetails } from '@/utils/labels';
 import { openInMaps } from '@/utils/maps';
-import { formatCount } from '@/utils/numbers';
 import { VenueMap } from '@/widgets/VenueMap';
 
 import { DeleteVenueButton } from './DeleteVenueButton';
@@ -19,7 +19,7 @@ export function VenueCard({ venue }: { venue: VenueResponse }): ReactNode {
       <ListRow
         icon="location-outline"
         title={venue.name}
-        subtitle={`${formatCount(venue.courtCount, 'court')} · ${venue.addressText}`}
+        subtitle={formatVenueDetails(venue)}
         onPress={() => router.push(`/groups/${groupId}/venues/${venue.id}`)}
       />
       <Divider />

@@ -4,8 +4,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { createStyles, shadows } from '@/theme';
+import { MemberChip } from '@/widgets/MemberChip';
 
-import { DraftPlayerChip } from '../DraftPlayerChip';
 import { useEditor } from '../EditorContext';
 import { getPlayerAt } from '../editorSelectors';
 import { DragContext } from './DragContext';
@@ -37,7 +37,7 @@ export function DragArea({ children }: PropsWithChildren): ReactNode {
           <Animated.View aria-hidden style={[styles.overlay, positionStyle]}>
             {draggedPlayer && (
               <View testID="dragged-player">
-                <DraftPlayerChip player={draggedPlayer} style={styles.chip} />
+                <MemberChip player={draggedPlayer} style={styles.chip} />
               </View>
             )}
           </Animated.View>

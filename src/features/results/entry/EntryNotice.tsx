@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { ResultResponse } from '@/api';
-import { Banner, type CourtSide } from '@/components';
+import { Banner } from '@/components';
+import type { CourtSide } from '@/utils/scores';
 
 import { formatScore } from './scoreText';
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { Banner, type CourtSide } from '@/components';
+import { Banner } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import type { MatchSides } from '@/utils/matchSides';
+import type { CourtSide } from '@/utils/scores';
 
 import type { Evaluation } from './evaluateEntry';
 import { describeWinner, formatScore } from './scoreText';

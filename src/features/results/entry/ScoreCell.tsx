@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { type CourtSide, Text, Touchable } from '@/components';
+import { Text, Touchable } from '@/components';
 import { createStyles, maxFontScale, minTouchTarget, radii } from '@/theme';
-import { getWinningSide } from '@/utils/scores';
+import { type CourtSide, getWinningSide } from '@/utils/scores';
 
 import { type Column, isColumnComplete } from './entryReducer';
 

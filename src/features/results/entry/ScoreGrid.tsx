@@ -1,11 +1,11 @@
 import type { Dispatch, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Card, type CourtSide, Row, Text, TextLink } from '@/components';
+import { Card, Row, Text, TextLink } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { createStyles, maxFontScale, spacing } from '@/theme';
 import { getSidePlayers, listPlayerNames, type MatchSides } from '@/utils/matchSides';
-import { getOpposingSide } from '@/utils/scores';
+import { type CourtSide, getOpposingSide } from '@/utils/scores';
 
 import {
   canAddSet,

@@ -1,7 +1,6 @@
 /** The state of the score grid and its keypad. */
 import type { MatchOutcome, ScorePair, ScoreRequest } from '@/api';
-import type { CourtSide } from '@/components';
-import { getOpposingSide, getWinningSide } from '@/utils/scores';
+import { type CourtSide, getOpposingSide, getWinningSide } from '@/utils/scores';
 
 import { buildWalkoverSets, findScoreError, levelSetsMessage, maxSetCount } from './scoreRules';
 

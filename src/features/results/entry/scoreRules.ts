@@ -1,7 +1,6 @@
 /** The server's score validation, repeated for offline use, and the scores of unfinished matches. */
 import type { ScorePair } from '@/api';
-import type { CourtSide } from '@/components';
-import { getOpposingSide, getWinningSide } from '@/utils/scores';
+import { type CourtSide, getOpposingSide, getWinningSide } from '@/utils/scores';
 
 export const maxSetCount = 5;
 export const maxGamesPerSet = 7;

@@ -1,8 +1,7 @@
 import type { ScorePair } from '@/api';
-import type { CourtSide } from '@/components';
 import { getSidePlayers, listPlayerNames, type MatchSides } from '@/utils/matchSides';
 import { getFirstName } from '@/utils/names';
-import { countSetsWon, getOpposingSide, getWinningSide } from '@/utils/scores';
+import { countSetsWon, type CourtSide, getOpposingSide, getWinningSide } from '@/utils/scores';
 
 import type { Score } from './entryReducer';
 

@@ -5,32 +5,37 @@ import type { EventDetail, PublishedCourt } from '@/api';
 import {
   Card,
   CourtDiagram,
-  type CourtSide,
   CourtThumbnail,
   ListCard,
   ListRow,
   Pill,
-  PlayerChip,
   Row,
   Text,
 } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import type { EventPhase } from '@/utils/eventPhase';
 import { formatCount } from '@/utils/numbers';
+import type { CourtSide } from '@/utils/scores';
 import { CourtResult } from '@/widgets/CourtResult';
+import { MemberChip } from '@/widgets/MemberChip';
 
-function CourtCard({ event, court }: { event: EventDetail; court: PublishedCourt }): ReactNode {
+function PublishedCourtCard({
+  event,
+  court,
+}: {
+  event: EventDetail;
+  court: PublishedCourt;
+}): ReactNode {
   const { id: groupId, sport, myMemberId } = useGroup();
   const title = `Court ${court.courtNumber}`;
 
   function renderSlot(side: CourtSide, position: number): ReactNode {
     const memberId = (side === 'a' ? court.sideA : court.sideB)[position];
     const player = court.players.find(({ id }) => id === memberId);
-    if (!player) return <PlayerChip player={null} />;
+    if (!player) return <MemberChip player={null} />;
     return (
-      <PlayerChip
-        player={{ id: player.id, name: player.displayName }}
-        isCurrentUser={player.id === myMemberId}
+      <MemberChip
+        player={player}
         onPress={() => router.push(`/groups/${groupId}/members/${player.id}`)}
       />
     );
@@ -52,10 +57,18 @@ function CourtCard({ event, court }: { event: EventDetail; court: PublishedCourt
   );
 }
 
-export function CourtList({ event, phase }: { event: EventDetail; phase: EventPhase }): ReactNode {
+export function PublishedCourtList({
+  event,
+  phase,
+}: {
+  event: EventDetail;
+  phase: EventPhase;
+}): ReactNode {
   const { sport } = useGroup();
   if (event.courts.length > 0) {
-    return event.courts.map((court) => <CourtCard key={court.id} event={event} court={court} />);
+    return event.courts.map((court) => (
+      <PublishedCourtCard key={court.id} event={event} court={court} />
+    ));
   }
   return (
     <ListCard>

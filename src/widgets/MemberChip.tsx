@@ -1,17 +1,17 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import type { DraftPlayer } from '@/api';
+import type { MemberSummary } from '@/api';
 import { PlayerChip } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 
-interface DraftPlayerChipProps extends Omit<
+interface MemberChipProps extends Omit<
   ComponentProps<typeof PlayerChip>,
   'player' | 'isCurrentUser'
 > {
-  player: DraftPlayer | null;
+  player: MemberSummary | null;
 }
 
-export function DraftPlayerChip({ player, ...chipProps }: DraftPlayerChipProps): ReactNode {
+export function MemberChip({ player, ...chipProps }: MemberChipProps): ReactNode {
   const { myMemberId } = useGroup();
   return (
     <PlayerChip
