@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useGetCourtDraftQuery } from '@/api';
 import { CardSkeleton, CourtIllustration, EmptyState, ScrollScreen } from '@/components';
 import { useEventMessages } from '@/hooks/useEventMessages';
+import { useGroup } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
@@ -28,10 +29,11 @@ const cancelledState = (
 );
 
 function NobodyInState({ eventId }: { eventId: number }): ReactNode {
+  const { sport } = useGroup();
   const { remindMembers, isReminding, callSubs } = useEventMessages(eventId);
   return (
     <EmptyState
-      illustration={<CourtIllustration />}
+      illustration={<CourtIllustration sport={sport} />}
       title="Nobody is In yet"
       message="You can assign the courts as soon as players answer."
       action={{ label: 'Remind players', onPress: remindMembers, loading: isReminding }}

@@ -41,7 +41,7 @@ export function MemberAnswerRow({
         <Text weight="semibold" numberOfLines={2}>
           {formatMemberName(displayName, isSelf)}
         </Text>
-        {unsentItem && <OutboxStatus item={unsentItem} />}
+        {unsentItem && <OutboxStatus key={unsentItem.id} item={unsentItem} />}
         {!unsentItem && caption ? (
           <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
             {caption}
