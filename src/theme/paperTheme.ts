@@ -1,16 +1,17 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin has no mapping for MD3DarkTheme, whose import would bundle every component.
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import type { Theme } from './theme';
 import { fontFamilies } from './typography';
 
 /** Overrides every MD3 colour role, because the defaults are tinted purple. */
 export function createPaperTheme({ scheme, colors }: Theme): MD3Theme {
-  const baseTheme = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: scheme === 'dark',
     fonts: configureFonts({ config: { fontFamily: fontFamilies.regular, fontWeight: 'normal' } }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       secondary: colors.primary,
       onSecondary: colors.onPrimary,
