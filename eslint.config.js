@@ -86,6 +86,10 @@ module.exports = defineConfig([
     files: ['{app,src}/**/*.{ts,tsx}'],
     ignores: ['src/theme/**', '**/*.test.{ts,tsx}'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles a whole index.' },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -1,5 +1,7 @@
 /** Formats dates in the device's time zone. Event times use `eventTimes.ts` instead. */
-import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
 
 import { uses24HourClock, usesMonthFirstDates } from './deviceLocale';
 

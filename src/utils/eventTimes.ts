@@ -2,7 +2,11 @@
  * Formats event times as the clock at the venue shows them. `startsAt` is an ISO 8601 timestamp
  * with the series' UTC offset, such as `2027-01-12T19:00:00+01:00`.
  */
-import { addMinutes, differenceInCalendarDays, format, isSameYear, parseISO } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 
 import { formatDate, formatShortDate, formatTime } from './dates';
 import { formatCount } from './numbers';

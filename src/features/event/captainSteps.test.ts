@@ -1,5 +1,5 @@
 import { buildEventDetail, buildRsvp } from '@dev/testing/builders/events';
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 
 import { getNextStep, listCaptainActions } from './captainSteps';
 

@@ -1,4 +1,5 @@
-import { isFuture, startOfToday } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
+import { startOfToday } from 'date-fns/startOfToday';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';

@@ -1,4 +1,7 @@
-import { addHours, type Day, nextDay } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { type } from 'date-fns/type';
+import { Day } from 'date-fns/Day';
+import { nextDay } from 'date-fns/nextDay';
 
 import { formatPickerValue } from '@/utils/pickerValues';
 

@@ -1,5 +1,11 @@
 /** Previews the dates of a series. Each `Date` holds the venue's clock time in its local fields. */
-import { addWeeks, format, isBefore, parse, setDay, startOfDay, subHours } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { format } from 'date-fns/format';
+import { isBefore } from 'date-fns/isBefore';
+import { parse } from 'date-fns/parse';
+import { setDay } from 'date-fns/setDay';
+import { startOfDay } from 'date-fns/startOfDay';
+import { subHours } from 'date-fns/subHours';
 
 import { formatShortDate, formatTime } from '@/utils/dates';
 import { formatCount } from '@/utils/numbers';

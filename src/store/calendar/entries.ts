@@ -2,7 +2,9 @@
  * Maps events to calendar entries. The link in an entry's notes is the only record of the mapping,
  * so it survives a reinstallation, and an entry that the user deletes leaves nothing behind.
  */
-import { addYears, isEqual, subMonths } from 'date-fns';
+import { addYears } from 'date-fns/addYears';
+import { isEqual } from 'date-fns/isEqual';
+import { subMonths } from 'date-fns/subMonths';
 
 import type { EventSummary } from '@/api';
 import type { CalendarDetails, CalendarEntry, DeviceCalendar } from '@/services/calendar';
