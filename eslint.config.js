@@ -86,9 +86,13 @@ module.exports = defineConfig([
     files: ['{app,src}/**/*.{ts,tsx}'],
     ignores: ['src/theme/**', '**/*.test.{ts,tsx}'],
     rules: {
-      'no-restricted-imports': [
+      '@typescript-eslint/no-restricted-imports': [
         'error',
-        { name: 'date-fns', message: 'Import date-fns/<function>: Metro bundles a whole index.' },
+        {
+          name: 'date-fns',
+          allowTypeImports: true,
+          message: 'Import date-fns/<function>: Metro bundles a whole index.',
+        },
       ],
       'no-restricted-syntax': [
         'error',

@@ -1,6 +1,5 @@
 import { addHours } from 'date-fns/addHours';
-import { type } from 'date-fns/type';
-import { Day } from 'date-fns/Day';
+import type { Day } from 'date-fns';
 import { nextDay } from 'date-fns/nextDay';
 
 import { formatPickerValue } from '@/utils/pickerValues';
