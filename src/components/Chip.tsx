@@ -12,10 +12,9 @@ interface ChipProps {
   label: string;
   selected: boolean;
   onPress: () => void;
-  role?: 'checkbox' | 'radio';
 }
 
-export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps): ReactNode {
+export function Chip({ label, selected, onPress }: ChipProps): ReactNode {
   const styles = useStyles();
 
   function handlePress(): void {
@@ -25,7 +24,7 @@ export function Chip({ label, selected, onPress, role = 'checkbox' }: ChipProps)
 
   return (
     <Touchable
-      role={role}
+      role="radio"
       aria-checked={selected}
       hitSlop={(minTouchTarget - chipHeight) / 2}
       onPress={handlePress}

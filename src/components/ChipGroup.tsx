@@ -26,7 +26,6 @@ export function ChipGroup<Value extends string | number>({
       {options.map((option) => (
         <Chip
           key={option.value}
-          role="radio"
           label={option.label}
           selected={option.value === value}
           onPress={() => onChange(option.value)}

@@ -31,7 +31,6 @@ interface CodeFieldProps extends FieldProps {
   onComplete?: (code: string) => void;
   onSubmitEditing?: () => void;
   autoFocus?: boolean;
-  disabled?: boolean;
 }
 
 export function CodeField({
@@ -44,7 +43,6 @@ export function CodeField({
   onComplete,
   onSubmitEditing,
   autoFocus,
-  disabled = false,
 }: CodeFieldProps): ReactNode {
   const styles = useStyles();
   const inputStyles = useInputStyles();
@@ -67,7 +65,6 @@ export function CodeField({
           styles.box,
           isFocused && inputStyles.focused,
           Boolean(error) && inputStyles.invalid,
-          disabled && inputStyles.disabled,
         ]}
       >
         <MaskInput
@@ -76,7 +73,6 @@ export function CodeField({
           aria-label={label}
           autoCorrect={false}
           autoFocus={autoFocus}
-          readOnly={disabled}
           maxFontSizeMultiplier={maxFontScale.compact}
           placeholder={'·'.repeat(codeLength)}
           value={value}

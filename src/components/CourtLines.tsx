@@ -13,11 +13,11 @@ const layouts = {
 };
 
 interface CourtLinesProps {
-  layout?: keyof typeof layouts;
+  layout: keyof typeof layouts;
 }
 
 /** Faint, tilted court lines that fill the parent. */
-export function CourtLines({ layout = 'card' }: CourtLinesProps): ReactNode {
+export function CourtLines({ layout }: CourtLinesProps): ReactNode {
   const { colors } = useTheme();
   const { viewBox, transform } = layouts[layout];
   return (

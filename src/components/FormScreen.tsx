@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,12 +11,8 @@ import { ScreenContent } from './ScreenContent';
 /** Space kept below the caret for the rest of the field and its error. */
 const caretClearance = 56;
 
-interface FormScreenProps extends ScreenProps {
-  contentStyle?: StyleProp<ViewStyle>;
-}
-
 /** Keeps the focused field and the footer above the keyboard. */
-export function FormScreen({ header, footer, contentStyle, children }: FormScreenProps): ReactNode {
+export function FormScreen({ header, footer, children }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const heightAboveKeyboard = footer ? Math.max(0, footerHeight - insets.bottom) : 0;
@@ -30,7 +25,7 @@ export function FormScreen({ header, footer, contentStyle, children }: FormScree
         keyboardDismissMode="interactive"
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <ScreenContent hasBottomInset={!footer} style={[{ gap: spacing.lg }, contentStyle]}>
+        <ScreenContent hasBottomInset={!footer} style={{ gap: spacing.lg }}>
           {children}
         </ScreenContent>
       </KeyboardAwareScrollView>

@@ -15,14 +15,12 @@ interface ScreenHeaderProps {
   /** Replaces the back button; `null` leaves the slot empty. */
   left?: ReactNode;
   right?: ReactNode;
-  onBack?: () => void;
 }
 
 export function ScreenHeader({
   title,
   center,
-  onBack = navigateBack,
-  left = <IconButton icon="chevron-back" label="Back" onPress={onBack} />,
+  left = <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />,
   right,
 }: ScreenHeaderProps): ReactNode {
   const styles = useStyles();

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Screen, type ScreenProps } from './Screen';
 import { ScreenContent } from './ScreenContent';
@@ -8,14 +8,12 @@ import { useRefreshControl } from './useRefreshControl';
 interface ScrollScreenProps extends ScreenProps {
   /** Enables pull to refresh. The indicator spins until the returned promise settles. */
   onRefresh?: () => unknown;
-  contentStyle?: StyleProp<ViewStyle>;
 }
 
 export function ScrollScreen({
   header,
   footer,
   onRefresh,
-  contentStyle,
   children,
 }: ScrollScreenProps): ReactNode {
   const refreshControl = useRefreshControl(onRefresh);
@@ -27,9 +25,7 @@ export function ScrollScreen({
         keyboardDismissMode="interactive"
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <ScreenContent hasBottomInset={!footer} style={contentStyle}>
-          {children}
-        </ScreenContent>
+        <ScreenContent hasBottomInset={!footer}>{children}</ScreenContent>
       </ScrollView>
     </Screen>
   );

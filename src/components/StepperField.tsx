@@ -15,7 +15,6 @@ interface StepperFieldProps extends FieldProps {
   min: number;
   max: number;
   step?: number;
-  disabled?: boolean;
   ref?: Ref<TextInputInstance>;
 }
 
@@ -29,7 +28,6 @@ export function StepperField({
   min,
   max,
   step = 1,
-  disabled = false,
   ref,
 }: StepperFieldProps): ReactNode {
   const styles = useStyles();
@@ -56,18 +54,11 @@ export function StepperField({
 
   return (
     <Field label={label} helperText={helperText} error={error}>
-      <View
-        style={[
-          inputStyles.box,
-          inputStyles.row,
-          Boolean(error) && inputStyles.invalid,
-          disabled && inputStyles.disabled,
-        ]}
-      >
+      <View style={[inputStyles.box, inputStyles.row, Boolean(error) && inputStyles.invalid]}>
         <IconButton
           icon="remove"
           label={`Decrease ${label}`}
-          disabled={disabled || value <= min}
+          disabled={value <= min}
           onPress={() => handleStep(-step)}
         />
         <TextInput
@@ -78,7 +69,6 @@ export function StepperField({
           // The number pad of iOS has no key that closes it without this.
           returnKeyType="done"
           selectTextOnFocus
-          readOnly={disabled}
           value={draftText ?? String(value)}
           onChangeText={handleChangeText}
           onBlur={() => setDraftText(null)}
@@ -87,7 +77,7 @@ export function StepperField({
         <IconButton
           icon="add"
           label={`Increase ${label}`}
-          disabled={disabled || value >= max}
+          disabled={value >= max}
           onPress={() => handleStep(step)}
         />
       </View>

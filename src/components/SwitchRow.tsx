@@ -5,32 +5,19 @@ import { spacing } from '@/theme';
 
 import { ListRow, type ListRowProps } from './ListRow';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({
-  title,
-  subtitle,
-  icon,
-  disabled,
-  value,
-  onChange,
-}: SwitchRowProps): ReactNode {
+export function SwitchRow({ title, subtitle, icon, value, onChange }: SwitchRowProps): ReactNode {
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
       icon={icon}
       trailing={
-        <Switch
-          aria-label={title}
-          hitSlop={spacing.md}
-          disabled={disabled}
-          value={value}
-          onValueChange={onChange}
-        />
+        <Switch aria-label={title} hitSlop={spacing.md} value={value} onValueChange={onChange} />
       }
     />
   );

@@ -13,7 +13,7 @@ import { Touchable } from './Touchable';
 type WithoutOutlineSuffix<Name> = Name extends `${infer Base}-outline` ? Base : never;
 
 /** A filled icon that has an outline counterpart for the inactive state. */
-export type TabIconName = WithoutOutlineSuffix<IconName>;
+type TabIconName = WithoutOutlineSuffix<IconName>;
 
 interface TabBarProps extends BottomTabBarProps {
   /** Icons by route name. */

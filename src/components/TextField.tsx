@@ -11,8 +11,6 @@ type ReplacedInputProps = 'value' | 'onChange' | 'onChangeText' | 'onFocus' | 'o
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, ReplacedInputProps> {
   value: string;
   onChange: (value: string) => void;
-  onBlur?: () => void;
-  disabled?: boolean;
   /** Rendered inside the box, after the text. */
   trailing?: ReactNode;
   ref?: Ref<TextInputInstance>;
@@ -23,8 +21,6 @@ export function TextField({
   helperText,
   error,
   onChange,
-  onBlur,
-  disabled = false,
   trailing,
   ...inputProps
 }: TextFieldProps): ReactNode {
@@ -32,11 +28,6 @@ export function TextField({
   const inputStyles = useInputStyles();
   const themedProps = useThemedInputProps();
   const [isFocused, setIsFocused] = useState(false);
-
-  function handleBlur(): void {
-    setIsFocused(false);
-    onBlur?.();
-  }
 
   return (
     <Field label={label} helperText={helperText} error={error}>
@@ -46,20 +37,18 @@ export function TextField({
           inputStyles.row,
           isFocused && inputStyles.focused,
           Boolean(error) && inputStyles.invalid,
-          disabled && inputStyles.disabled,
         ]}
       >
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? helperText}
-          readOnly={disabled}
           // Keeps the keyboard open while focus moves to the next field.
           submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           {...themedProps}
           {...inputProps}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
-          onBlur={handleBlur}
+          onBlur={() => setIsFocused(false)}
           style={[inputStyles.input, inputProps.multiline && styles.multiline]}
         />
         {trailing}

@@ -2,8 +2,8 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactNode,
+  use,
   useCallback,
-  useContext,
   useState,
 } from 'react';
 import { View } from 'react-native';
@@ -44,7 +44,7 @@ const ToastContext = createContext<ShowToast | null>(null);
 
 /** Returns a stable `showToast`. The `success` (default) and `error` tones play their haptic. */
 export function useToast(): ShowToast {
-  const showToast = useContext(ToastContext);
+  const showToast = use(ToastContext);
   if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
   return showToast;
 }

@@ -1,5 +1,5 @@
 import type { AxiosInstance } from 'axios';
-import { type ComponentType, createContext, useContext } from 'react';
+import { type ComponentType, createContext, use } from 'react';
 
 import type { OpenSocket } from '@/utils/textSocket';
 
@@ -30,7 +30,7 @@ export interface Services {
 export const ServicesContext = createContext<Services | null>(null);
 
 export function useServices(): Services {
-  const services = useContext(ServicesContext);
+  const services = use(ServicesContext);
   if (!services) throw new Error('useServices requires a ServicesContext ancestor');
   return services;
 }

@@ -1,7 +1,7 @@
 export { avatarColors, type ColorToken, shadows } from './colors';
 export { createStyles } from './createStyles';
 export { fontAssets } from './fontAssets';
-export { type Theme, useTheme } from './theme';
+export { useTheme } from './theme';
 export { ThemeProvider } from './ThemeProvider';
 export * from './tokens';
 export * from './tones';

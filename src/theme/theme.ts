@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 
 import { type Colors, darkColors, lightColors } from './colors';
 
@@ -13,5 +13,5 @@ export const darkTheme: Theme = { scheme: 'dark', colors: darkColors };
 export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  return useContext(ThemeContext);
+  return use(ThemeContext);
 }
