@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ThemeProvider } from '@/theme';
 
-import { ToastProvider } from './Toast';
+import { ToastProvider } from './feedback/Toast';
 
 /** Mounts the gesture, safe area, keyboard, theme and toast contexts that components require. */
 export function UiProvider({ children }: PropsWithChildren): ReactNode {

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '../buttons/Button';
+import { Text } from '../display/Text';
+import { Banner } from '../feedback/Banner';
+import { BottomSheet } from './BottomSheet';
+
+interface ConfirmSheetProps {
+  visible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  loading?: boolean;
+  /** Why the last attempt failed. */
+  error?: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+export function ConfirmSheet({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  destructive = false,
+  loading,
+  error,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmSheetProps): ReactNode {
+  const actions = (
+    <>
+      <Button
+        label={confirmLabel}
+        variant={destructive ? 'danger' : 'primary'}
+        loading={loading}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel} variant="neutral" onPress={onClose} />
+    </>
+  );
+
+  return (
+    <BottomSheet visible={visible} title={title} onClose={onClose} footer={actions}>
+      <Text color="onSurfaceVariant">{message}</Text>
+      {children}
+      {error ? <Banner tone="error" message={error} /> : null}
+    </BottomSheet>
+  );
+}
