@@ -3,7 +3,6 @@
 import logging
 import sys
 import traceback
-import warnings
 
 import structlog
 from sqlalchemy.exc import DBAPIError
@@ -43,7 +42,7 @@ def configure_logging(level: str) -> None:
     logging.basicConfig(level=logging.WARNING, handlers=[library_handler], force=True)
     logging.captureWarnings(True)
     # MySQL's warnings quote column values.
-    warnings.filterwarnings("ignore", module="aiomysql")
+    logging.getLogger("asyncmy").setLevel(logging.ERROR)
 
 
 def _keep_first_line(logger: WrappedLogger, method_name: str, entry: EventDict) -> EventDict:

@@ -15,11 +15,11 @@ from upcourt.models.results import Result
 from upcourt.schemas.courts import DraftCourt
 from upcourt.schemas.results import ScorePair, SubmitResultRequest
 from upcourt.schemas.series import CreateSeriesRequest
+from upcourt.services.access import load_access
 from upcourt.services.context import Context
 from upcourt.services.courts.drafts import propose_draft
 from upcourt.services.courts.publishing import publish_draft
 from upcourt.services.results.approval import approve_result
-from upcourt.services.results.matches import select_matches
 from upcourt.services.results.submission import submit_result
 from upcourt.services.schedule.rsvps import store_answer
 from upcourt.services.schedule.series import create_series
@@ -102,9 +102,9 @@ class SeasonSimulator:
             sets=[self._generate_set(winner) for winner in set_winners],
             client_id="demo",
         )
-        submitted = await submit_result(self.context, user_ids[court.side_b[0]], request)
-        results = await self.context.db.scalars(select_matches().where(Result.id == submitted.id))
-        return results.unique().one()
+        user_id = user_ids[court.side_b[0]]
+        submitted = await submit_result(self.context, user_id, request)
+        return (await load_access(self.context, Result, submitted.id, user_id)).resource
 
     def _generate_set(self, winning_side: str) -> ScorePair:
         won, lost = self.rng.choice(SET_SCORES)

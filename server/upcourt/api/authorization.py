@@ -4,7 +4,6 @@ from collections.abc import Awaitable, Callable
 from typing import Annotated, Any
 
 from fastapi import Depends
-from sqlalchemy.orm import joinedload
 
 from upcourt.api.dependencies import ConfirmedCaller, RequestContext
 from upcourt.models.courts import CourtAssignment
@@ -53,25 +52,19 @@ async def authorize_series(
 async def authorize_event(
     event_id: RowId, caller: ConfirmedCaller, context: RequestContext
 ) -> Access[Event]:
-    options = [joinedload(Event.series), joinedload(Event.venue)]
-    return await load_access(context, Event, event_id, caller.user_id, *options)
+    return await load_access(context, Event, event_id, caller.user_id)
 
 
 async def authorize_assignment(
     assignment_id: RowId, caller: ConfirmedCaller, context: RequestContext
 ) -> Access[CourtAssignment]:
-    options = [joinedload(CourtAssignment.event).joinedload(Event.series)]
-    return await load_access(context, CourtAssignment, assignment_id, caller.user_id, *options)
+    return await load_access(context, CourtAssignment, assignment_id, caller.user_id)
 
 
 async def authorize_result(
     result_id: RowId, caller: ConfirmedCaller, context: RequestContext
 ) -> Access[Result]:
-    options = [
-        joinedload(Result.assignment).joinedload(CourtAssignment.event).joinedload(Event.series),
-        joinedload(Result.submitted_by),
-    ]
-    return await load_access(context, Result, result_id, caller.user_id, *options)
+    return await load_access(context, Result, result_id, caller.user_id)
 
 
 GroupForMember = Annotated[Access[Group], Depends(authorize_group)]

@@ -1,10 +1,14 @@
 """Row locks. To avoid deadlocks, acquire them in this order: series, group, events by id."""
 
 from collections.abc import Sequence
+from functools import cache
 
-from sqlalchemy import select
+from sqlalchemy import Executable, FromClause, bindparam, select
 from sqlalchemy.orm import joinedload
+from sqlalchemy.orm.attributes import set_committed_value
 
+from upcourt.errors import NotFoundError
+from upcourt.models.base import Entity
 from upcourt.models.events import Event
 from upcourt.models.groups import Group
 from upcourt.models.series import Series
@@ -24,12 +28,12 @@ async def lock_group(context: Context, group_id: int) -> Group:
 
 async def lock_series(context: Context, series: Series) -> None:
     """Serialize changes to the settings and the standings of `series`."""
-    await _lock_and_reload(context, series)
+    await lock_and_reload(context, series)
 
 
 async def lock_event(context: Context, event: Event) -> None:
     """Serialize changes to the RSVPs, courts and results of `event`."""
-    await _lock_and_reload(context, event)
+    await lock_and_reload(context, event)
 
 
 async def lock_series_and_event(context: Context, event: Event) -> None:
@@ -49,8 +53,17 @@ async def lock_future_events(context: Context, group_id: int) -> Sequence[Event]
     return events.all()
 
 
-async def _lock_and_reload(context: Context, row: Series | Event) -> None:
-    # A refresh discards unflushed changes. Naming the columns keeps loaded relationships.
+async def lock_and_reload(context: Context, entity: Entity) -> None:
+    """Lock the row of `entity` and reload its columns. Its loaded relationships are kept."""
     await context.db.flush()
-    column_names = row.__table__.columns.keys()
-    await context.db.refresh(row, column_names, with_for_update=True)
+    rows = await context.db.execute(_build_lock_query(entity.__table__), {"id": entity.id})
+    column_values = rows.mappings().first()
+    if column_values is None:
+        raise NotFoundError
+    for column_name, value in column_values.items():
+        set_committed_value(entity, column_name, value)
+
+
+@cache
+def _build_lock_query(table: FromClause) -> Executable:
+    return select(table).where(table.c.id == bindparam("id")).with_for_update()

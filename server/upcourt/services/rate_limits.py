@@ -1,15 +1,17 @@
-"""Fixed-window rate limits. Counters commit on their own, so they survive a failed request."""
+"""Fixed-window rate limits."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import case, delete, select, update
+from sqlalchemy import bindparam, case, delete, select, update
 from sqlalchemy.dialects.mysql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from upcourt.errors import RateLimitError
 from upcourt.models.accounts import RateLimitCounter
+from upcourt.models.base import UtcDateTime
 from upcourt.services.context import Context
 from upcourt.services.hashing import compute_keyed_hash
 
@@ -22,33 +24,41 @@ class RateLimit:
     message: str
 
 
+IS_WINDOW_OPEN = RateLimitCounter.expires_at > bindparam("current_time")
+PREVIOUS_COUNT = case((IS_WINDOW_OPEN, RateLimitCounter.attempt_count), else_=0)
+NEW_EXPIRY = bindparam("new_expiry", type_=UtcDateTime)
+
+# A list keeps the order: MySQL assigns left to right, and IS_WINDOW_OPEN reads expires_at.
+COUNTER_UPSERT = (
+    insert(RateLimitCounter)
+    .values(attempt_count=bindparam("added_count"), expires_at=NEW_EXPIRY)
+    .on_duplicate_key_update(
+        [
+            ("attempt_count", PREVIOUS_COUNT + bindparam("added_count")),
+            ("expires_at", case((IS_WINDOW_OPEN, RateLimitCounter.expires_at), else_=NEW_EXPIRY)),
+        ]
+    )
+)
+
+ATTEMPT_COUNT_QUERY = select(RateLimitCounter.attempt_count).where(
+    RateLimitCounter.key_hash == bindparam("key_hash")
+)
+
+
 async def consume_attempts(
     context: Context, limit: RateLimit, key: str, attempt_count: int = 1
 ) -> None:
-    """Count `attempt_count` attempts for `key`, or count none and raise RateLimitError."""
-    current_time = context.get_current_time()
-    key_hash = _hash_key(context, limit, key)
-    expires_at = current_time + limit.window
-    is_open = RateLimitCounter.expires_at > current_time
-    previous_count = case((is_open, RateLimitCounter.attempt_count), else_=0)
-    upsert = (
-        insert(RateLimitCounter)
-        .values(key_hash=key_hash, attempt_count=attempt_count, expires_at=expires_at)
-        # A list keeps the order: MySQL assigns left to right, and `is_open` reads expires_at.
-        .on_duplicate_key_update(
-            [
-                ("attempt_count", previous_count + attempt_count),
-                ("expires_at", case((is_open, RateLimitCounter.expires_at), else_=expires_at)),
-            ]
-        )
-    )
+    """Count `attempt_count` attempts for `key`, or count none and raise RateLimitError.
+
+    The counter commits on its own, so it survives a failed request.
+    """
     async with context.runtime.counter_engine.begin() as connection:
-        await connection.execute(upsert)
-        totals = await connection.scalars(
-            select(RateLimitCounter.attempt_count).where(RateLimitCounter.key_hash == key_hash)
-        )
-        if totals.one() > limit.max_attempts:
-            raise RateLimitError(limit.message)
+        await _add_attempts(context, connection, limit, key, attempt_count)
+
+
+async def consume_attempt_on_commit(context: Context, limit: RateLimit, key: str) -> None:
+    """Count an attempt for `key` in the transaction of `context`, or raise RateLimitError."""
+    await _add_attempts(context, await context.db.connection(), limit, key, attempt_count=1)
 
 
 @asynccontextmanager
@@ -73,6 +83,25 @@ async def reset_attempts(context: Context, limit: RateLimit, key: str) -> None:
     await context.db.execute(
         delete(RateLimitCounter).where(RateLimitCounter.key_hash == _hash_key(context, limit, key))
     )
+
+
+async def _add_attempts(
+    context: Context, connection: AsyncConnection, limit: RateLimit, key: str, attempt_count: int
+) -> None:
+    current_time = context.get_current_time()
+    key_hash = _hash_key(context, limit, key)
+    await connection.execute(
+        COUNTER_UPSERT,
+        {
+            "key_hash": key_hash,
+            "added_count": attempt_count,
+            "current_time": current_time,
+            "new_expiry": current_time + limit.window,
+        },
+    )
+    totals = await connection.scalars(ATTEMPT_COUNT_QUERY, {"key_hash": key_hash})
+    if totals.one() > limit.max_attempts:
+        raise RateLimitError(limit.message)
 
 
 def _hash_key(context: Context, limit: RateLimit, key: str) -> str:

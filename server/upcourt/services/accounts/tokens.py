@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 import jwt
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from upcourt.errors import InvalidTokenError
 from upcourt.models.accounts import AuthToken, User
@@ -32,13 +32,18 @@ def issue_token(context: Context, user_id: int) -> str:
     return jwt.encode({"jti": token_id, "aud": JWT_AUDIENCE}, secret_key, JWT_ALGORITHM)
 
 
+CALLER_QUERY = (
+    select(User.id, User.email_verified, AuthToken.last_used_at)
+    .join(AuthToken)
+    .where(AuthToken.id == bindparam("token_id"), AuthToken.last_used_at > bindparam("used_after"))
+)
+
+
 async def authenticate_token(context: Context, token: str) -> Caller:
     token_id = _decode_token_id(context, token)
     current_time = context.get_current_time()
     rows = await context.db.execute(
-        select(User.id, User.email_verified, AuthToken.last_used_at)
-        .join(AuthToken)
-        .where(AuthToken.id == token_id, AuthToken.last_used_at > current_time - IDLE_LIFETIME)
+        CALLER_QUERY, {"token_id": token_id, "used_after": current_time - IDLE_LIFETIME}
     )
     row = rows.first()
     if row is None:

@@ -1,6 +1,6 @@
 """Blocks between users."""
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, delete, exists, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.mysql import insert
 
 from upcourt.errors import ConflictError, ForbiddenError
@@ -15,6 +15,27 @@ UserIdOperand = SQLColumnExpression[int | None] | int | None
 
 def has_blocked(blocker_id: UserIdOperand, blocked_id: UserIdOperand) -> ColumnElement[bool]:
     return exists().where(UserBlock.blocker_id == blocker_id, UserBlock.blocked_id == blocked_id)
+
+
+HIDDEN_SENDERS_INSERT = (
+    insert(HiddenSender)
+    .from_select(
+        ["blocker_id", "member_id"],
+        select(UserBlock.blocker_id, Membership.id)
+        .join(Membership, Membership.user_id == UserBlock.blocked_id)
+        .where(UserBlock.blocked_id == bindparam("user_id")),
+    )
+    .on_duplicate_key_update(member_id=HiddenSender.member_id)
+)
+
+BLOCKED_MEMBER_IDS_QUERY = (
+    select(Membership.id)
+    .join(HiddenSender)
+    .where(
+        Membership.group_id == bindparam("group_id"),
+        HiddenSender.blocker_id == bindparam("user_id"),
+    )
+)
 
 
 async def block_member(context: Context, blocker: Membership, member: Membership) -> None:
@@ -32,16 +53,8 @@ async def block_member(context: Context, blocker: Membership, member: Membership
 
 async def hide_sender_from_blockers(context: Context, user_id: int | None) -> None:
     """Extend each block of `user_id` to all of that user's memberships, new ones included."""
-    pairs = (
-        select(UserBlock.blocker_id, Membership.id)
-        .join(Membership, Membership.user_id == UserBlock.blocked_id)
-        .where(UserBlock.blocked_id == user_id)
-    )
-    await context.db.execute(
-        insert(HiddenSender)
-        .from_select(["blocker_id", "member_id"], pairs)
-        .on_duplicate_key_update(member_id=HiddenSender.member_id)
-    )
+    connection = await context.db.connection()
+    await connection.execute(HIDDEN_SENDERS_INSERT, {"user_id": user_id})
 
 
 async def unblock_user(context: Context, blocker_id: int, blocked_id: int) -> None:
@@ -68,9 +81,7 @@ async def list_blocked_users(context: Context, blocker_id: int) -> BlockedUserLi
 
 async def load_blocked_member_ids(context: Context, blocker: Membership) -> list[int]:
     member_ids = await context.db.scalars(
-        select(Membership.id)
-        .join(HiddenSender)
-        .where(Membership.group_id == blocker.group_id, HiddenSender.blocker_id == blocker.user_id)
+        BLOCKED_MEMBER_IDS_QUERY, {"group_id": blocker.group_id, "user_id": blocker.user_id}
     )
     return list(member_ids)
 

@@ -2,20 +2,21 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.models.chat import Message, Thread, ThreadType
 from upcourt.models.groups import Membership
+from upcourt.schemas.base import MemberSummary
 from upcourt.schemas.chat import MessagePage, MessageQuery, MessageResponse, SendMessageRequest
 from upcourt.schemas.frames import NewMessageFrame
-from upcourt.services.chat.blocks import has_blocked, hide_sender_from_blockers, require_reachable
+from upcourt.services.chat.blocks import hide_sender_from_blockers, require_reachable
 from upcourt.services.chat.recipients import load_recipients, queue_frame
 from upcourt.services.chat.threads import load_other_members, lock_thread
-from upcourt.services.chat.visibility import is_message_visible_to
+from upcourt.services.chat.visibility import IS_MESSAGE_VISIBLE
 from upcourt.services.context import Context
 from upcourt.services.notifications.queue import queue_chat_pushes
-from upcourt.services.rate_limits import RateLimit, consume_attempts
+from upcourt.services.rate_limits import RateLimit, consume_attempt_on_commit
 
 PAGE_SIZE = 50
 MESSAGE_LIMIT = RateLimit(
@@ -25,6 +26,30 @@ MESSAGE_LIMIT = RateLimit(
     message="You can send up to 120 messages a minute. Wait a moment, then try again.",
 )
 
+STORED_MESSAGE_QUERY = (
+    select(Message)
+    .filter_by(
+        sender_id=bindparam("sender_id"),
+        thread_id=bindparam("thread_id"),
+        client_id=bindparam("client_id"),
+    )
+    .options(joinedload(Message.sender))
+)
+
+HISTORY_QUERY = (
+    select(Message.id, Message.sequence, Message.client_id, Message.text, Message.sent_at)
+    .add_columns(Message.sender_id, Membership.display_name)
+    .join(Message.sender)
+    .where(
+        Message.thread_id == bindparam("thread_id"),
+        Message.sequence > bindparam("after_sequence"),
+        Message.sequence < bindparam("end_sequence"),
+        IS_MESSAGE_VISIBLE,
+    )
+    .order_by(Message.sequence.desc())
+    .limit(PAGE_SIZE + 1)
+)
+
 
 async def send_message(
     context: Context, thread: Thread, sender: Membership, request: SendMessageRequest
@@ -32,9 +57,8 @@ async def send_message(
     """Store and announce a message. A repeated `client_id` returns the stored one."""
     await lock_thread(context, thread)
     stored_message = await context.db.scalar(
-        select(Message)
-        .filter_by(sender_id=sender.id, thread_id=thread.id, client_id=request.client_id)
-        .options(joinedload(Message.sender))
+        STORED_MESSAGE_QUERY,
+        {"sender_id": sender.id, "thread_id": thread.id, "client_id": request.client_id},
     )
     if stored_message:
         return MessageResponse.model_validate(stored_message)
@@ -42,7 +66,7 @@ async def send_message(
     if thread.type is ThreadType.DIRECT:
         other_members = await load_other_members(context, sender, [thread.id])
         await require_reachable(context, sender, other_members[thread.id])
-    await consume_attempts(context, MESSAGE_LIMIT, str(sender.id))
+    await consume_attempt_on_commit(context, MESSAGE_LIMIT, str(sender.id))
     await hide_sender_from_blockers(context, sender.user_id)
 
     thread.last_sequence += 1
@@ -58,9 +82,7 @@ async def send_message(
     await context.db.flush()
 
     response = MessageResponse.model_validate(message)
-    recipients = await load_recipients(
-        context, thread, ~has_blocked(Membership.user_id, sender.user_id)
-    )
+    recipients = await load_recipients(context, thread, sender.user_id)
     queue_frame(context, recipients, NewMessageFrame(group_id=thread.group_id, message=response))
     push_ids = {recipient.member_id for recipient in recipients if recipient.needs_push}
     await queue_chat_pushes(context, message.id, push_ids - {sender.id})
@@ -71,22 +93,32 @@ async def list_messages(
     context: Context, thread: Thread, reader: Membership, query: MessageQuery
 ) -> MessagePage:
     end_sequence = thread.last_sequence + 1 if query.cursor is None else query.cursor
-    result = await context.db.scalars(
-        select(Message)
-        .where(
-            Message.thread_id == thread.id,
-            Message.sequence > (query.after_sequence or 0),
-            Message.sequence < end_sequence,
-            is_message_visible_to(reader.user_id),
-        )
-        .options(joinedload(Message.sender))
-        .order_by(Message.sequence.desc())
-        .limit(PAGE_SIZE + 1)
+    rows = await context.db.execute(
+        HISTORY_QUERY,
+        {
+            "thread_id": thread.id,
+            "after_sequence": query.after_sequence or 0,
+            "end_sequence": end_sequence,
+            "user_id": reader.user_id,
+        },
     )
-    newest_first = result.all()
-    messages = list(reversed(newest_first[:PAGE_SIZE]))
+    newest_first = rows.all()
+    messages = [
+        MessageResponse(
+            id=message_id,
+            thread_id=thread.id,
+            sequence=sequence,
+            client_id=client_id,
+            text=text,
+            sent_at=sent_at,
+            sender=MemberSummary(id=sender_id, display_name=sender_name),
+        )
+        for message_id, sequence, client_id, text, sent_at, sender_id, sender_name in reversed(
+            newest_first[:PAGE_SIZE]
+        )
+    ]
     return MessagePage(
-        items=[MessageResponse.model_validate(message) for message in messages],
+        items=messages,
         next_cursor=messages[0].sequence if len(newest_first) > PAGE_SIZE else None,
         removed_ids=await _load_removed_ids(context, thread, query.after_sequence),
         last_sequence=thread.last_sequence,

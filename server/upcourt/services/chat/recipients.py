@@ -2,12 +2,13 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, and_, exists, select
+from sqlalchemy import and_, bindparam, exists, select
 
 from upcourt.models.chat import SocketPresence, Thread, ThreadMember
 from upcourt.models.groups import Membership
 from upcourt.schemas.broadcasts import ThreadChanged
 from upcourt.schemas.frames import ThreadFrame
+from upcourt.services.chat.blocks import has_blocked
 from upcourt.services.chat.visibility import IS_PARTICIPANT, THREAD_MEMBER_JOIN
 from upcourt.services.context import Context
 
@@ -20,23 +21,38 @@ class Recipient:
     needs_push: bool
 
 
-async def load_recipients(
-    context: Context, thread: Thread, *conditions: ColumnElement[bool]
-) -> list[Recipient]:
-    """Return the participants of `thread` who have an account and match `conditions`."""
-    is_connected = exists().where(
-        SocketPresence.user_id == Membership.user_id,
-        SocketPresence.expires_at > context.get_current_time(),
+IS_CONNECTED = exists().where(
+    SocketPresence.user_id == Membership.user_id,
+    SocketPresence.expires_at > bindparam("current_time"),
+)
+
+RECIPIENTS_QUERY = (
+    select(
+        Membership.id,
+        Membership.user_id,
+        and_(~IS_CONNECTED, ThreadMember.is_muted.is_not(True)),
     )
+    .join_from(Membership, Thread, Thread.group_id == Membership.group_id)
+    .outerjoin(ThreadMember, THREAD_MEMBER_JOIN)
+    .where(
+        Thread.id == bindparam("thread_id"),
+        IS_PARTICIPANT,
+        ~has_blocked(Membership.user_id, bindparam("sender_user_id")),
+    )
+)
+
+
+async def load_recipients(
+    context: Context, thread: Thread, sender_user_id: int | None = None
+) -> list[Recipient]:
+    """Return the participants of `thread` with an account that has not blocked `sender_user_id`."""
     rows = await context.db.execute(
-        select(
-            Membership.id,
-            Membership.user_id,
-            and_(~is_connected, ThreadMember.is_muted.is_not(True)),
-        )
-        .join_from(Membership, Thread, Thread.group_id == Membership.group_id)
-        .outerjoin(ThreadMember, THREAD_MEMBER_JOIN)
-        .where(Thread.id == thread.id, IS_PARTICIPANT, *conditions)
+        RECIPIENTS_QUERY,
+        {
+            "thread_id": thread.id,
+            "sender_user_id": sender_user_id,
+            "current_time": context.get_current_time(),
+        },
     )
     return [
         Recipient(member_id, user_id, needs_push)

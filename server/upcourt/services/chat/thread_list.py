@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.domain.names import normalize_name
@@ -18,17 +18,27 @@ from upcourt.services.chat.unread import (
     is_recent_message,
     load_read_states,
 )
-from upcourt.services.chat.visibility import is_message_visible_to
+from upcourt.services.chat.visibility import IS_MESSAGE_VISIBLE
 from upcourt.services.context import Context
 from upcourt.services.groups.members import is_active_member_of
+
+LAST_MESSAGE_IDS_QUERY = (
+    select(func.max(Message.id)).where(IS_MESSAGE_VISIBLE).group_by(Message.thread_id)
+)
+
+MESSAGES_QUERY = (
+    select(Message)
+    .where(Message.id.in_(bindparam("message_ids")))
+    .options(joinedload(Message.sender))
+)
 
 
 async def list_threads(context: Context, member: Membership) -> ThreadList:
     """Return the group thread, which the first call creates, and then the direct threads."""
-    states = await load_read_states(context, Membership.id == member.id)
+    states = await load_read_states(context, member.id)
     if not any(state.thread_type is ThreadType.GROUP for state in states):
         await get_or_create_thread(context, member.group_id)
-        states = await load_read_states(context, Membership.id == member.id)
+        states = await load_read_states(context, member.id)
 
     direct_ids = [state.thread_id for state in states if state.thread_type is ThreadType.DIRECT]
     other_members = await load_other_members(context, member, direct_ids)
@@ -73,15 +83,9 @@ async def list_contacts(context: Context, member: Membership) -> ContactList:
 async def _load_last_messages(
     context: Context, member: Membership, states: Sequence[ReadState]
 ) -> dict[int, Message]:
-    last_ids = (
-        select(func.max(Message.id).label("id"))
-        .where(or_(False, *map(is_recent_message, states)), is_message_visible_to(member.user_id))
-        .group_by(Message.thread_id)
-        .subquery()
+    is_recent = or_(False, *map(is_recent_message, states))
+    last_ids = await context.db.scalars(
+        LAST_MESSAGE_IDS_QUERY.where(is_recent), {"user_id": member.user_id}
     )
-    messages = await context.db.scalars(
-        select(Message)
-        .join(last_ids, last_ids.c.id == Message.id)
-        .options(joinedload(Message.sender))
-    )
+    messages = await context.db.scalars(MESSAGES_QUERY, {"message_ids": last_ids.all()})
     return {message.thread_id: message for message in messages}

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.mysql import insert
 
 from upcourt.errors import NotFoundError
@@ -12,6 +12,15 @@ from upcourt.schemas.chat import DirectThreadResponse
 from upcourt.services.access import Access, load_access
 from upcourt.services.chat.blocks import require_reachable
 from upcourt.services.context import Context
+from upcourt.services.locks import lock_and_reload
+
+OTHER_MEMBERS_QUERY = (
+    select(ThreadMember.thread_id, Membership)
+    .join_from(ThreadMember, Membership)
+    .where(
+        ThreadMember.thread_id.in_(bindparam("thread_ids")), Membership.id != bindparam("member_id")
+    )
+)
 
 
 async def load_thread_access(context: Context, thread_id: int, user_id: int) -> Access[Thread]:
@@ -32,8 +41,7 @@ async def load_message_access(context: Context, message_id: int, user_id: int) -
 
 async def lock_thread(context: Context, thread: Thread) -> None:
     """Serialize changes to the messages of `thread`, and reload its `last_sequence`."""
-    await context.db.flush()
-    await context.db.refresh(thread, ["last_sequence"], with_for_update=True)
+    await lock_and_reload(context, thread)
 
 
 async def get_or_create_thread(
@@ -70,9 +78,7 @@ async def load_other_members(
     if not direct_thread_ids:
         return {}
     rows = await context.db.execute(
-        select(ThreadMember.thread_id, Membership)
-        .join_from(ThreadMember, Membership)
-        .where(ThreadMember.thread_id.in_(direct_thread_ids), Membership.id != member.id)
+        OTHER_MEMBERS_QUERY, {"thread_ids": direct_thread_ids, "member_id": member.id}
     )
     return dict(rows.all())
 

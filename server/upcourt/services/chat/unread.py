@@ -5,11 +5,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import ColumnElement, and_, func, or_, select, union_all
+from sqlalchemy import ColumnElement, Executable, and_, bindparam, func, or_, select, union_all
 
 from upcourt.models.chat import Message, Thread, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
-from upcourt.services.chat.visibility import THREAD_MEMBER_JOIN, is_message_visible_to
+from upcourt.services.chat.visibility import IS_MESSAGE_VISIBLE, THREAD_MEMBER_JOIN
 from upcourt.services.context import Context
 
 # Counts and previews read only this many of a thread's latest messages. A badge ends at "99+".
@@ -36,8 +36,8 @@ def is_recent_message(state: ReadState) -> ColumnElement[bool]:
     )
 
 
-async def load_read_states(context: Context, is_reader: ColumnElement[bool]) -> list[ReadState]:
-    """Return a state for each thread of each active membership that matches `is_reader`."""
+def select_read_states(is_reader: ColumnElement[bool]) -> Executable:
+    """Select a ReadState for each thread of each active membership that matches `is_reader`."""
     states = (
         select(
             Thread.id,
@@ -53,12 +53,22 @@ async def load_read_states(context: Context, is_reader: ColumnElement[bool]) -> 
         .where(is_reader, Membership.removed_at.is_(None))
     )
     # With OR in place of the union, MySQL would read every direct thread of the group.
-    rows = await context.db.execute(
-        union_all(
-            states.outerjoin(ThreadMember, THREAD_MEMBER_JOIN).where(Thread.participant_key == ""),
-            states.join(ThreadMember, THREAD_MEMBER_JOIN).where(Thread.type == ThreadType.DIRECT),
-        )
+    return union_all(
+        states.outerjoin(ThreadMember, THREAD_MEMBER_JOIN).where(Thread.participant_key == ""),
+        states.join(ThreadMember, THREAD_MEMBER_JOIN).where(Thread.type == ThreadType.DIRECT),
     )
+
+
+MEMBER_STATES_QUERY = select_read_states(Membership.id == bindparam("member_id"))
+USER_STATES_QUERY = select_read_states(Membership.user_id == bindparam("user_id"))
+
+MESSAGE_COUNTS_QUERY = (
+    select(Message.thread_id, func.count()).where(IS_MESSAGE_VISIBLE).group_by(Message.thread_id)
+)
+
+
+async def load_read_states(context: Context, member_id: int) -> list[ReadState]:
+    rows = await context.db.execute(MEMBER_STATES_QUERY, {"member_id": member_id})
     return [ReadState(*row) for row in rows]
 
 
@@ -78,16 +88,15 @@ async def count_unread_by_thread(
     if not unread_ranges:
         return Counter()
     rows = await context.db.execute(
-        select(Message.thread_id, func.count())
-        .where(or_(*unread_ranges), is_message_visible_to(user_id))
-        .group_by(Message.thread_id)
+        MESSAGE_COUNTS_QUERY.where(or_(*unread_ranges)), {"user_id": user_id}
     )
     return Counter(dict(rows.all()))
 
 
 async def count_unread_by_group(context: Context, user_id: int) -> Counter[int]:
     """Map group ids to the number of unread messages of `user_id`, without muted threads."""
-    all_states = await load_read_states(context, Membership.user_id == user_id)
+    rows = await context.db.execute(USER_STATES_QUERY, {"user_id": user_id})
+    all_states = [ReadState(*row) for row in rows]
     states = [state for state in all_states if not state.is_muted]
     thread_counts = await count_unread_by_thread(context, user_id, states)
     group_counts: Counter[int] = Counter()

@@ -1,6 +1,6 @@
 """SQL conditions for the threads and the messages that a member may see."""
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 
 from upcourt.models.chat import HiddenSender, Message, Thread, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
@@ -15,7 +15,8 @@ IS_PARTICIPANT = and_(
     or_(Thread.type == ThreadType.GROUP, ThreadMember.member_id.is_not(None)),
 )
 
-
-def is_message_visible_to(user_id: int | None) -> ColumnElement[bool]:
-    blocked_member_ids = select(HiddenSender.member_id).filter_by(blocker_id=user_id)
-    return and_(Message.removed_sequence.is_(None), Message.sender_id.not_in(blocked_member_ids))
+HIDDEN_SENDER_IDS = select(HiddenSender.member_id).filter_by(blocker_id=bindparam("user_id"))
+# Requires the parameter `user_id`, which names the reader.
+IS_MESSAGE_VISIBLE = and_(
+    Message.removed_sequence.is_(None), Message.sender_id.not_in(HIDDEN_SENDER_IDS)
+)

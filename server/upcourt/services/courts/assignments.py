@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.domain.courts import Court
@@ -12,15 +12,23 @@ from upcourt.models.events import Event
 from upcourt.models.results import Result
 from upcourt.services.context import Context
 
+ASSIGNMENTS_QUERY = (
+    select(CourtAssignment)
+    .where(CourtAssignment.event_id == bindparam("event_id"))
+    .order_by(CourtAssignment.court_number)
+    .options(joinedload(CourtAssignment.slots))
+)
+
+RESULT_STATES_QUERY = (
+    select(CourtAssignment.court_number, Result.state)
+    .join(Result)
+    .where(CourtAssignment.event_id == bindparam("event_id"), Result.state != ResultState.REJECTED)
+)
+
 
 async def load_assignments(context: Context, event: Event) -> Sequence[CourtAssignment]:
     """Return the courts of `event` in order, with their published slots."""
-    assignments = await context.db.scalars(
-        select(CourtAssignment)
-        .where(CourtAssignment.event_id == event.id)
-        .order_by(CourtAssignment.court_number)
-        .options(joinedload(CourtAssignment.slots))
-    )
+    assignments = await context.db.scalars(ASSIGNMENTS_QUERY, {"event_id": event.id})
     return assignments.unique().all()
 
 
@@ -29,11 +37,7 @@ async def load_result_states(context: Context, event: Event) -> dict[int, Result
 
     Such a court is locked: its slots never change.
     """
-    rows = await context.db.execute(
-        select(CourtAssignment.court_number, Result.state)
-        .join(Result)
-        .where(CourtAssignment.event_id == event.id, Result.state != ResultState.REJECTED)
-    )
+    rows = await context.db.execute(RESULT_STATES_QUERY, {"event_id": event.id})
     return dict(rows.all())
 
 

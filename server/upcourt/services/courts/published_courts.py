@@ -1,16 +1,19 @@
 """The published courts of an event, as every member sees them."""
 
-from sqlalchemy import and_, or_, select
+from itertools import groupby
+from operator import attrgetter
+
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.orm import joinedload
 
-from upcourt.domain.enums import ResultState
+from upcourt.domain.enums import CourtSide, ResultState
 from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event
+from upcourt.models.groups import Membership
 from upcourt.models.results import Result
 from upcourt.schemas.events import CourtPlayer, PublishedCourt
 from upcourt.schemas.results import ResultResponse
 from upcourt.services.context import Context
-from upcourt.services.courts.assignments import build_court
 
 # A result that was rejected before the court last changed belongs to other players.
 RESULT_OF_CURRENT_PLAYERS = and_(
@@ -18,42 +21,51 @@ RESULT_OF_CURRENT_PLAYERS = and_(
     or_(Result.state != ResultState.REJECTED, Result.submitted_at >= CourtAssignment.published_at),
 )
 
+# A row per slot and result. A court's latest result comes last.
+SLOTS_QUERY = (
+    select(
+        CourtAssignment.id,
+        CourtAssignment.court_number,
+        CourtSlot.side,
+        CourtSlot.member_id,
+        CourtSlot.is_sub,
+        CourtSlot.counts_in_standings,
+        Membership.display_name,
+        Result,
+    )
+    .join(CourtAssignment.slots)
+    .join(CourtSlot.member)
+    .outerjoin(Result, RESULT_OF_CURRENT_PLAYERS)
+    .where(CourtAssignment.event_id == bindparam("event_id"))
+    .order_by(CourtAssignment.court_number, Result.id, CourtSlot.id)
+    .options(joinedload(Result.submitted_by).load_only(Membership.display_name))
+)
+
 
 async def list_published_courts(context: Context, event: Event) -> list[PublishedCourt]:
     """Return the courts that have at least one player."""
     if event.published_at is None:
         return []
-    rows = await context.db.execute(
-        select(CourtAssignment, Result)
-        .outerjoin(Result, RESULT_OF_CURRENT_PLAYERS)
-        .where(CourtAssignment.event_id == event.id)
-        .order_by(CourtAssignment.court_number, Result.id)
-        .options(
-            joinedload(CourtAssignment.slots, innerjoin=True).joinedload(CourtSlot.member),
-            joinedload(Result.submitted_by),
+    rows = await context.db.execute(SLOTS_QUERY, {"event_id": event.id})
+    courts = {}
+    for (court_id, court_number, result), slot_rows in groupby(
+        rows, attrgetter("id", "court_number", "Result")
+    ):
+        slots = list(slot_rows)
+        courts[court_id] = PublishedCourt(
+            id=court_id,
+            court_number=court_number,
+            side_a=[slot.member_id for slot in slots if slot.side is CourtSide.A],
+            side_b=[slot.member_id for slot in slots if slot.side is CourtSide.B],
+            players=[
+                CourtPlayer(
+                    id=slot.member_id,
+                    display_name=slot.display_name,
+                    is_sub=slot.is_sub,
+                    counts_in_standings=slot.counts_in_standings,
+                )
+                for slot in slots
+            ],
+            result=ResultResponse.model_validate(result) if result else None,
         )
-    )
-    latest_results = dict(rows.unique().all())
-    return [
-        _build_published_court(assignment, result) for assignment, result in latest_results.items()
-    ]
-
-
-def _build_published_court(assignment: CourtAssignment, result: Result | None) -> PublishedCourt:
-    court = build_court(assignment.slots)
-    return PublishedCourt(
-        id=assignment.id,
-        court_number=assignment.court_number,
-        side_a=list(court.side_a),
-        side_b=list(court.side_b),
-        players=[
-            CourtPlayer(
-                id=slot.member_id,
-                display_name=slot.member.display_name,
-                is_sub=slot.is_sub,
-                counts_in_standings=slot.counts_in_standings,
-            )
-            for slot in assignment.slots
-        ],
-        result=ResultResponse.model_validate(result) if result else None,
-    )
+    return list(courts.values())

@@ -3,7 +3,7 @@
 from datetime import datetime
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.orm import aliased
 
 from upcourt.domain.enums import EventState
@@ -19,19 +19,34 @@ from upcourt.services.notifications.unread import count_unread_notifications
 
 FellowMembership = aliased(Membership)
 
+MEMBER_COUNT = (
+    select(func.count())
+    .where(FellowMembership.group_id == Group.id, FellowMembership.removed_at.is_(None))
+    .scalar_subquery()
+)
+
+GROUPS_QUERY = (
+    select(Group, Membership, MEMBER_COUNT)
+    .join(Membership, Membership.group_id == Group.id)
+    .where(Membership.user_id == bindparam("user_id"))
+    .order_by(Membership.id)
+)
+
+NEXT_START_TIMES_QUERY = (
+    select(Event.group_id, Series.time_zone, func.min(Event.starts_at))
+    .join(Event.series)
+    .where(
+        Event.group_id.in_(bindparam("group_ids")),
+        Event.starts_at > bindparam("current_time"),
+        Event.state != EventState.CANCELLED,
+    )
+    .group_by(Event.group_id, Series.time_zone)
+    .order_by(func.min(Event.starts_at))
+)
+
 
 async def list_groups(context: Context, user_id: int) -> GroupList:
-    member_count = (
-        select(func.count())
-        .where(FellowMembership.group_id == Group.id, FellowMembership.removed_at.is_(None))
-        .scalar_subquery()
-    )
-    result = await context.db.execute(
-        select(Group, Membership, member_count)
-        .join(Membership, Membership.group_id == Group.id)
-        .where(Membership.user_id == user_id)
-        .order_by(Membership.id)
-    )
+    result = await context.db.execute(GROUPS_QUERY, {"user_id": user_id})
     rows = result.all()
     start_times = await _load_next_start_times(context, [group.id for group, _, _ in rows])
     unread_counts = await count_unread_by_group(context, user_id)
@@ -66,17 +81,8 @@ async def dismiss_removal_notice(context: Context, user_id: int, group_id: int) 
 
 async def _load_next_start_times(context: Context, group_ids: list[int]) -> dict[int, datetime]:
     """Map each group that has a future event to its start, in the time zone of its series."""
-    next_start = func.min(Event.starts_at)
     rows = await context.db.execute(
-        select(Event.group_id, Series.time_zone, next_start)
-        .join(Event.series)
-        .where(
-            Event.group_id.in_(group_ids),
-            Event.starts_at > context.get_current_time(),
-            Event.state != EventState.CANCELLED,
-        )
-        .group_by(Event.group_id, Series.time_zone)
-        .order_by(next_start)
+        NEXT_START_TIMES_QUERY, {"group_ids": group_ids, "current_time": context.get_current_time()}
     )
     start_times: dict[int, datetime] = {}
     for group_id, time_zone, starts_at in rows:

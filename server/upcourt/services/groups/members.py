@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import BindParameter, ColumnElement, and_, bindparam, func, select
 
 from upcourt.domain.enums import Role
 from upcourt.models.accounts import User
@@ -16,8 +16,13 @@ IS_GUEST = and_(Membership.user_id.is_(None), Membership.email.is_(None))
 MEMBER_EMAIL = func.coalesce(User.email, Membership.email)
 
 
-def is_active_member_of(group_id: int) -> ColumnElement[bool]:
+def is_active_member_of(group_id: int | BindParameter[int]) -> ColumnElement[bool]:
     return and_(Membership.group_id == group_id, Membership.removed_at.is_(None))
+
+
+CAPTAIN_IDS_QUERY = select(Membership.id).where(
+    is_active_member_of(bindparam("group_id")), Membership.role == Role.CAPTAIN
+)
 
 
 async def load_active_members(context: Context, group_id: int) -> Sequence[Membership]:
@@ -31,13 +36,7 @@ async def count_active_members(context: Context, group_id: int) -> int:
 
 
 async def load_captain_ids(context: Context, group_id: int) -> set[int]:
-    return set(
-        await context.db.scalars(
-            select(Membership.id).where(
-                is_active_member_of(group_id), Membership.role == Role.CAPTAIN
-            )
-        )
-    )
+    return set(await context.db.scalars(CAPTAIN_IDS_QUERY, {"group_id": group_id}))
 
 
 async def load_member_emails(context: Context, group_id: int) -> set[str]:

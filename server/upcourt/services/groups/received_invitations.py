@@ -1,6 +1,6 @@
 """Listing, accepting and declining the invitations to a user's confirmed address."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from upcourt.errors import NotFoundError
 from upcourt.models.accounts import User
@@ -14,21 +14,23 @@ from upcourt.services.groups.joining import admit_user
 from upcourt.services.groups.sent_invitations import delete_invitation
 from upcourt.services.locks import lock_group
 
+INVITATIONS_QUERY = (
+    select(
+        Invitation.id,
+        Group.name.label("group_name"),
+        Group.sport,
+        Membership.display_name.label("inviter_name"),
+    )
+    .join(Invitation.group)
+    .join(Invitation.invited_by)
+    .join(User, User.email == Invitation.email)
+    .where(User.id == bindparam("user_id"))
+    .order_by(Invitation.id)
+)
+
 
 async def list_received_invitations(context: Context, user_id: int) -> list[ReceivedInvitation]:
-    rows = await context.db.execute(
-        select(
-            Invitation.id,
-            Group.name.label("group_name"),
-            Group.sport,
-            Membership.display_name.label("inviter_name"),
-        )
-        .join(Invitation.group)
-        .join(Invitation.invited_by)
-        .join(User, User.email == Invitation.email)
-        .where(User.id == user_id)
-        .order_by(Invitation.id)
-    )
+    rows = await context.db.execute(INVITATIONS_QUERY, {"user_id": user_id})
     return [ReceivedInvitation.model_validate(row) for row in rows]
 
 

@@ -1,6 +1,6 @@
 """Everything that the Home screen shows, in one reply."""
 
-from sqlalchemy import exists, or_, select
+from sqlalchemy import bindparam, exists, or_, select
 
 from upcourt.domain.enums import EventState, RsvpAnswer, SeriesStatus
 from upcourt.models.events import Event, Rsvp
@@ -13,11 +13,30 @@ from upcourt.services.courts.published_courts import list_published_courts
 from upcourt.services.home.tasks import list_tasks
 from upcourt.services.results.match_history import load_latest_matches
 from upcourt.services.schedule.event_summaries import (
+    EVENT_ROWS_QUERY,
     build_event_summary,
     build_rsvp_status,
-    load_event_rows,
 )
 from upcourt.services.schedule.lineups import load_lineup
+
+# An event in progress remains the next event only for the members who are In.
+NEXT_EVENT_QUERY = (
+    EVENT_ROWS_QUERY.where(
+        Event.group_id == bindparam("group_id"),
+        Event.state.not_in([EventState.CANCELLED, EventState.PLAYED]),
+        Event.ends_at > bindparam("current_time"),
+        or_(Event.starts_at > bindparam("current_time"), Rsvp.answer == RsvpAnswer.IN),
+    )
+    .order_by(Event.starts_at, Event.id)
+    .limit(1)
+)
+
+STANDINGS_QUERY = (
+    select(*Standing.__table__.columns, Series.name.label("series_name"))
+    .join_from(Standing, Series)
+    .where(Standing.member_id == bindparam("member_id"), Standing.played > 0)
+    .order_by(Series.status != SeriesStatus.ACTIVE, Series.id.desc())
+)
 
 
 async def get_home(context: Context, member: Membership) -> HomeResponse:
@@ -33,23 +52,15 @@ async def get_home(context: Context, member: Membership) -> HomeResponse:
 
 
 async def _find_next_event(context: Context, member: Membership) -> NextEvent | None:
-    """An event in progress remains the next event only for the members who are In."""
     current_time = context.get_current_time()
-    query = (
-        select(Event)
-        .where(
-            Event.group_id == member.group_id,
-            Event.state.not_in([EventState.CANCELLED, EventState.PLAYED]),
-            Event.ends_at > current_time,
-            or_(Event.starts_at > current_time, Rsvp.answer == RsvpAnswer.IN),
-        )
-        .order_by(Event.starts_at, Event.id)
-        .limit(1)
+    rows = await context.db.execute(
+        NEXT_EVENT_QUERY,
+        {"group_id": member.group_id, "member_id": member.id, "current_time": current_time},
     )
-    rows = await load_event_rows(context, member, query)
-    if not rows:
+    row = rows.first()
+    if row is None:
         return None
-    event, answer, court_number = rows[0]
+    event, answer, court_number = row
     lineup = await load_lineup(context, event)
     courts = await list_published_courts(context, event) if court_number else []
     my_rsvp = build_rsvp_status(member.id, answer, court_number, lineup)
@@ -64,12 +75,7 @@ async def _find_standing(
     context: Context, member: Membership, next_event: NextEvent | None
 ) -> HomeStanding | None:
     """Prefer the series of `next_event`, then an active series, then the newest."""
-    rows = await context.db.execute(
-        select(*Standing.__table__.columns, Series.name.label("series_name"))
-        .join_from(Standing, Series)
-        .where(Standing.member_id == member.id, Standing.played > 0)
-        .order_by(Series.status != SeriesStatus.ACTIVE, Series.id.desc())
-    )
+    rows = await context.db.execute(STANDINGS_QUERY, {"member_id": member.id})
     standings = {row.series_id: HomeStanding.model_validate(row) for row in rows}
     if next_event and next_event.series_id in standings:
         return standings[next_event.series_id]

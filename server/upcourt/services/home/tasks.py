@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import bindparam, exists, func, or_, select
 from sqlalchemy.orm import contains_eager, joinedload
 
 from upcourt.domain.enums import EventState, ResultState, RsvpAnswer
@@ -21,6 +21,83 @@ from upcourt.services.schedule.lineups import is_slot_on_full_court
 ASSIGNMENT_LEAD_TIME = timedelta(weeks=1)
 SCORE_TASK_LIFETIME = timedelta(weeks=2)
 
+PENDING_COUNTS = (
+    select(CourtAssignment.event_id, func.count().label("result_count"))
+    .join(Result)
+    .where(Result.group_id == bindparam("group_id"), Result.state == ResultState.PENDING)
+    .group_by(CourtAssignment.event_id)
+    .subquery()
+)
+
+APPROVAL_TASKS_QUERY = (
+    select(Event, PENDING_COUNTS.c.result_count)
+    .join(PENDING_COUNTS, PENDING_COUNTS.c.event_id == Event.id)
+    .order_by(Event.starts_at)
+    .options(joinedload(Event.series))
+)
+
+IN_COUNT = (
+    select(func.count())
+    .where(Rsvp.event_id == Event.id, Rsvp.answer == RsvpAnswer.IN)
+    .scalar_subquery()
+)
+
+UNPUBLISHED_EVENTS_QUERY = (
+    select(Event, IN_COUNT)
+    .where(
+        Event.group_id == bindparam("group_id"),
+        Event.state.in_([EventState.SCHEDULED, EventState.INVITING]),
+        Event.ends_at > bindparam("current_time"),
+        Event.starts_at < bindparam("starts_before"),
+    )
+    .order_by(Event.starts_at)
+    .options(joinedload(Event.series))
+)
+
+REJECT_REASON = (
+    select(Result.reject_reason)
+    .where(RESULT_OF_CURRENT_PLAYERS)
+    .order_by(Result.id.desc())
+    .limit(1)
+    .scalar_subquery()
+)
+
+SCORE_TASKS_QUERY = (
+    select(Event, CourtAssignment.id, REJECT_REASON)
+    .select_from(CourtSlot)
+    .join(CourtAssignment)
+    .join(CourtAssignment.event)
+    .join(Event.series)
+    .where(
+        CourtSlot.member_id == bindparam("member_id"),
+        Event.state == EventState.ASSIGNED,
+        Event.starts_at > bindparam("starts_after"),
+        or_(Event.starts_at <= bindparam("current_time"), REJECT_REASON.is_not(None)),
+        is_slot_on_full_court(),
+        ~exists().where(RESULT_OF_CURRENT_PLAYERS, Result.state != ResultState.REJECTED),
+    )
+    .order_by(Event.starts_at)
+    .options(contains_eager(Event.series))
+)
+
+UNANSWERED_SERIES_QUERY = (
+    select(
+        Series.id.label("series_id"),
+        Series.name.label("series_name"),
+        func.count().label("event_count"),
+    )
+    .join_from(Event, Series)
+    .where(
+        Event.group_id == bindparam("group_id"),
+        Event.id != bindparam("next_event_id"),
+        Event.starts_at > bindparam("current_time"),
+        Event.state != EventState.CANCELLED,
+        ~exists().where(Rsvp.event_id == Event.id, Rsvp.member_id == bindparam("member_id")),
+    )
+    .group_by(Series.id, Series.name)
+    .order_by(func.min(Event.starts_at))
+)
+
 
 async def list_tasks(context: Context, member: Membership, next_event_id: int | None) -> HomeTasks:
     is_captain = member.is_captain
@@ -33,19 +110,7 @@ async def list_tasks(context: Context, member: Membership, next_event_id: int | 
 
 
 async def _list_approval_tasks(context: Context, captain: Membership) -> list[ApprovalTask]:
-    pending_counts = (
-        select(CourtAssignment.event_id, func.count().label("result_count"))
-        .join(Result)
-        .where(Result.group_id == captain.group_id, Result.state == ResultState.PENDING)
-        .group_by(CourtAssignment.event_id)
-        .subquery()
-    )
-    rows = await context.db.execute(
-        select(Event, pending_counts.c.result_count)
-        .join(pending_counts, pending_counts.c.event_id == Event.id)
-        .order_by(Event.starts_at)
-        .options(joinedload(Event.series))
-    )
+    rows = await context.db.execute(APPROVAL_TASKS_QUERY, {"group_id": captain.group_id})
     return [
         ApprovalTask(event=build_event_header(event), result_count=result_count)
         for event, result_count in rows
@@ -55,19 +120,13 @@ async def _list_approval_tasks(context: Context, captain: Membership) -> list[Ap
 async def _list_events_to_assign(context: Context, captain: Membership) -> list[EventHeader]:
     """Return the unpublished events that are full, or fill a court once their reminder is due."""
     current_time = context.get_current_time()
-    in_count_query = select(func.count()).where(
-        Rsvp.event_id == Event.id, Rsvp.answer == RsvpAnswer.IN
-    )
     rows = await context.db.execute(
-        select(Event, in_count_query.scalar_subquery())
-        .where(
-            Event.group_id == captain.group_id,
-            Event.state.in_([EventState.SCHEDULED, EventState.INVITING]),
-            Event.ends_at > current_time,
-            Event.starts_at < current_time + ASSIGNMENT_LEAD_TIME,
-        )
-        .order_by(Event.starts_at)
-        .options(joinedload(Event.series))
+        UNPUBLISHED_EVENTS_QUERY,
+        {
+            "group_id": captain.group_id,
+            "current_time": current_time,
+            "starts_before": current_time + ASSIGNMENT_LEAD_TIME,
+        },
     )
 
     def get_required_count(event: Event) -> int:
@@ -84,29 +143,13 @@ async def _list_events_to_assign(context: Context, captain: Membership) -> list[
 async def _list_score_tasks(context: Context, member: Membership) -> list[ScoreTask]:
     """Return the member's recent full courts that have no pending or approved result."""
     current_time = context.get_current_time()
-    reject_reason = (
-        select(Result.reject_reason)
-        .where(RESULT_OF_CURRENT_PLAYERS)
-        .order_by(Result.id.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
     rows = await context.db.execute(
-        select(Event, CourtAssignment.id, reject_reason)
-        .select_from(CourtSlot)
-        .join(CourtAssignment)
-        .join(CourtAssignment.event)
-        .join(Event.series)
-        .where(
-            CourtSlot.member_id == member.id,
-            Event.state == EventState.ASSIGNED,
-            Event.starts_at > current_time - SCORE_TASK_LIFETIME,
-            or_(Event.starts_at <= current_time, reject_reason.is_not(None)),
-            is_slot_on_full_court(),
-            ~exists().where(RESULT_OF_CURRENT_PLAYERS, Result.state != ResultState.REJECTED),
-        )
-        .order_by(Event.starts_at)
-        .options(contains_eager(Event.series))
+        SCORE_TASKS_QUERY,
+        {
+            "member_id": member.id,
+            "current_time": current_time,
+            "starts_after": current_time - SCORE_TASK_LIFETIME,
+        },
     )
     return [
         ScoreTask(
@@ -123,21 +166,13 @@ async def _find_answer_task(
     if next_event_id is None or member.is_sub:
         return None
     rows = await context.db.execute(
-        select(
-            Series.id.label("series_id"),
-            Series.name.label("series_name"),
-            func.count().label("event_count"),
-        )
-        .join_from(Event, Series)
-        .where(
-            Event.group_id == member.group_id,
-            Event.id != next_event_id,
-            Event.starts_at > context.get_current_time(),
-            Event.state != EventState.CANCELLED,
-            ~exists().where(Rsvp.event_id == Event.id, Rsvp.member_id == member.id),
-        )
-        .group_by(Series.id, Series.name)
-        .order_by(func.min(Event.starts_at))
+        UNANSWERED_SERIES_QUERY,
+        {
+            "group_id": member.group_id,
+            "member_id": member.id,
+            "next_event_id": next_event_id,
+            "current_time": context.get_current_time(),
+        },
     )
     row = rows.first()
     return AnswerTask.model_validate(row) if row else None

@@ -8,7 +8,7 @@ import random
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from upcourt.models.notifications import Delivery, DeliveryQueue
 from upcourt.services.context import open_transaction
@@ -25,16 +25,22 @@ MAX_EMAIL_ATTEMPTS = 1000
 
 logger = structlog.get_logger()
 
+NEXT_DELIVERY_QUERY = (
+    select(Delivery)
+    .where(
+        Delivery.queue == bindparam("queue"), Delivery.next_attempt_at <= bindparam("current_time")
+    )
+    .order_by(Delivery.next_attempt_at)
+    .limit(1)
+    .with_for_update(skip_locked=True)
+)
+
 
 async def lease_next_delivery(runtime: Runtime, queue: DeliveryQueue) -> Delivery | None:
     async with open_transaction(runtime) as context:
         current_time = context.get_current_time()
         delivery = await context.db.scalar(
-            select(Delivery)
-            .where(Delivery.queue == queue, Delivery.next_attempt_at <= current_time)
-            .order_by(Delivery.next_attempt_at)
-            .limit(1)
-            .with_for_update(skip_locked=True)
+            NEXT_DELIVERY_QUERY, {"queue": queue, "current_time": current_time}
         )
         if delivery:
             delivery.attempt_count += 1

@@ -1,9 +1,10 @@
 """Loads what the ids of notifications and deliveries refer to, with at most two queries."""
 
 from dataclasses import dataclass
+from functools import cache
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import Executable, bindparam, select
 from sqlalchemy.orm import aliased, joinedload
 
 from upcourt.models.events import Event
@@ -43,24 +44,10 @@ class NotificationDetails:
 
 
 async def load_details(
-    context: Context, model: type[RowT], condition: ColumnElement[bool]
+    context: Context, model: type[RowT], row_ids: list[int]
 ) -> dict[RowT, NotificationDetails]:
-    """Map the rows of `model` that satisfy `condition` to their details, newest first."""
-    result_set = await context.db.execute(
-        select(model, Membership.id, Group, Event, Result, SubjectMembership.display_name)
-        .join_from(model, Membership, Membership.id == model.member_id)
-        .join(Group, Group.id == Membership.group_id)
-        .outerjoin(Event, Event.id == model.event_id)
-        .outerjoin(Result, Result.id == model.result_id)
-        .outerjoin(SubjectMembership, SubjectMembership.id == model.subject_member_id)
-        .options(
-            joinedload(Event.series, innerjoin=False),
-            joinedload(Event.venue, innerjoin=False),
-            joinedload(Result.submitted_by),
-        )
-        .where(condition)
-        .order_by(model.created_at.desc(), model.id.desc())
-    )
+    """Map the `model` rows with `row_ids` to their details, newest first."""
+    result_set = await context.db.execute(_build_details_query(model), {"row_ids": row_ids})
     rows = result_set.all()
     slot_keys = {
         (row.event_id, row.member_id)
@@ -80,3 +67,22 @@ async def load_details(
         )
         for row, member_id, group, event, result, subject_name in rows
     }
+
+
+@cache
+def _build_details_query(model: type[Notification | Delivery]) -> Executable:
+    return (
+        select(model, Membership.id, Group, Event, Result, SubjectMembership.display_name)
+        .join_from(model, Membership, Membership.id == model.member_id)
+        .join(Group, Group.id == Membership.group_id)
+        .outerjoin(Event, Event.id == model.event_id)
+        .outerjoin(Result, Result.id == model.result_id)
+        .outerjoin(SubjectMembership, SubjectMembership.id == model.subject_member_id)
+        .options(
+            joinedload(Event.series, innerjoin=False),
+            joinedload(Event.venue, innerjoin=False),
+            joinedload(Result.submitted_by),
+        )
+        .where(model.id.in_(bindparam("row_ids")))
+        .order_by(model.created_at.desc(), model.id.desc())
+    )

@@ -1,6 +1,6 @@
 """The devices that receive a user's pushes."""
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.mysql import insert
 
 from upcourt.gateways.push import DeviceToken
@@ -9,6 +9,12 @@ from upcourt.models.notifications import Device
 from upcourt.schemas.notifications import DeviceRequest, DeviceResponse
 from upcourt.services.accounts.tokens import Caller
 from upcourt.services.context import Context
+
+DEVICE_TOKENS_QUERY = (
+    select(Device.platform, Device.token)
+    .join(AuthToken)
+    .where(AuthToken.user_id == bindparam("user_id"))
+)
 
 
 async def register_device(
@@ -31,9 +37,7 @@ async def unregister_device(context: Context, caller: Caller) -> None:
 
 
 async def load_device_tokens(context: Context, user_id: int) -> list[DeviceToken]:
-    rows = await context.db.execute(
-        select(Device.platform, Device.token).join(AuthToken).where(AuthToken.user_id == user_id)
-    )
+    rows = await context.db.execute(DEVICE_TOKENS_QUERY, {"user_id": user_id})
     return [DeviceToken(platform, value) for platform, value in rows]
 
 

@@ -36,7 +36,7 @@ async def list_notifications(
         )
     notification_ids = list(await context.db.scalars(id_query.limit(PAGE_SIZE + 1)))
     page_ids = notification_ids[:PAGE_SIZE]
-    details_by_row = await load_details(context, Notification, Notification.id.in_(page_ids))
+    details_by_row = await load_details(context, Notification, page_ids)
     return NotificationPage(
         items=[_build_response(row, details) for row, details in details_by_row.items()],
         next_cursor=page_ids[-1] if len(notification_ids) > PAGE_SIZE else None,

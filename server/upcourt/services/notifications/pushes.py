@@ -2,14 +2,14 @@
 
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from upcourt.gateways.push import Push
 from upcourt.models.chat import Message, Thread, ThreadType
 from upcourt.models.groups import Group, Membership
 from upcourt.models.notifications import Delivery
 from upcourt.schemas.notifications import NotificationTarget
-from upcourt.services.chat.visibility import is_message_visible_to
+from upcourt.services.chat.visibility import IS_MESSAGE_VISIBLE
 from upcourt.services.context import Context
 from upcourt.services.notifications.event_labels import format_event_start
 from upcourt.services.notifications.kinds import PROMPT_KINDS
@@ -24,6 +24,15 @@ CHAT_CHANNEL_ID = "chat"
 PUSH_LIFETIME = timedelta(days=2)
 # A whole message can exceed the 4,096 bytes that APNs and FCM accept.
 MAX_PREVIEW_LENGTH = 200
+
+MESSAGE_QUERY = (
+    select(Message.text, Membership.display_name, Thread, Group.name)
+    .select_from(Message)
+    .join(Message.sender)
+    .join(Message.thread)
+    .join(Group, Group.id == Thread.group_id)
+    .where(Message.id == bindparam("message_id"), IS_MESSAGE_VISIBLE)
+)
 
 
 async def compose_push(context: Context, delivery: Delivery, user_id: int) -> Push | None:
@@ -53,12 +62,7 @@ async def _compose_league_push(context: Context, delivery: Delivery) -> Push | N
 
 async def _compose_chat_push(context: Context, delivery: Delivery, user_id: int) -> Push | None:
     rows = await context.db.execute(
-        select(Message.text, Membership.display_name, Thread, Group.name)
-        .select_from(Message)
-        .join(Message.sender)
-        .join(Message.thread)
-        .join(Group, Group.id == Thread.group_id)
-        .where(Message.id == delivery.message_id, is_message_visible_to(user_id))
+        MESSAGE_QUERY, {"message_id": delivery.message_id, "user_id": user_id}
     )
     row = rows.first()
     if row is None:

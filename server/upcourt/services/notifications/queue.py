@@ -25,11 +25,11 @@ async def notify_members(
             "event_id": event_id,
             "result_id": result_id,
             "subject_member_id": subject_member_id,
+            "created_at": current_time,
         }
         for member_id in member_ids
     ]
-    if rows:
-        await context.db.execute(insert(Notification).values(created_at=current_time), rows)
+    await _insert_rows(context, Notification, rows)
     await _insert_deliveries(context, DeliveryQueue.PUSH, rows)
 
 
@@ -65,9 +65,16 @@ def queue_code_email(context: Context, email_code_id: int) -> None:
 async def _insert_deliveries(
     context: Context, queue: DeliveryQueue, rows: Sequence[Mapping[str, object]]
 ) -> None:
+    current_time = context.get_current_time()
+    schedule = {"queue": queue, "created_at": current_time, "next_attempt_at": current_time}
+    await _insert_rows(context, Delivery, [{**row, **schedule} for row in rows])
+
+
+async def _insert_rows(
+    context: Context, model: type[Notification | Delivery], rows: Sequence[Mapping[str, object]]
+) -> None:
     if rows:
-        current_time = context.get_current_time()
-        statement = insert(Delivery).values(
-            queue=queue, created_at=current_time, next_attempt_at=current_time
-        )
-        await context.db.execute(statement, rows)
+        # The rows may reference unflushed ones.
+        await context.db.flush()
+        connection = await context.db.connection()
+        await connection.execute(insert(model), rows)

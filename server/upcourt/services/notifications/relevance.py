@@ -21,7 +21,7 @@ ANNOUNCED_RESULT_STATES = {
 
 async def load_relevant_details(context: Context, delivery: Delivery) -> NotificationDetails | None:
     """Return None if the league message of `delivery` is outdated."""
-    details_by_row = await load_details(context, Delivery, Delivery.id == delivery.id)
+    details_by_row = await load_details(context, Delivery, [delivery.id])
     details = next(iter(details_by_row.values()), None)
     return details if details and await _is_relevant(context, delivery, details) else None
 

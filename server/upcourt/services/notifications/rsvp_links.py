@@ -12,7 +12,7 @@ from upcourt.schemas.rsvps import RsvpStatus
 from upcourt.services.context import Context
 from upcourt.services.notifications.link_tokens import read_payload, sign_payload
 from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
-from upcourt.services.schedule.event_summaries import load_event_summaries
+from upcourt.services.schedule.event_summaries import load_event_summary
 from upcourt.settings import Settings
 
 TOKEN_PURPOSE = "rsvp"
@@ -54,6 +54,5 @@ async def resolve_rsvp_link(context: Context, token: str) -> RsvpLink:
 
 
 async def load_rsvp_status(context: Context, link: RsvpLink) -> RsvpStatus:
-    event_query = select(Event).where(Event.id == link.event.id)
-    [summary] = await load_event_summaries(context, link.member, event_query)
+    summary = await load_event_summary(context, link.event.id, link.member)
     return summary.my_rsvp

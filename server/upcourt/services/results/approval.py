@@ -3,22 +3,19 @@
 from collections.abc import Sequence
 from operator import attrgetter
 
-from sqlalchemy import ColumnElement, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import bindparam, select
 
 from upcourt.domain.enums import ResultState
 from upcourt.errors import ConflictError, NotFoundError
-from upcourt.models.courts import CourtAssignment
-from upcourt.models.events import Event
 from upcourt.models.groups import Membership
 from upcourt.models.notifications import NotificationKind
 from upcourt.models.results import Result
 from upcourt.schemas.results import ApproveResultsResponse, ResultResponse, ScoreRequest
+from upcourt.services.access import LOADER_OPTIONS
 from upcourt.services.context import Context
 from upcourt.services.courts.assignments import update_event_state
-from upcourt.services.locks import lock_event, lock_series, lock_series_and_event
+from upcourt.services.locks import lock_and_reload, lock_event, lock_series, lock_series_and_event
 from upcourt.services.notifications.queue import notify_members
-from upcourt.services.results.matches import select_matches
 from upcourt.services.results.standings_cache import rebuild_standings
 from upcourt.services.results.submission import (
     build_pending_result,
@@ -26,6 +23,13 @@ from upcourt.services.results.submission import (
     load_court_results,
 )
 from upcourt.services.schedule.series_status import update_series_status
+
+RESULTS_QUERY = (
+    select(Result)
+    .where(Result.id.in_(bindparam("result_ids")), Result.group_id == bindparam("group_id"))
+    .options(*LOADER_OPTIONS[Result])
+    .execution_options(populate_existing=True)
+)
 
 
 async def approve_result(context: Context, result: Result, captain: Membership) -> ResultResponse:
@@ -40,11 +44,7 @@ async def approve_results(
     context: Context, result_ids: set[int], captain: Membership
 ) -> ApproveResultsResponse:
     """Approve those of `result_ids` that are still pending, and skip the others."""
-    is_requested = Result.id.in_(result_ids) & (Result.group_id == captain.group_id)
-    await _lock_result_events(context, is_requested)
-    results = (await context.db.scalars(select_matches().where(is_requested))).unique().all()
-    if len(results) < len(result_ids):
-        raise NotFoundError
+    results = await _lock_results(context, captain.group_id, result_ids)
     pending_results = [result for result in results if result.state is ResultState.PENDING]
     await _apply_approvals(context, pending_results, captain)
     approved_count = sum(result.state is ResultState.APPROVED for result in results)
@@ -90,24 +90,21 @@ async def correct_result(
 
 async def _lock_result(context: Context, result: Result) -> None:
     await lock_series_and_event(context, result.assignment.event)
-    await context.db.refresh(result, ["state", "reject_reason"])
+    await lock_and_reload(context, result)
 
 
-async def _lock_result_events(context: Context, result_filter: ColumnElement[bool]) -> None:
-    """Lock the series, then the events, of the results that match `result_filter`."""
-    events = set(
-        await context.db.scalars(
-            select(Event)
-            .join(CourtAssignment, CourtAssignment.event_id == Event.id)
-            .join(Result, Result.assignment_id == CourtAssignment.id)
-            .where(result_filter)
-            .options(joinedload(Event.series))
-        )
-    )
+async def _lock_results(context: Context, group_id: int, result_ids: set[int]) -> Sequence[Result]:
+    """Lock the series, then the events, of `result_ids`, and read the results again."""
+    parameters = {"group_id": group_id, "result_ids": list(result_ids)}
+    results = (await context.db.scalars(RESULTS_QUERY, parameters)).all()
+    if len(results) < len(result_ids):
+        raise NotFoundError
+    events = {result.assignment.event for result in results}
     for series in sorted({event.series for event in events}, key=attrgetter("id")):
         await lock_series(context, series)
     for event in sorted(events, key=attrgetter("id")):
         await lock_event(context, event)
+    return (await context.db.scalars(RESULTS_QUERY, parameters)).all()
 
 
 async def _apply_approvals(

@@ -1,6 +1,6 @@
 """A member's approved matches, latest first."""
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import bindparam, select, tuple_
 
 from upcourt.domain.enums import ResultState
 from upcourt.domain.ladder import FORMATS_WITH_MOVEMENT, compute_next_court_number
@@ -11,9 +11,22 @@ from upcourt.models.groups import Membership
 from upcourt.models.results import Result
 from upcourt.schemas.records import PlayedMatch, PlayedMatchPage
 from upcourt.services.context import Context
-from upcourt.services.results.matches import build_match, select_matches
+from upcourt.services.results.matches import MATCHES_QUERY, build_match
 
 PAGE_SIZE = 10
+
+OWN_MEMBER_IDS_QUERY = select(Membership.id).where(
+    Membership.user_id == bindparam("user_id"), Membership.removed_at.is_(None)
+)
+
+IS_OWN_SLOT = CourtSlot.member_id.in_(bindparam("member_ids"))
+
+LATEST_MATCHES_QUERY = (
+    MATCHES_QUERY.join(CourtSlot, CourtSlot.assignment_id == CourtAssignment.id)
+    .where(IS_OWN_SLOT, Result.state == ResultState.APPROVED)
+    .order_by(Event.starts_at.desc(), Event.id.desc())
+    .limit(bindparam("limit"))
+)
 
 
 async def list_member_matches(
@@ -29,13 +42,7 @@ async def load_visible_member_ids(
     """Return the memberships of `member` whose matches `viewer` may see."""
     if member.id != viewer.id:
         return [member.id]
-    return list(
-        await context.db.scalars(
-            select(Membership.id).where(
-                Membership.user_id == viewer.user_id, Membership.removed_at.is_(None)
-            )
-        )
-    )
+    return list(await context.db.scalars(OWN_MEMBER_IDS_QUERY, {"user_id": viewer.user_id}))
 
 
 async def load_match_page(
@@ -51,24 +58,17 @@ async def load_latest_matches(
     context: Context, member_ids: list[int], limit: int, before_event_id: int | None = None
 ) -> list[PlayedMatch]:
     """`member_ids` are memberships of one person."""
-    is_own_slot = CourtSlot.member_id.in_(member_ids)
-    query = (
-        select_matches()
-        .join(CourtSlot, CourtSlot.assignment_id == CourtAssignment.id)
-        .where(is_own_slot, Result.state == ResultState.APPROVED)
-        .order_by(Event.starts_at.desc(), Event.id.desc())
-        .limit(limit)
-    )
+    query = LATEST_MATCHES_QUERY
     if before_event_id is not None:
         cursor_key = (
             select(Event.starts_at, Event.id)
             .join(CourtSlot, CourtSlot.event_id == Event.id)
-            .where(Event.id == before_event_id, is_own_slot)
+            .where(Event.id == before_event_id, IS_OWN_SLOT)
             .correlate(None)
             .scalar_subquery()
         )
         query = query.where(tuple_(Event.starts_at, Event.id) < cursor_key)
-    results = await context.db.scalars(query)
+    results = await context.db.scalars(query, {"member_ids": member_ids, "limit": limit})
     return [_build_played_match(result, member_ids) for result in results.unique()]
 
 

@@ -3,8 +3,8 @@
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
-from sqlalchemy import select
-from sqlalchemy.orm import aliased
+from sqlalchemy import bindparam, select
+from sqlalchemy.orm import aliased, load_only
 
 from upcourt.domain.enums import CourtSide, ResultState
 from upcourt.domain.records import RecordedMatch, compute_record
@@ -33,6 +33,23 @@ class MatchRow(NamedTuple):
     other_member: Membership
 
 
+MATCH_ROWS_QUERY = (
+    select(Result.id, Result.sets, CourtSlot.side, OtherSlot.side, Membership)
+    .select_from(CourtSlot)
+    .join(Result, Result.assignment_id == CourtSlot.assignment_id)
+    .join(Event, Event.id == CourtSlot.event_id)
+    .join(OtherSlot, OtherSlot.assignment_id == CourtSlot.assignment_id)
+    .join(Membership, Membership.id == OtherSlot.member_id)
+    .where(
+        CourtSlot.member_id.in_(bindparam("member_ids")),
+        OtherSlot.id != CourtSlot.id,
+        Result.state == ResultState.APPROVED,
+    )
+    .order_by(Event.starts_at, Event.id, OtherSlot.id)
+    .options(load_only(Membership.group_id, Membership.user_id, Membership.display_name))
+)
+
+
 async def get_record(context: Context, member: Membership, viewer: Membership) -> PlayerRecord:
     member_ids = await load_visible_member_ids(context, member, viewer)
     rows = await _load_match_rows(context, member_ids)
@@ -58,20 +75,7 @@ async def get_record(context: Context, member: Membership, viewer: Membership) -
 
 
 async def _load_match_rows(context: Context, member_ids: list[int]) -> list[MatchRow]:
-    rows = await context.db.execute(
-        select(Result.id, Result.sets, CourtSlot.side, OtherSlot.side, Membership)
-        .select_from(CourtSlot)
-        .join(Result, Result.assignment_id == CourtSlot.assignment_id)
-        .join(Event, Event.id == CourtSlot.event_id)
-        .join(OtherSlot, OtherSlot.assignment_id == CourtSlot.assignment_id)
-        .join(Membership, Membership.id == OtherSlot.member_id)
-        .where(
-            CourtSlot.member_id.in_(member_ids),
-            OtherSlot.id != CourtSlot.id,
-            Result.state == ResultState.APPROVED,
-        )
-        .order_by(Event.starts_at, Event.id, OtherSlot.id)
-    )
+    rows = await context.db.execute(MATCH_ROWS_QUERY, {"member_ids": member_ids})
     return [MatchRow(*row) for row in rows]
 
 

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 
 from upcourt.domain.courts import Court
 from upcourt.domain.enums import CourtSide, EventState, ResultState
@@ -13,23 +13,45 @@ from upcourt.models.events import Event
 from upcourt.models.results import Result
 from upcourt.services.context import Context
 
+IS_PUBLISHED = and_(
+    Event.series_id == bindparam("series_id"),
+    Event.state.in_([EventState.ASSIGNED, EventState.PLAYED]),
+)
+
+SLOTS_QUERY = (
+    select(
+        CourtSlot.assignment_id,
+        CourtSlot.side,
+        CourtSlot.member_id,
+        CourtSlot.counts_in_standings,
+    )
+    .join(Event)
+    .where(IS_PUBLISHED)
+    .order_by(CourtSlot.id)
+)
+
+COURTS_QUERY = (
+    select(
+        Event.id,
+        Event.starts_at,
+        Event.court_count,
+        CourtAssignment.id,
+        CourtAssignment.court_number,
+        Result.sets,
+    )
+    .join(CourtAssignment, CourtAssignment.event_id == Event.id)
+    .outerjoin(
+        Result,
+        and_(Result.assignment_id == CourtAssignment.id, Result.state == ResultState.APPROVED),
+    )
+    .where(IS_PUBLISHED)
+    .order_by(Event.starts_at, Event.id, CourtAssignment.court_number)
+)
+
 
 async def load_published_events(context: Context, series_id: int) -> list[PublishedEvent]:
     """Return the published events of `series_id` that are not cancelled, in date order."""
-    is_published = and_(
-        Event.series_id == series_id, Event.state.in_([EventState.ASSIGNED, EventState.PLAYED])
-    )
-    slots = await context.db.execute(
-        select(
-            CourtSlot.assignment_id,
-            CourtSlot.side,
-            CourtSlot.member_id,
-            CourtSlot.counts_in_standings,
-        )
-        .join(Event)
-        .where(is_published)
-        .order_by(CourtSlot.id)
-    )
+    slots = await context.db.execute(SLOTS_QUERY, {"series_id": series_id})
     sides: defaultdict[tuple[int, CourtSide], list[int]] = defaultdict(list)
     uncounted_member_ids: defaultdict[int, set[int]] = defaultdict(set)
     for assignment_id, side, member_id, counts_in_standings in slots:
@@ -37,23 +59,7 @@ async def load_published_events(context: Context, series_id: int) -> list[Publis
         if not counts_in_standings:
             uncounted_member_ids[assignment_id].add(member_id)
 
-    courts = await context.db.execute(
-        select(
-            Event.id,
-            Event.starts_at,
-            Event.court_count,
-            CourtAssignment.id,
-            CourtAssignment.court_number,
-            Result.sets,
-        )
-        .join(CourtAssignment, CourtAssignment.event_id == Event.id)
-        .outerjoin(
-            Result,
-            and_(Result.assignment_id == CourtAssignment.id, Result.state == ResultState.APPROVED),
-        )
-        .where(is_published)
-        .order_by(Event.starts_at, Event.id, CourtAssignment.court_number)
-    )
+    courts = await context.db.execute(COURTS_QUERY, {"series_id": series_id})
     events: dict[int, PublishedEvent] = {}
     matches: defaultdict[int, list[Match]] = defaultdict(list)
     for event_id, starts_at, court_count, assignment_id, court_number, sets in courts:

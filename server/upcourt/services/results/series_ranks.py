@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from upcourt.domain.enums import EventState, SeriesStatus
 from upcourt.domain.ladder import FORMATS_WITH_MOVEMENT
@@ -13,21 +13,38 @@ from upcourt.models.series import Series
 from upcourt.schemas.records import LadderWeek, SeriesRank
 from upcourt.services.context import Context
 
+RANKS_QUERY = (
+    select(Series.id, Series.name, Standing.rank, Standing.movement)
+    .join(Standing, Standing.series_id == Series.id)
+    .where(Standing.member_id.in_(bindparam("member_ids")), Standing.played > 0)
+    .order_by(
+        Series.group_id != bindparam("group_id"),
+        Series.status != SeriesStatus.ACTIVE,
+        Series.id.desc(),
+    )
+)
+
+LADDER_WEEKS_QUERY = (
+    select(Event.series_id, Event.week_number, CourtAssignment.court_number)
+    .select_from(CourtAssignment)
+    .join(CourtAssignment.slots)
+    .join(CourtAssignment.event)
+    .join(Event.series)
+    .where(
+        CourtSlot.member_id.in_(bindparam("member_ids")),
+        CourtSlot.counts_in_standings,
+        Event.state != EventState.CANCELLED,
+        Series.format.in_(FORMATS_WITH_MOVEMENT),
+    )
+    .order_by(Event.starts_at, Event.id)
+)
+
 
 async def list_series_ranks(
     context: Context, member_ids: list[int], group_id: int
 ) -> list[SeriesRank]:
     """Return the series with a counted match of `member_ids`, those of `group_id` first."""
-    rows = await context.db.execute(
-        select(Series.id, Series.name, Standing.rank, Standing.movement)
-        .join(Standing, Standing.series_id == Series.id)
-        .where(Standing.member_id.in_(member_ids), Standing.played > 0)
-        .order_by(
-            Series.group_id != group_id,
-            Series.status != SeriesStatus.ACTIVE,
-            Series.id.desc(),
-        )
-    )
+    rows = await context.db.execute(RANKS_QUERY, {"member_ids": member_ids, "group_id": group_id})
     ladder_weeks = await _load_ladder_weeks(context, member_ids)
     return [
         SeriesRank(
@@ -44,20 +61,7 @@ async def list_series_ranks(
 async def _load_ladder_weeks(
     context: Context, member_ids: list[int]
 ) -> defaultdict[int, list[LadderWeek]]:
-    rows = await context.db.execute(
-        select(Event.series_id, Event.week_number, CourtAssignment.court_number)
-        .select_from(CourtAssignment)
-        .join(CourtAssignment.slots)
-        .join(CourtAssignment.event)
-        .join(Event.series)
-        .where(
-            CourtSlot.member_id.in_(member_ids),
-            CourtSlot.counts_in_standings,
-            Event.state != EventState.CANCELLED,
-            Series.format.in_(FORMATS_WITH_MOVEMENT),
-        )
-        .order_by(Event.starts_at, Event.id)
-    )
+    rows = await context.db.execute(LADDER_WEEKS_QUERY, {"member_ids": member_ids})
     weeks_by_series_id: defaultdict[int, list[LadderWeek]] = defaultdict(list)
     for series_id, week_number, court_number in rows:
         week = LadderWeek(week_number=week_number, court_number=court_number)

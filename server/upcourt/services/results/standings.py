@@ -1,6 +1,6 @@
 """Reads the cached standings."""
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from upcourt.domain.enums import ResultState, SeriesStatus
 from upcourt.domain.totals import compute_win_percentage
@@ -18,14 +18,48 @@ from upcourt.schemas.standings import (
 )
 from upcourt.services.context import Context
 
+STANDINGS_QUERY = (
+    select(Standing.__table__, Membership.display_name)
+    .join(Membership)
+    .where(Standing.series_id == bindparam("series_id"))
+    .order_by(Standing.rank)
+)
+
+PROGRESS = (
+    select(
+        Event.series_id,
+        func.max(Event.week_number).label("latest_week_number"),
+        func.max(Event.starts_at).label("latest_starts_at"),
+    )
+    .select_from(Result)
+    .join(Result.assignment)
+    .join(CourtAssignment.event)
+    .where(Result.group_id == bindparam("group_id"), Result.state == ResultState.APPROVED)
+    .group_by(Event.series_id)
+    .subquery()
+)
+
+SERIES_QUERY = (
+    select(
+        Series.id,
+        Series.name,
+        Series.format,
+        Series.status,
+        PROGRESS.c.latest_week_number,
+    )
+    .outerjoin(PROGRESS, PROGRESS.c.series_id == Series.id)
+    .where(Series.group_id == bindparam("group_id"))
+    .order_by(
+        Series.status == SeriesStatus.FINISHED,
+        PROGRESS.c.latest_starts_at.desc(),
+        Series.first_date,
+        Series.id,
+    )
+)
+
 
 async def get_standings(context: Context, series_id: int) -> StandingsTable:
-    rows = await context.db.execute(
-        select(Standing.__table__, Membership.display_name)
-        .join(Membership)
-        .where(Standing.series_id == series_id)
-        .order_by(Standing.rank)
-    )
+    rows = await context.db.execute(STANDINGS_QUERY, {"series_id": series_id})
     return StandingsTable(
         items=[
             StandingResponse(
@@ -52,34 +86,5 @@ async def get_group_standings(
 
 async def _list_series(context: Context, group_id: int) -> list[StandingsSeries]:
     """Return the active series before the finished ones, most recently played first."""
-    progress = (
-        select(
-            Event.series_id,
-            func.max(Event.week_number).label("latest_week_number"),
-            func.max(Event.starts_at).label("latest_starts_at"),
-        )
-        .select_from(Result)
-        .join(Result.assignment)
-        .join(CourtAssignment.event)
-        .where(Result.group_id == group_id, Result.state == ResultState.APPROVED)
-        .group_by(Event.series_id)
-        .subquery()
-    )
-    rows = await context.db.execute(
-        select(
-            Series.id,
-            Series.name,
-            Series.format,
-            Series.status,
-            progress.c.latest_week_number,
-        )
-        .outerjoin(progress, progress.c.series_id == Series.id)
-        .where(Series.group_id == group_id)
-        .order_by(
-            Series.status == SeriesStatus.FINISHED,
-            progress.c.latest_starts_at.desc(),
-            Series.first_date,
-            Series.id,
-        )
-    )
+    rows = await context.db.execute(SERIES_QUERY, {"group_id": group_id})
     return [StandingsSeries.model_validate(row) for row in rows]

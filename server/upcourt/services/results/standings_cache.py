@@ -1,6 +1,6 @@
 """Rebuilds the `standing` rows from approved results."""
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select
 
 from upcourt.domain.enums import SeriesStatus
 from upcourt.domain.standings import PointsRule, RosterMember, StandingRow, compute_standings
@@ -10,30 +10,29 @@ from upcourt.models.series import Series
 from upcourt.services.context import Context
 from upcourt.services.results.season import load_published_events
 
+IS_REGULAR = Membership.removed_at.is_(None) & ~Membership.is_sub
+
+ROSTER_QUERY = select(Membership.id, Membership.display_name, IS_REGULAR).where(
+    Membership.group_id == bindparam("group_id")
+)
+
+STANDINGS_DELETE = delete(Standing).where(Standing.series_id == bindparam("series_id"))
+
 
 async def rebuild_standings(context: Context, series: Series) -> None:
     """The caller holds the lock of `series`."""
-    is_regular = Membership.removed_at.is_(None) & ~Membership.is_sub
-    if series.status is SeriesStatus.FINISHED:
-        # Members who joined since then stay out of the final table.
-        is_regular &= Membership.id.in_(select(Standing.member_id).filter_by(series_id=series.id))
-    members = await context.db.execute(
-        select(Membership.id, Membership.display_name, is_regular).where(
-            Membership.group_id == series.group_id
-        )
-    )
+    members = await context.db.execute(ROSTER_QUERY, {"group_id": series.group_id})
     rows = compute_standings(
         [RosterMember(*member) for member in members],
         await load_published_events(context, series.id),
         PointsRule(series.points_win, series.points_loss),
         series.format,
     )
-    await context.db.execute(delete(Standing).where(Standing.series_id == series.id))
+    connection = await context.db.connection()
+    await connection.execute(STANDINGS_DELETE, {"series_id": series.id})
     if rows:
-        await context.db.execute(
-            # Without render_nulls, rows with and without a null go in separate statements.
-            insert(Standing).execution_options(render_nulls=True),
-            [_build_column_values(series.id, row) for row in rows],
+        await connection.execute(
+            insert(Standing), [_build_column_values(series.id, row) for row in rows]
         )
 
 

@@ -1,6 +1,6 @@
 """Submitting the score of a court."""
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.domain.courts import Court
@@ -22,12 +22,19 @@ from upcourt.services.notifications.queue import notify_members
 from upcourt.services.schedule.event_checks import check_not_cancelled
 from upcourt.services.schedule.series_status import update_series_status
 
+COURT_SLOTS_QUERY = select(CourtSlot).where(CourtSlot.assignment_id == bindparam("assignment_id"))
+
+COURT_RESULTS_QUERY = (
+    select(Result)
+    .where(Result.assignment_id == bindparam("assignment_id"))
+    .options(joinedload(Result.submitted_by))
+)
+
 
 async def submit_result(
     context: Context, user_id: int, request: SubmitResultRequest
 ) -> ResultResponse:
-    with_event = joinedload(CourtAssignment.event).joinedload(Event.series)
-    access = await load_access(context, CourtAssignment, request.assignment_id, user_id, with_event)
+    access = await load_access(context, CourtAssignment, request.assignment_id, user_id)
     assignment, member, event = access.resource, access.member, access.resource.event
     await lock_series_and_event(context, event)
 
@@ -82,18 +89,12 @@ def build_pending_result(
 
 async def load_court(context: Context, assignment_id: int) -> Court:
     return build_court(
-        await context.db.scalars(select(CourtSlot).where(CourtSlot.assignment_id == assignment_id))
+        await context.db.scalars(COURT_SLOTS_QUERY, {"assignment_id": assignment_id})
     )
 
 
 async def load_court_results(context: Context, assignment_id: int) -> list[Result]:
-    return list(
-        await context.db.scalars(
-            select(Result)
-            .where(Result.assignment_id == assignment_id)
-            .options(joinedload(Result.submitted_by))
-        )
-    )
+    return list(await context.db.scalars(COURT_RESULTS_QUERY, {"assignment_id": assignment_id}))
 
 
 def _check_court(

@@ -2,7 +2,7 @@
 
 from collections import Counter
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, bindparam, select
 
 from upcourt.domain.enums import RsvpAnswer
 from upcourt.domain.names import normalize_name
@@ -14,6 +14,18 @@ from upcourt.services.courts.published_courts import list_published_courts
 from upcourt.services.groups.members import is_active_member_of
 from upcourt.services.schedule.event_summaries import build_event_summary, build_rsvp_status
 from upcourt.services.schedule.lineups import load_lineup
+
+ATTENDEES_QUERY = (
+    select(
+        Membership.id,
+        Membership.display_name,
+        Membership.is_sub,
+        Rsvp.answer,
+        Rsvp.is_answered_by_captain,
+    )
+    .outerjoin(Rsvp, and_(Rsvp.member_id == Membership.id, Rsvp.event_id == bindparam("event_id")))
+    .where(is_active_member_of(bindparam("group_id")))
+)
 
 
 async def get_event_detail(context: Context, event: Event, member: Membership) -> EventDetail:
@@ -37,15 +49,7 @@ async def _list_attendees(
     lineup = await load_lineup(context, event)
     court_numbers = {player.id: court.court_number for court in courts for player in court.players}
     rows = await context.db.execute(
-        select(
-            Membership.id,
-            Membership.display_name,
-            Membership.is_sub,
-            Rsvp.answer,
-            Rsvp.is_answered_by_captain,
-        )
-        .outerjoin(Rsvp, and_(Rsvp.member_id == Membership.id, Rsvp.event_id == event.id))
-        .where(is_active_member_of(event.group_id))
+        ATTENDEES_QUERY, {"event_id": event.id, "group_id": event.group_id}
     )
     attendees = [
         Attendee(

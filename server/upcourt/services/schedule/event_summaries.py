@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, and_, select, tuple_
+from sqlalchemy import and_, bindparam, select, tuple_
 from sqlalchemy.orm import aliased, joinedload
 
 from upcourt.domain.enums import RsvpAnswer
@@ -21,19 +21,47 @@ from upcourt.services.schedule.lineups import load_lineups
 PAGE_SIZE = 60
 CursorEvent = aliased(Event)
 
+# An event, with a member's answer and court number.
+EventRow = tuple[Event, RsvpAnswer | None, int | None]
+
+EVENT_ROWS_QUERY = (
+    select(Event, Rsvp.answer, CourtAssignment.court_number)
+    .outerjoin(Rsvp, and_(Rsvp.event_id == Event.id, Rsvp.member_id == bindparam("member_id")))
+    .outerjoin(
+        CourtSlot,
+        and_(CourtSlot.event_id == Event.id, CourtSlot.member_id == bindparam("member_id")),
+    )
+    .outerjoin(CourtAssignment, CourtAssignment.id == CourtSlot.assignment_id)
+    .options(joinedload(Event.series), joinedload(Event.venue))
+)
+
+UPCOMING_EVENTS_QUERY = (
+    EVENT_ROWS_QUERY.where(Event.group_id == bindparam("group_id"))
+    .where(Event.ends_at > bindparam("current_time"))
+    .order_by(Event.starts_at, Event.id)
+    .limit(PAGE_SIZE + 1)
+)
+
+PAST_EVENTS_QUERY = (
+    EVENT_ROWS_QUERY.where(Event.group_id == bindparam("group_id"))
+    .where(Event.ends_at <= bindparam("current_time"))
+    .order_by(Event.starts_at.desc(), Event.id.desc())
+    .limit(PAGE_SIZE + 1)
+)
+
+SERIES_EVENTS_QUERY = EVENT_ROWS_QUERY.where(Event.series_id == bindparam("series_id")).order_by(
+    Event.starts_at
+)
+
+SINGLE_EVENT_QUERY = EVENT_ROWS_QUERY.where(Event.id == bindparam("event_id"))
+
 
 async def list_group_events(
     context: Context, member: Membership, period: EventPeriod, cursor: int | None
 ) -> EventPage:
     """Return the events after the one with id `cursor`, moving away from the present."""
-    current_time = context.get_current_time()
     is_upcoming = period is EventPeriod.UPCOMING
-    query = select(Event).where(Event.group_id == member.group_id).limit(PAGE_SIZE + 1)
-    if is_upcoming:
-        query = query.where(Event.ends_at > current_time).order_by(Event.starts_at, Event.id)
-    else:
-        query = query.where(Event.ends_at <= current_time)
-        query = query.order_by(Event.starts_at.desc(), Event.id.desc())
+    query = UPCOMING_EVENTS_QUERY if is_upcoming else PAST_EVENTS_QUERY
     if cursor is not None:
         sort_key = tuple_(Event.starts_at, Event.id)
         cursor_key = (
@@ -42,36 +70,33 @@ async def list_group_events(
             .scalar_subquery()
         )
         query = query.where(sort_key > cursor_key if is_upcoming else sort_key < cursor_key)
-    summaries = await load_event_summaries(context, member, query)
+    current_time = context.get_current_time()
+    rows = await context.db.execute(
+        query, {"group_id": member.group_id, "member_id": member.id, "current_time": current_time}
+    )
+    summaries = await _summarize_events(context, member, rows.all())
     items = summaries[:PAGE_SIZE]
     return EventPage(items=items, next_cursor=items[-1].id if len(summaries) > PAGE_SIZE else None)
 
 
 async def list_series_events(context: Context, series_id: int, member: Membership) -> EventList:
-    query = select(Event).where(Event.series_id == series_id).order_by(Event.starts_at)
-    return EventList(items=await load_event_summaries(context, member, query))
-
-
-async def load_event_rows(
-    context: Context, member: Membership, event_query: Select[Event]
-) -> Sequence[tuple[Event, RsvpAnswer | None, int | None]]:
-    """Return each event of `event_query` with the answer and the court number of `member`."""
-    result = await context.db.execute(
-        event_query.add_columns(Rsvp.answer, CourtAssignment.court_number)
-        .outerjoin(Rsvp, and_(Rsvp.event_id == Event.id, Rsvp.member_id == member.id))
-        .outerjoin(
-            CourtSlot, and_(CourtSlot.event_id == Event.id, CourtSlot.member_id == member.id)
-        )
-        .outerjoin(CourtAssignment, CourtAssignment.id == CourtSlot.assignment_id)
-        .options(joinedload(Event.series), joinedload(Event.venue))
+    rows = await context.db.execute(
+        SERIES_EVENTS_QUERY, {"series_id": series_id, "member_id": member.id}
     )
-    return result.all()
+    return EventList(items=await _summarize_events(context, member, rows.all()))
 
 
-async def load_event_summaries(
-    context: Context, member: Membership, event_query: Select[Event]
+async def load_event_summary(context: Context, event_id: int, member: Membership) -> EventSummary:
+    rows = await context.db.execute(
+        SINGLE_EVENT_QUERY, {"event_id": event_id, "member_id": member.id}
+    )
+    [summary] = await _summarize_events(context, member, rows.all())
+    return summary
+
+
+async def _summarize_events(
+    context: Context, member: Membership, rows: Sequence[EventRow]
 ) -> list[EventSummary]:
-    rows = await load_event_rows(context, member, event_query)
     # Only a member who is In and has no court can be waitlisted or on standby.
     queued_events = [
         event

@@ -4,7 +4,7 @@ from collections import Counter, defaultdict
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlalchemy import ColumnElement, and_, case, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, case, func, select
 from sqlalchemy.orm import aliased
 
 from upcourt.domain.enums import EventState, PlayType, RsvpAnswer, WaitlistPolicy
@@ -17,6 +17,17 @@ from upcourt.services.context import Context
 
 SLOT_OF_RSVP = and_(CourtSlot.event_id == Rsvp.event_id, CourtSlot.member_id == Rsvp.member_id)
 SameCourtSlot = aliased(CourtSlot)
+
+IN_ANSWERS_QUERY = (
+    select(Rsvp.event_id, Rsvp.member_id, Rsvp.answered_at, Membership.is_sub, CourtSlot.id)
+    .join(Membership, Membership.id == Rsvp.member_id)
+    .outerjoin(CourtSlot, SLOT_OF_RSVP)
+    .where(
+        Rsvp.event_id.in_(bindparam("event_ids")),
+        Rsvp.answer == RsvpAnswer.IN,
+        Membership.removed_at.is_(None),
+    )
+)
 
 
 async def load_lineup(context: Context, event: Event, *, include_subs: bool = False) -> Lineup:
@@ -33,16 +44,7 @@ async def load_lineups(
     """
     if not events:
         return {}
-    rows = await context.db.execute(
-        select(Rsvp.event_id, Rsvp.member_id, Rsvp.answered_at, Membership.is_sub, CourtSlot.id)
-        .join(Membership, Membership.id == Rsvp.member_id)
-        .outerjoin(CourtSlot, SLOT_OF_RSVP)
-        .where(
-            Rsvp.event_id.in_([event.id for event in events]),
-            Rsvp.answer == RsvpAnswer.IN,
-            Membership.removed_at.is_(None),
-        )
-    )
+    rows = await context.db.execute(IN_ANSWERS_QUERY, {"event_ids": [event.id for event in events]})
     bye_counts = await _count_byes(context, events)
     answers: defaultdict[int, list[InAnswer]] = defaultdict(list)
     slot_holder_ids: defaultdict[int, set[int]] = defaultdict(set)

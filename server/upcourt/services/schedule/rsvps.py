@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import selectinload
 
 from upcourt.domain.enums import RsvpAnswer
@@ -24,7 +24,7 @@ from upcourt.services.courts.spots import notify_displaced_member, offer_open_sl
 from upcourt.services.groups.members import is_active_member_of
 from upcourt.services.locks import lock_event
 from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
-from upcourt.services.schedule.event_summaries import load_event_summaries
+from upcourt.services.schedule.event_summaries import load_event_summary
 
 
 @dataclass(frozen=True)
@@ -36,12 +36,26 @@ class Submission:
     is_by_captain: bool = False
 
 
+RSVPS_QUERY = select(Rsvp).where(
+    Rsvp.member_id == bindparam("member_id"), Rsvp.event_id.in_(bindparam("event_ids"))
+)
+
+EVENTS_LOCK_QUERY = (
+    select(Event)
+    .where(Event.id.in_(bindparam("event_ids")), Event.group_id == bindparam("group_id"))
+    .order_by(Event.id)
+    .options(selectinload(Event.series))
+    .with_for_update()
+    .execution_options(populate_existing=True)
+)
+
+
 async def answer_event(
     context: Context, event: Event, member: Membership, request: RsvpRequest
 ) -> RsvpStatus:
     submitted_at = _get_submission_time(context, request)
     await store_answer(context, event, member, request.answer, submitted_at)
-    return await _load_status(context, event, member)
+    return (await load_event_summary(context, event.id, member)).my_rsvp
 
 
 async def answer_for_member(
@@ -55,7 +69,7 @@ async def answer_for_member(
     )
     if member is None:
         raise NotFoundError("That player is no longer in this group.")
-    rsvp = await context.db.get(Rsvp, (event.id, member.id))
+    rsvp = await _load_rsvp(context, event, member)
     submission = Submission(
         member.id,
         request.answer,
@@ -64,7 +78,7 @@ async def answer_for_member(
         is_by_captain=member.id != captain.id,
     )
     await _apply_submission(context, event, rsvp, submission)
-    return await _load_status(context, event, member)
+    return (await load_event_summary(context, event.id, member)).my_rsvp
 
 
 async def answer_in_advance(
@@ -75,7 +89,7 @@ async def answer_in_advance(
     member = (await load_access(context, Event, request.event_ids[0], user_id)).member
     events = await _lock_events(context, member.group_id, set(request.event_ids))
     stored_rsvps = await context.db.scalars(
-        select(Rsvp).where(Rsvp.member_id == member.id, Rsvp.event_id.in_(request.event_ids))
+        RSVPS_QUERY, {"member_id": member.id, "event_ids": request.event_ids}
     )
     rsvps = {rsvp.event_id: rsvp for rsvp in stored_rsvps}
     submission = Submission(member.id, request.answer, submitted_at, is_advance=True)
@@ -96,26 +110,19 @@ async def store_answer(
 ) -> None:
     """Store the answer of `member`, or change nothing and raise ConflictError."""
     await lock_event(context, event)
-    rsvp = await context.db.get(Rsvp, (event.id, member.id))
+    rsvp = await _load_rsvp(context, event, member)
     submission = Submission(member.id, answer, submitted_at, is_advance=False)
     await _apply_submission(context, event, rsvp, submission)
 
 
-async def _load_status(context: Context, event: Event, member: Membership) -> RsvpStatus:
-    [summary] = await load_event_summaries(
-        context, member, select(Event).where(Event.id == event.id)
-    )
-    return summary.my_rsvp
+async def _load_rsvp(context: Context, event: Event, member: Membership) -> Rsvp | None:
+    rsvps = await context.db.scalars(RSVPS_QUERY, {"member_id": member.id, "event_ids": [event.id]})
+    return rsvps.first()
 
 
 async def _lock_events(context: Context, group_id: int, event_ids: set[int]) -> Sequence[Event]:
     result = await context.db.scalars(
-        select(Event)
-        .where(Event.id.in_(event_ids), Event.group_id == group_id)
-        .order_by(Event.id)
-        .options(selectinload(Event.series))
-        .with_for_update()
-        .execution_options(populate_existing=True)
+        EVENTS_LOCK_QUERY, {"event_ids": list(event_ids), "group_id": group_id}
     )
     events = result.all()
     if len(events) < len(event_ids):

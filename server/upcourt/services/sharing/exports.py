@@ -16,7 +16,7 @@ from upcourt.models.series import Series
 from upcourt.schemas.sharing import CsvFile
 from upcourt.services.context import Context
 from upcourt.services.notifications.event_labels import get_local_start
-from upcourt.services.results.matches import select_matches
+from upcourt.services.results.matches import MATCHES_QUERY
 from upcourt.services.results.standings import get_standings
 
 # Maps a column title to its field of StandingResponse.
@@ -56,9 +56,9 @@ async def export_results(
     context: Context, series: Series, decimal_separator: DecimalSeparator
 ) -> CsvFile:
     matches = await context.db.scalars(
-        select_matches()
-        .where(Event.series_id == series.id, Result.state == ResultState.APPROVED)
-        .order_by(Event.starts_at, Event.id, CourtAssignment.court_number)
+        MATCHES_QUERY.where(
+            Event.series_id == series.id, Result.state == ResultState.APPROVED
+        ).order_by(Event.starts_at, Event.id, CourtAssignment.court_number)
     )
     results = matches.unique().all()
     set_count = max((len(result.sets) for result in results), default=0)
