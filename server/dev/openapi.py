@@ -4,13 +4,13 @@ import json
 
 from fastapi import FastAPI
 
-from upcourt.api.router import router
+from upcourt.api.router import include_routers
 from upcourt.app import API_TITLE, API_VERSION
 
 
 def main() -> None:
     app = FastAPI(title=API_TITLE, version=API_VERSION)
-    app.include_router(router)
+    include_routers(app)
     print(json.dumps(app.openapi(), indent=2))
 
 

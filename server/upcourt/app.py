@@ -5,7 +5,7 @@ from fastapi import FastAPI
 
 from upcourt.api.body_limit import BodyLimitMiddleware
 from upcourt.api.error_handlers import register_error_handlers
-from upcourt.api.router import router
+from upcourt.api.router import include_routers
 from upcourt.jobs.scheduler import run_background_jobs
 from upcourt.services.runtime import Runtime
 
@@ -26,5 +26,5 @@ def create_app(runtime: Runtime) -> FastAPI:
     app.state.runtime = runtime
     app.add_middleware(BodyLimitMiddleware)
     register_error_handlers(app)
-    app.include_router(router)
+    include_routers(app)
     return app

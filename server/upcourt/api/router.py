@@ -1,4 +1,4 @@
-from fastapi import APIRouter
+from fastapi import FastAPI
 from fastapi.routing import APIRoute
 
 from upcourt.api.pages import (
@@ -36,36 +36,28 @@ from upcourt.api.routes import (
 )
 from upcourt.schemas.base import ErrorResponse
 
-
-def get_operation_id(route: APIRoute) -> str:
-    return route.name
-
-
-router = APIRouter(
-    generate_unique_id_function=get_operation_id,
-    responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
-)
-for module in (
+# FastAPI tries the routes in order, so those with the most requests come first.
+ROUTE_MODULES = (
     health,
+    home,
+    events,
+    chat,
+    rsvps,
+    groups,
+    standings,
+    records,
+    results,
     auth,
     me,
-    groups,
     members,
     roster_import,
     invitations,
     venues,
-    home,
     series,
     event_changes,
-    events,
-    rsvps,
     courts,
-    results,
-    standings,
-    records,
     sharing,
     notifications,
-    chat,
     moderation,
     socket,
     account_deletion,
@@ -75,5 +67,18 @@ for module in (
     legal,
     public_series,
     email_members,
-):
-    router.include_router(module.router)
+)
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return route.name
+
+
+def include_routers(app: FastAPI) -> None:
+    # With a parent router in between, FastAPI would search the routes twice per request.
+    for module in ROUTE_MODULES:
+        app.include_router(
+            module.router,
+            generate_unique_id_function=get_operation_id,
+            responses={"4XX": {"model": ErrorResponse, "description": "The request was refused."}},
+        )
