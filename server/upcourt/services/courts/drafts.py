@@ -11,7 +11,7 @@ from upcourt.models.courts import CourtAssignment, DraftSlot
 from upcourt.models.events import Event
 from upcourt.schemas.courts import CourtDraft, SaveCourtsRequest
 from upcourt.services.context import Context
-from upcourt.services.courts.assignments import build_court
+from upcourt.services.courts.assignments import build_court, load_assignments
 from upcourt.services.courts.draft_response import build_court_draft
 from upcourt.services.courts.planning import (
     CourtLayout,
@@ -114,15 +114,22 @@ def _check_layout(planning: PlanningData, layout: CourtLayout) -> None:
             raise ConflictError("court_locked", message)
 
 
+async def _create_missing_assignments(context: Context, planning: PlanningData) -> None:
+    event = planning.event
+    rows = [
+        {"group_id": event.group_id, "event_id": event.id, "court_number": court_number}
+        for court_number in range(1, event.court_count + 1)
+        if court_number not in planning.assignments
+    ]
+    if rows:
+        await context.db.execute(insert(CourtAssignment), rows)
+        for assignment in await load_assignments(context, event):
+            planning.assignments[assignment.court_number] = assignment
+
+
 async def _store_draft(context: Context, planning: PlanningData, layout: CourtLayout) -> None:
     event = planning.event
-    for court_number in range(1, event.court_count + 1):
-        if court_number not in planning.assignments:
-            planning.assignments[court_number] = CourtAssignment(
-                group_id=event.group_id, event_id=event.id, court_number=court_number, slots=[]
-            )
-    context.db.add_all(planning.assignments.values())
-    await context.db.flush()
+    await _create_missing_assignments(context, planning)
     await delete_draft(context, event)
     rows = [
         {"assignment_id": planning.assignments[number].id, "side": side, "member_id": member_id}

@@ -9,7 +9,7 @@ from upcourt.models.events import Event, Rsvp
 from upcourt.models.notifications import NotificationKind
 from upcourt.schemas.courts import CourtDraft
 from upcourt.services.context import Context
-from upcourt.services.courts.assignments import build_court, update_event_state
+from upcourt.services.courts.assignments import build_court, load_assignments, update_event_state
 from upcourt.services.courts.drafts import delete_draft, get_draft, load_draft_layout, lock_courts
 from upcourt.services.courts.planning import (
     CourtLayout,
@@ -17,7 +17,7 @@ from upcourt.services.courts.planning import (
     list_member_ids,
     load_planning_data,
 )
-from upcourt.services.courts.spots import build_slot, fill_open_slots
+from upcourt.services.courts.spots import build_slot_values, fill_open_slots
 from upcourt.services.notifications.queue import notify_members
 from upcourt.services.results.standings_cache import rebuild_standings
 
@@ -105,12 +105,20 @@ async def _replace_slots(context: Context, planning: PlanningData, layout: Court
     # Deletes must reach the database first: a member has at most one slot per event.
     await context.db.flush()
 
-    for assignment in changed_assignments:
-        court = layout.get(assignment.court_number)
-        for side in CourtSide:
-            for member_id in court.get_side(side) if court else ():
-                slot = build_slot(planning.event, side, planning.members[member_id])
-                assignment.slots.append(slot)
+    rows = [
+        build_slot_values(planning.event, side, planning.members[member_id])
+        | {"assignment_id": assignment.id}
+        for assignment in changed_assignments
+        if assignment.court_number in layout
+        for side in CourtSide
+        for member_id in layout[assignment.court_number].get_side(side)
+    ]
+    if rows:
+        await context.db.execute(insert(CourtSlot), rows)
+        # A query fills only the collections that are expired.
+        for assignment in changed_assignments:
+            context.db.expire(assignment, ["slots"])
+        await load_assignments(context, planning.event)
 
 
 def _map_slots(planning: PlanningData) -> dict[int, CourtSlot]:

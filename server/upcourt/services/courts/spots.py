@@ -52,19 +52,19 @@ async def fill_open_slots(context: Context, event: Event) -> list[int]:
     member_ids = lineup.waitlisted[: len(open_slots)]
     for member_id, (assignment, side) in zip(member_ids, open_slots, strict=False):
         member = await context.db.get_one(Membership, member_id)
-        assignment.slots.append(build_slot(event, side, member))
+        assignment.slots.append(CourtSlot(**build_slot_values(event, side, member)))
         assignment.published_at = current_time
     return member_ids
 
 
-def build_slot(event: Event, side: CourtSide, member: Membership) -> CourtSlot:
-    return CourtSlot(
-        event_id=event.id,
-        side=side,
-        member_id=member.id,
-        is_sub=member.is_sub,
-        counts_in_standings=not member.is_sub,
-    )
+def build_slot_values(event: Event, side: CourtSide, member: Membership) -> dict[str, object]:
+    return {
+        "event_id": event.id,
+        "side": side,
+        "member_id": member.id,
+        "is_sub": member.is_sub,
+        "counts_in_standings": not member.is_sub,
+    }
 
 
 async def _list_open_slots(
