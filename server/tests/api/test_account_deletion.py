@@ -6,6 +6,7 @@ import pytest
 from tests.support.accounts import find_tables_containing, record_access_changes
 from tests.support.chat import get_group_thread, get_page, send_message
 from tests.support.roster import invite_emails, remove_member
+from tests.support.rsvps import get_event, get_rsvp
 
 
 async def list_roles(*users):
@@ -30,7 +31,7 @@ async def event_of_deleted_players(club, players):
 
 
 async def test_match_of_deleted_players_reads_former_member_6_2(club, event_of_deleted_players):
-    [court] = (await club.captain.get(f"/events/{event_of_deleted_players['id']}"))["courts"]
+    [court] = (await get_event(club.captain, event_of_deleted_players))["courts"]
 
     assert [player["displayName"] for player in court["players"]] == ["Former member"] * 2
     assert court["result"]["sets"] == [{"a": 6, "b": 2}]
@@ -93,7 +94,7 @@ async def test_deletion_removes_past_rsvps(club, fakes, players):
 
     await players[0].delete("/me")
 
-    assert (await club.captain.get(f"/events/{event['id']}"))["inCount"] == 1
+    assert (await get_event(club.captain, event))["inCount"] == 1
 
 
 async def test_deletion_gives_future_slot_to_waitlist(club):
@@ -103,7 +104,7 @@ async def test_deletion_gives_future_slot_to_waitlist(club):
 
     await ana.delete("/me")
 
-    assert (await waitlisted.get(f"/events/{event['id']}"))["myRsvp"]["courtNumber"] == 1
+    assert (await get_rsvp(waitlisted, event))["courtNumber"] == 1
 
 
 async def test_join_code_does_not_restore_deleted_membership(api, club):

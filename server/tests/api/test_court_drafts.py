@@ -10,6 +10,7 @@ from tests.support.courts import (
     save_and_publish,
     save_draft,
 )
+from tests.support.rsvps import get_event
 
 
 @pytest.fixture
@@ -53,7 +54,7 @@ async def test_draft_routes_require_captain(event, players, method, action):
 async def test_unpublished_draft_is_hidden_from_players(club, event, players):
     await save_draft(club, event, ["A-B", "C-D"])
 
-    detail = await players[0].get(f"/events/{event['id']}")
+    detail = await get_event(players[0], event)
 
     assert (detail["courts"], detail["myRsvp"]["courtNumber"]) == ([], None)
 
@@ -62,7 +63,7 @@ async def test_players_keep_published_court_while_draft_changes(club, event, pla
     await save_and_publish(club, event, ["A-B", "C-D"])
     await save_draft(club, event, ["C-B", "A-D"])
 
-    detail = await players[0].get(f"/events/{event['id']}")
+    detail = await get_event(players[0], event)
 
     assert detail["myRsvp"]["courtNumber"] == 1
 

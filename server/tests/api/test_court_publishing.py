@@ -9,6 +9,7 @@ from tests.support.courts import (
     save_and_publish,
     save_draft,
 )
+from tests.support.rsvps import get_event
 from upcourt.models.groups import Membership
 from upcourt.models.notifications import Notification, NotificationKind
 from upcourt.services.context import open_transaction
@@ -33,7 +34,7 @@ async def list_recipients(club, kind):
 
 
 async def get_slot(player, event):
-    courts = (await player.get(f"/events/{event['id']}"))["courts"]
+    courts = (await get_event(player, event))["courts"]
     [slot] = [
         slot for court in courts for slot in court["players"] if slot["id"] == player.member_id
     ]

@@ -1,6 +1,5 @@
-from datetime import datetime
-
 from tests.support.roster import create_invitation, get_roster, remove_member
+from tests.support.rsvps import get_rsvp, parse_start_time
 
 
 async def test_removed_member_loses_access_at_once(club):
@@ -105,7 +104,7 @@ async def test_removal_keeps_slot_of_started_event(club, fakes):
     players = await club.add_players("AB")
     event = await club.create_event(playType="singles")
     await club.publish_courts(event, players)
-    fakes.clock.set_current_time(datetime.fromisoformat(event["startsAt"]))
+    fakes.clock.set_current_time(parse_start_time(event))
 
     await remove_member(club, players[0])
 
@@ -144,7 +143,7 @@ async def test_leaving_deletes_future_rsvps(club):
 
     await player.post("/groups/join", {"code": club.invite_code})
 
-    assert (await player.get(f"/events/{event['id']}"))["myRsvp"]["answer"] == "none"
+    assert (await get_rsvp(player, event))["answer"] == "none"
 
 
 async def test_removed_member_without_matches_is_dropped_from_standings(club):

@@ -1,4 +1,6 @@
-from tests.support.schedule_changes import cancel_event, get_event, get_series_status, list_notified
+from tests.support.notifications import list_notified_members_and_events
+from tests.support.rsvps import get_event
+from tests.support.schedule_changes import cancel_event, get_series_status
 
 
 async def test_cancelled_event_shows_reason(club):
@@ -6,7 +8,7 @@ async def test_cancelled_event_shows_reason(club):
 
     await cancel_event(club, event, reason=" Courts flooded ")
 
-    detail = await get_event(club, event)
+    detail = await get_event(club.captain, event)
     assert (detail["state"], detail["cancelReason"]) == ("cancelled", "Courts flooded")
 
 
@@ -15,7 +17,7 @@ async def test_reason_is_optional(club):
 
     await cancel_event(club, event)
 
-    assert (await get_event(club, event))["cancelReason"] is None
+    assert (await get_event(club.captain, event))["cancelReason"] is None
 
 
 async def test_everyone_who_is_not_out_is_notified(club):
@@ -26,7 +28,7 @@ async def test_everyone_who_is_not_out_is_notified(club):
 
     await cancel_event(club, event)
 
-    assert await list_notified(club, "eventCancelled") == [
+    assert await list_notified_members_and_events(club, "eventCancelled") == [
         (player_in.member_id, event["id"]),
         (unanswered_player.member_id, event["id"]),
     ]
@@ -38,7 +40,7 @@ async def test_repeated_cancellation_notifies_once(club):
 
     await cancel_event(club, event)
 
-    assert len(await list_notified(club, "eventCancelled")) == 1
+    assert len(await list_notified_members_and_events(club, "eventCancelled")) == 1
 
 
 async def test_event_with_approved_result_cannot_be_cancelled(club):
@@ -58,7 +60,7 @@ async def test_cancellation_rejects_pending_result(club):
 
     await cancel_event(club, event)
 
-    assert (await get_event(club, event))["courts"][0]["result"]["state"] == "rejected"
+    assert (await get_event(club.captain, event))["courts"][0]["result"]["state"] == "rejected"
 
 
 async def test_cancelling_last_event_finishes_series(club):

@@ -2,15 +2,15 @@ from datetime import UTC, datetime
 
 import pytest
 
+from tests.support.notifications import list_notified_members_and_events
+from tests.support.rsvps import get_event, get_rsvp
 from tests.support.schedule_changes import (
     cancel_event,
     change_event,
     create_venue,
     finish_series,
-    get_event,
     get_series_status,
     list_event_values,
-    list_notified,
 )
 
 AFTER_LAST_CALL = datetime(2027, 1, 12, 9, tzinfo=UTC)
@@ -30,7 +30,7 @@ async def test_rain_date_uses_offset_of_new_date(club):
 
     await change_event(club, event, date="2027-03-29")
 
-    assert (await get_event(club, event))["startsAt"] == "2027-03-29T19:00:00+01:00"
+    assert (await get_event(club.captain, event))["startsAt"] == "2027-03-29T19:00:00+01:00"
 
 
 async def test_rain_date_keeps_published_courts(club):
@@ -39,7 +39,7 @@ async def test_rain_date_keeps_published_courts(club):
 
     await change_event(club, event, date="2027-01-14")
 
-    detail = await get_event(club, event)
+    detail = await get_event(club.captain, event)
     assert (detail["state"], detail["myRsvp"]["courtNumber"]) == ("assigned", 1)
 
 
@@ -51,7 +51,7 @@ async def test_rain_date_keeps_spot_of_sub(club, fakes):
 
     await change_event(club, event, date="2027-01-16")
 
-    assert (await sub.get(f"/events/{event['id']}"))["myRsvp"]["isStandby"] is False
+    assert (await get_rsvp(sub, event))["isStandby"] is False
 
 
 async def test_rain_date_for_last_event_reopens_series(club):
@@ -69,7 +69,9 @@ async def test_new_venue_notifies_respondents(club):
 
     await change_event(club, event, venueId=(await create_venue(club))["id"])
 
-    assert await list_notified(club, "eventChanged") == [(player.member_id, event["id"])]
+    assert await list_notified_members_and_events(club, "eventChanged") == [
+        (player.member_id, event["id"])
+    ]
 
 
 async def test_unchanged_values_notify_nobody(club):
@@ -78,7 +80,7 @@ async def test_unchanged_values_notify_nobody(club):
 
     await change_event(club, event)
 
-    assert await list_notified(club, "eventChanged") == []
+    assert await list_notified_members_and_events(club, "eventChanged") == []
 
 
 @pytest.mark.parametrize(

@@ -1,6 +1,8 @@
 import asyncio
 
-from tests.support.schedule_changes import change_event, get_event, list_notified
+from tests.support.notifications import list_notified_members_and_events
+from tests.support.rsvps import get_event
+from tests.support.schedule_changes import change_event
 
 
 async def publish_singles(club, court_count, names):
@@ -12,7 +14,7 @@ async def publish_singles(club, court_count, names):
 
 
 async def list_court_names(club, event):
-    courts = (await get_event(club, event))["courts"]
+    courts = (await get_event(club.captain, event))["courts"]
     return [{player["displayName"] for player in court["players"]} for court in courts]
 
 
@@ -31,7 +33,9 @@ async def test_added_court_notifies_waitlist_of_unpublished_event(club):
 
     await change_event(club, event, courtCount=2)
 
-    assert await list_notified(club, "spotGiven") == [(players[2].member_id, event["id"])]
+    assert await list_notified_members_and_events(club, "spotGiven") == [
+        (players[2].member_id, event["id"])
+    ]
 
 
 async def test_court_added_to_draft_is_filled_on_publication(club):
@@ -72,7 +76,7 @@ async def test_dropped_court_notifies_players_who_lose_their_spot(club):
     await change_event(club, event, courtCount=1)
 
     expected_notifications = [(players[name].member_id, event["id"]) for name in "BC"]
-    assert await list_notified(club, "spotLost") == expected_notifications
+    assert await list_notified_members_and_events(club, "spotLost") == expected_notifications
 
 
 async def test_player_of_dropped_court_takes_open_slot(club):
@@ -108,7 +112,7 @@ async def test_event_is_played_once_its_unplayed_court_is_dropped(club):
 
     await change_event(club, event, courtCount=1)
 
-    assert (await get_event(club, event))["state"] == "played"
+    assert (await get_event(club.captain, event))["state"] == "played"
 
 
 async def test_answers_during_court_count_change_fill_every_slot(club):
@@ -127,13 +131,13 @@ async def test_sub_of_dropped_court_still_counts_in_standings(club):
     event, players, _ = await publish_singles(club, 2, "AB")
     sub = await club.add_player("S", is_sub=True)
     await club.answer_event(event, [sub])
-    _, court = (await get_event(club, event))["courts"]
+    _, court = (await get_event(club.captain, event))["courts"]
     slot_path = f"/assignments/{court['id']}/slots/{sub.member_id}"
     await club.captain.patch(slot_path, {"countsInStandings": True})
     await club.answer_event(event, [players["B"]], "out")
 
     await change_event(club, event, courtCount=1)
 
-    [court] = (await get_event(club, event))["courts"]
+    [court] = (await get_event(club.captain, event))["courts"]
     counts = {player["displayName"]: player["countsInStandings"] for player in court["players"]}
     assert counts == {"A": True, "S": True}

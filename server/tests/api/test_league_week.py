@@ -1,3 +1,6 @@
+from tests.support.rsvps import get_event
+
+
 async def test_published_court_appears_in_schedule(club):
     players = await club.add_players("ABCD")
     await club.publish_courts(await club.create_event(), players)
@@ -13,7 +16,7 @@ async def test_event_is_played_once_its_only_court_is_approved(club):
 
     await club.record_result(court)
 
-    detail = await club.captain.get(f"/events/{event['id']}")
+    detail = await get_event(club.captain, event)
     assert detail["state"] == "played"
 
 

@@ -1,14 +1,14 @@
 from datetime import UTC, datetime
 
+from tests.support.notifications import list_notified_members_and_events
+from tests.support.rsvps import get_event, get_rsvp
 from tests.support.schedule_changes import (
     cancel_event,
     change_event,
     create_venue,
     edit_series,
     finish_series,
-    get_event,
     list_event_values,
-    list_notified,
 )
 
 
@@ -23,7 +23,7 @@ async def test_edit_changes_event_in_place_and_keeps_rsvps(club):
 
     await edit_series(club, event, firstDate="2027-01-14", weekday=4, venueId=venue["id"], courts=2)
 
-    detail = await get_event(club, event)
+    detail = await get_event(club.captain, event)
     assert detail["startsAt"] == "2027-01-14T19:00:00Z"
     assert (detail["venue"], detail["courtCount"], detail["inCount"]) == (venue, 2, 1)
 
@@ -33,7 +33,7 @@ async def test_edit_keeps_time_zone(club):
 
     await edit_series(club, event, startTime="20:00", timeZone="Asia/Tokyo")
 
-    assert (await get_event(club, event))["startsAt"] == "2027-01-12T20:00:00+01:00"
+    assert (await get_event(club.captain, event))["startsAt"] == "2027-01-12T20:00:00+01:00"
 
 
 async def test_edit_skips_past_published_and_customized_events(club, fakes):
@@ -55,7 +55,7 @@ async def test_rename_changes_no_event_and_notifies_nobody(club):
     reply = await edit_series(club, event, name="Spring League")
 
     assert (reply["name"], reply["changedEventCount"]) == ("Spring League", 0)
-    assert await list_notified(club, "seriesChanged") == []
+    assert await list_notified_members_and_events(club, "seriesChanged") == []
 
 
 async def test_respondents_are_notified_once_with_their_first_event(club):
@@ -66,7 +66,7 @@ async def test_respondents_are_notified_once_with_their_first_event(club):
 
     await edit_series(club, first_event, startTime="20:00")
 
-    assert await list_notified(club, "seriesChanged") == [
+    assert await list_notified_members_and_events(club, "seriesChanged") == [
         (ana.member_id, first_event["id"]),
         (ben.member_id, second_event["id"]),
     ]
@@ -98,7 +98,7 @@ async def test_shortening_notifies_each_member_once(club):
     await edit_series(club, first_event, weeks=1)
 
     expected_notifications = [(club.captain.member_id, second_event["id"])]
-    assert await list_notified(club, "seriesShortened") == expected_notifications
+    assert await list_notified_members_and_events(club, "seriesShortened") == expected_notifications
 
 
 async def test_lengthening_restores_and_adds_weeks(club):
@@ -118,7 +118,7 @@ async def test_lengthening_does_not_restore_event_that_captain_cancelled(club):
 
     await edit_series(club, first_event, weeks=2)
 
-    assert (await get_event(club, second_event))["state"] == "cancelled"
+    assert (await get_event(club.captain, second_event))["state"] == "cancelled"
 
 
 async def test_lengthening_reopens_ended_series_with_future_weeks_only(club):
@@ -197,7 +197,9 @@ async def test_fewer_courts_notify_member_who_loses_spot(club):
 
     await edit_series(club, event, courts=1)
 
-    assert await list_notified(club, "spotLost") == [(players[2].member_id, event["id"])]
+    assert await list_notified_members_and_events(club, "spotLost") == [
+        (players[2].member_id, event["id"])
+    ]
 
 
 async def test_later_last_call_keeps_spot_of_placed_sub(club, fakes):
@@ -208,7 +210,7 @@ async def test_later_last_call_keeps_spot_of_placed_sub(club, fakes):
 
     await edit_series(club, event, lastCallHoursBefore=6)
 
-    assert (await sub.get(f"/events/{event['id']}"))["myRsvp"]["isStandby"] is False
+    assert (await get_rsvp(sub, event))["isStandby"] is False
 
 
 async def test_edit_that_moves_event_onto_published_one_is_refused(club):

@@ -2,6 +2,7 @@ import pytest
 
 from tests.support.club import create_club
 from tests.support.courts import format_courts
+from tests.support.schedule_changes import finish_series
 
 SINGLES = {"playType": "singles", "courts": 2, "weeks": 1}
 
@@ -18,7 +19,7 @@ async def finished_series_id(club, players):
     a_against_b, c_against_d = await club.publish_courts(event, players)
     await club.record_result(a_against_b, "4-6")
     await club.record_result(c_against_d, "0-6")
-    await club.captain.post(f"/series/{event['seriesId']}/finish")
+    await finish_series(club, event)
     return event["seriesId"]
 
 

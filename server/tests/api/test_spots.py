@@ -2,17 +2,10 @@ import asyncio
 import random
 
 import pytest
-from sqlalchemy import select
 
+from tests.support.notifications import list_notified_member_ids
 from tests.support.rsvps import get_event, get_slots, send_answer
-from upcourt.models.notifications import Notification, NotificationKind
-from upcourt.services.context import open_transaction
-
-
-async def list_notified_ids(runtime, kind):
-    async with open_transaction(runtime) as context:
-        query = select(Notification.member_id).where(Notification.kind == kind)
-        return list(await context.db.scalars(query))
+from upcourt.models.notifications import NotificationKind
 
 
 async def test_first_waitlisted_member_gets_the_freed_slot_and_nobody_moves(club):
@@ -40,29 +33,29 @@ async def test_next_answer_gets_the_freed_slot_before_that_of_a_partial_court(cl
     assert (await get_slots(sub, event))[sub.member_id] == freed_slot
 
 
-async def test_out_after_publication_notifies_the_captains(club, runtime):
+async def test_out_after_publication_notifies_the_captains(club):
     event = await club.create_event(playType="singles")
     players = await club.add_players("AB")
     await club.publish_courts(event, players)
 
     await send_answer(players[0], event, "out")
 
-    notified_ids = await list_notified_ids(runtime, NotificationKind.PLAYER_DROPPED_OUT)
+    notified_ids = await list_notified_member_ids(club, NotificationKind.PLAYER_DROPPED_OUT)
     assert notified_ids == [club.captain.member_id]
 
 
-async def test_out_from_the_waitlist_notifies_no_captain(club, runtime):
+async def test_out_from_the_waitlist_notifies_no_captain(club):
     event = await club.create_event(playType="singles")
     players = await club.add_players("ABC")
     await club.publish_courts(event, players)
 
     await send_answer(players[2], event, "out")
 
-    assert await list_notified_ids(runtime, NotificationKind.PLAYER_DROPPED_OUT) == []
+    assert await list_notified_member_ids(club, NotificationKind.PLAYER_DROPPED_OUT) == []
 
 
 @pytest.mark.parametrize("is_published", [True, False])
-async def test_member_promoted_from_the_waitlist_is_notified(club, runtime, is_published):
+async def test_member_promoted_from_the_waitlist_is_notified(club, is_published):
     event = await club.create_event(playType="singles")
     players = await club.add_players("ABCD")
     await club.answer_event(event, players)
@@ -71,7 +64,9 @@ async def test_member_promoted_from_the_waitlist_is_notified(club, runtime, is_p
 
     await send_answer(players[0], event, "out")
 
-    assert await list_notified_ids(runtime, NotificationKind.SPOT_GIVEN) == [players[2].member_id]
+    assert await list_notified_member_ids(club, NotificationKind.SPOT_GIVEN) == [
+        players[2].member_id
+    ]
 
 
 async def test_slot_with_a_pending_result_is_not_freed(club):

@@ -2,8 +2,8 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.notifications import list_notified_members_and_events
 from tests.support.rsvps import get_event, get_rsvp, get_slots, parse_start_time, send_answer
-from tests.support.schedule_changes import list_notified
 
 
 @pytest.fixture
@@ -108,7 +108,9 @@ async def test_member_displaced_by_one_with_more_byes_is_notified(club):
 
     await club.answer_event(events[1], [first, second, third])
 
-    assert await list_notified(club, "spotLost") == [(second.member_id, events[1]["id"])]
+    assert await list_notified_members_and_events(club, "spotLost") == [
+        (second.member_id, events[1]["id"])
+    ]
 
 
 async def test_member_promoted_by_change_of_sub_flag_is_notified(club, event):
@@ -117,4 +119,6 @@ async def test_member_promoted_by_change_of_sub_flag_is_notified(club, event):
 
     await club.captain.patch(f"/members/{first.member_id}", {"isSub": True})
 
-    assert await list_notified(club, "spotGiven") == [(third.member_id, event["id"])]
+    assert await list_notified_members_and_events(club, "spotGiven") == [
+        (third.member_id, event["id"])
+    ]

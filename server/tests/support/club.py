@@ -6,6 +6,8 @@ from uuid import uuid4
 from sqlalchemy import update
 
 from tests.support.api import Api, ApiUser
+from tests.support.courts import publish_draft
+from tests.support.rsvps import send_answer
 from upcourt.models.groups import Membership
 from upcourt.services.context import open_transaction
 from upcourt.services.results.standings_cache import rebuild_group_standings
@@ -82,14 +84,13 @@ class Club:
 
     async def answer_event(self, event, players, answer="in"):
         for player in players:
-            await player.put(f"/events/{event['id']}/rsvp", {"answer": answer})
+            await send_answer(player, event, answer)
 
     async def publish_courts(self, event, players=()):
         """Answer In for `players`, publish the proposal and return its courts."""
         await self.answer_event(event, players)
         draft = await self.captain.post(f"/events/{event['id']}/assign")
-        body = {"version": draft["version"]}
-        return (await self.captain.post(f"/events/{event['id']}/publish", body))["courts"]
+        return (await publish_draft(self, draft))["courts"]
 
     async def submit_result(self, court, score="6-3 6-4", submitter=None):
         return await (submitter or self.captain).post("/results", build_result_body(court, score))

@@ -2,9 +2,14 @@
 
 import re
 from dataclasses import dataclass
-from datetime import datetime, timedelta
+from datetime import timedelta
+
+from sqlalchemy import select
 
 from dev.fakes import Fakes
+from tests.support.rsvps import parse_start_time
+from upcourt.models.notifications import Notification
+from upcourt.services.context import open_transaction
 from upcourt.services.notifications.automatic_messages import queue_automatic_messages
 from upcourt.services.notifications.deliveries import send_due_deliveries
 from upcourt.services.runtime import Runtime
@@ -27,6 +32,19 @@ async def list_kinds(user):
     return [item["target"]["kind"] for item in reversed(await list_notifications(user))]
 
 
+async def list_notified_members_and_events(club, kind):
+    """Return (member id, event id) for each notification of `kind`, sorted."""
+    async with open_transaction(club.api.runtime) as context:
+        rows = await context.db.execute(
+            select(Notification.member_id, Notification.event_id).where(Notification.kind == kind)
+        )
+        return sorted(map(tuple, rows))
+
+
+async def list_notified_member_ids(club, kind):
+    return [member_id for member_id, _ in await list_notified_members_and_events(club, kind)]
+
+
 def find_link(email, label):
     return re.search(f"{label}: (\\S+)", email.text)[1]
 
@@ -37,7 +55,7 @@ class NotificationJobs:
     fakes: Fakes
 
     def set_time_before(self, event, hours):
-        starts_at = datetime.fromisoformat(event["startsAt"])
+        starts_at = parse_start_time(event)
         self.fakes.clock.set_current_time(starts_at - timedelta(hours=hours))
 
     async def run_before(self, event, hours):

@@ -3,12 +3,10 @@
 from dataclasses import dataclass
 from uuid import uuid4
 
-from sqlalchemy import select
-
 from tests.support.api import ApiUser
 from tests.support.club import Club, build_sets
-from upcourt.models.notifications import Notification
-from upcourt.services.context import open_transaction
+from tests.support.courts import publish_draft
+from tests.support.rsvps import get_event
 
 
 @dataclass
@@ -21,7 +19,7 @@ class PublishedMatch:
     players: dict[str, ApiUser]
 
     async def get_stored_result(self):
-        detail = await self.club.captain.get(f"/events/{self.event['id']}")
+        detail = await get_event(self.club.captain, self.event)
         return detail["courts"][0]["result"]
 
     async def get_standing(self, display_name):
@@ -51,15 +49,9 @@ async def publish_sides(club, event, side_a, side_b, court_number=1):
     draft = await club.captain.put(
         f"{path}/courts", {"version": draft["version"], "courts": [court]}
     )
-    published = await club.captain.post(f"{path}/publish", {"version": draft["version"]})
+    published = await publish_draft(club, draft)
     return published["courts"][court_number - 1]
 
 
 def build_correction_body(score):
     return {"sets": build_sets(score), "clientId": uuid4().hex}
-
-
-async def list_notified_member_ids(club, kind):
-    async with open_transaction(club.api.runtime) as context:
-        query = select(Notification.member_id).where(Notification.kind == kind)
-        return sorted(await context.db.scalars(query))

@@ -1,11 +1,6 @@
 """Edits series and events as a captain, and reads what members see afterwards."""
 
-from datetime import datetime
-
-from sqlalchemy import select
-
-from upcourt.models.notifications import Notification
-from upcourt.services.context import open_transaction
+from tests.support.rsvps import get_event, parse_start_time
 
 
 async def edit_series(club, event, *, expected_status=None, **changes):
@@ -21,8 +16,8 @@ async def finish_series(club, event):
 
 async def change_event(club, event, *, expected_status=None, **changes):
     """Save `event` with the camelCase `changes`."""
-    detail = await get_event(club, event)
-    starts_at = datetime.fromisoformat(detail["startsAt"])
+    detail = await get_event(club.captain, event)
+    starts_at = parse_start_time(detail)
     body = {
         "date": f"{starts_at:%Y-%m-%d}",
         "startTime": f"{starts_at:%H:%M}",
@@ -44,10 +39,6 @@ async def create_venue(club, *, expected_status=None, **overrides):
     return await club.captain.post(path, body, expected_status=expected_status)
 
 
-async def get_event(club, event):
-    return await club.captain.get(f"/events/{event['id']}")
-
-
 async def get_series_status(club, event):
     return (await club.captain.get(f"/series/{event['seriesId']}"))["status"]
 
@@ -56,12 +47,3 @@ async def list_event_values(club, event, field_name):
     """Return `field_name` of each event in the series of `event`, in date order."""
     events = await club.captain.get(f"/series/{event['seriesId']}/events")
     return [item[field_name] for item in events["items"]]
-
-
-async def list_notified(club, kind):
-    """Return (member id, event id) for each notification of `kind`."""
-    async with open_transaction(club.api.runtime) as context:
-        rows = await context.db.execute(
-            select(Notification.member_id, Notification.event_id).where(Notification.kind == kind)
-        )
-        return sorted(map(tuple, rows))

@@ -10,6 +10,7 @@ from tests.support.guests import (
 )
 from tests.support.notifications import list_kinds
 from tests.support.rsvps import get_rsvp, send_answer
+from tests.support.schedule_changes import finish_series
 
 
 async def merge_guest(club, guest, member, expected_status=None):
@@ -29,7 +30,7 @@ async def test_merge_moves_results_to_member(club):
 async def test_merge_moves_results_of_finished_series(club):
     guest = await add_guest(club)
     event = await play_singles(club, guest)
-    await club.captain.post(f"/series/{event['seriesId']}/finish")
+    await finish_series(club, event)
     await club.add_player("Newcomer")
 
     await merge_guest(club, guest, await club.add_player("Mia Holm"))

@@ -1,6 +1,7 @@
 import asyncio
 
 from tests.support.notifications import list_kinds
+from tests.support.rsvps import get_event
 from upcourt.services.notifications.automatic_messages import queue_automatic_messages
 
 
@@ -18,7 +19,7 @@ async def test_each_step_is_sent_once(jobs, player, event):
 
 
 async def test_invite_moves_event_to_inviting(invited_player, event):
-    assert (await invited_player.get(f"/events/{event['id']}"))["state"] == "inviting"
+    assert (await get_event(invited_player, event))["state"] == "inviting"
 
 
 async def test_invite_keeps_published_event_assigned(club, jobs, player, event):
@@ -26,7 +27,7 @@ async def test_invite_keeps_published_event_assigned(club, jobs, player, event):
 
     await jobs.run_before(event, hours=120)
 
-    assert (await player.get(f"/events/{event['id']}"))["state"] == "assigned"
+    assert (await get_event(player, event))["state"] == "assigned"
 
 
 async def test_member_who_is_out_gets_only_last_call(club, jobs, player, event):

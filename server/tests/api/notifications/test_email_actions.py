@@ -4,6 +4,7 @@ from tests.support.api import ApiUser
 from tests.support.club import create_club
 from tests.support.notifications import find_link
 from tests.support.roster import invite_emails
+from tests.support.rsvps import get_rsvp
 
 ONE_CLICK_FORM = {"List-Unsubscribe": "One-Click"}
 
@@ -20,7 +21,7 @@ def in_url(invite):
 
 
 async def get_answer(player, event):
-    return (await player.get(f"/events/{event['id']}"))["myRsvp"]["answer"]
+    return (await get_rsvp(player, event))["answer"]
 
 
 async def submit_answer(api, url, answer="in"):

@@ -1,7 +1,8 @@
 """The automatic messages of an event that was moved, cancelled or edited through its series."""
 
 from tests.support.notifications import list_kinds
-from tests.support.schedule_changes import cancel_event, change_event, edit_series, get_event
+from tests.support.rsvps import get_event
+from tests.support.schedule_changes import cancel_event, change_event, edit_series
 
 
 async def test_rain_date_repeats_every_automatic_message(club, jobs):
@@ -10,7 +11,7 @@ async def test_rain_date_repeats_every_automatic_message(club, jobs):
 
     await change_event(club, event, date="2027-01-21")
 
-    moved_event = await get_event(club, event)
+    moved_event = await get_event(club.captain, event)
     for hours in (120, 48, 24):
         await jobs.run_before(moved_event, hours)
     expected_kinds = ["lastCall", "eventInvite", "eventReminder", "lastCall"]
@@ -32,9 +33,9 @@ async def test_invitation_for_rain_date_keeps_event_assigned(club, jobs):
     await club.publish_courts(event, [club.captain])
     await change_event(club, event, date="2027-01-21")
 
-    await jobs.run_before(await get_event(club, event), hours=120)
+    await jobs.run_before(await get_event(club.captain, event), hours=120)
 
-    assert (await get_event(club, event))["state"] == "assigned"
+    assert (await get_event(club.captain, event))["state"] == "assigned"
 
 
 async def test_cancellation_stops_automatic_messages(club, jobs):
@@ -52,4 +53,4 @@ async def test_series_edit_skips_event_whose_invitation_was_sent(club, jobs):
 
     await edit_series(club, event, startTime="20:00")
 
-    assert (await get_event(club, event))["startsAt"] == event["startsAt"]
+    assert (await get_event(club.captain, event))["startsAt"] == event["startsAt"]

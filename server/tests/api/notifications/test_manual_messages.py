@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from tests.support.notifications import list_kinds
+from tests.support.rsvps import get_rsvp
 
 each_action = pytest.mark.parametrize("action", ["call-subs", "remind"])
 
@@ -25,7 +26,7 @@ async def test_call_subs_gives_open_spot_to_standby_sub(club, sub, event):
     await club.captain.post(f"/events/{event['id']}/call-subs")
 
     assert await list_kinds(sub) == ["spotGiven"]
-    assert not (await sub.get(f"/events/{event['id']}"))["myRsvp"]["isStandby"]
+    assert not (await get_rsvp(sub, event))["isStandby"]
 
 
 async def test_remind_notifies_only_members_without_answer(club, player, event):

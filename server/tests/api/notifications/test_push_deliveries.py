@@ -1,9 +1,10 @@
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
 from tests.support.api import PASSWORD, ApiUser
 from tests.support.notifications import get_device_token, list_kinds, register_device
+from tests.support.rsvps import parse_start_time
 from upcourt.gateways.errors import InvalidDeviceTokenError, PermanentSendError, TemporarySendError
 from upcourt.services.notifications.attempts import MAX_PUSH_ATTEMPTS
 
@@ -26,7 +27,7 @@ async def test_invite_push_has_buttons_and_expires_at_start(club, jobs, invited_
     assert push.body.startswith("Winter League · Tue 12 Jan, 19:00\n")
     assert (push.data["groupId"], push.data["eventId"]) == (club.group_id, event["id"])
     assert push.category_id == "rsvp"
-    assert push.expires_at == datetime.fromisoformat(event["startsAt"])
+    assert push.expires_at == parse_start_time(event)
 
 
 async def test_member_with_device_gets_no_email(jobs, invited_player):

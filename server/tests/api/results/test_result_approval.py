@@ -3,7 +3,8 @@ import asyncio
 import pytest
 
 from tests.support.club import build_result_body
-from tests.support.results import build_correction_body, list_notified_member_ids
+from tests.support.notifications import list_notified_member_ids
+from tests.support.results import build_correction_body
 from upcourt.models.notifications import NotificationKind
 
 REJECTION = {"reason": "It was 6–2"}

@@ -1,4 +1,5 @@
-from tests.support.results import build_correction_body, list_notified_member_ids
+from tests.support.notifications import list_notified_member_ids
+from tests.support.results import build_correction_body
 from upcourt.models.notifications import NotificationKind
 
 

@@ -1,7 +1,8 @@
 import asyncio
 
 from tests.support.club import build_result_body, build_sets
-from tests.support.results import list_notified_member_ids, publish_sides
+from tests.support.notifications import list_notified_member_ids
+from tests.support.results import publish_sides
 from upcourt.models.notifications import NotificationKind
 
 
