@@ -1,6 +1,6 @@
 import pytest
 
-from tests.authorization.access_table import ACCESS_TABLE
+from tests.api.authorization.access_table import ACCESS_TABLE
 from tests.support.club import build_result_body, create_club
 from tests.support.operations import OPERATIONS, create_resources
 from tests.support.roster import remove_member

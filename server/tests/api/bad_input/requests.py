@@ -7,7 +7,7 @@ from urllib.parse import quote
 
 from sqlalchemy import delete
 
-from tests.bad_input.corruption import generate_corruptions
+from tests.api.bad_input.corruption import generate_corruptions
 from upcourt.models.accounts import RateLimitCounter
 
 JSON = "application/json"

@@ -2,7 +2,7 @@ import importlib
 import inspect
 import pkgutil
 
-from tests.bad_input.requests import FORM, RequestCase, find_server_errors
+from tests.api.bad_input.requests import FORM, RequestCase, find_server_errors
 from tests.support.accounts import receive_code
 from tests.support.guests import add_email_member, receive_invitation_url
 from tests.support.roster import invite_emails

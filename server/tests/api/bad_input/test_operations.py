@@ -1,8 +1,8 @@
 import pytest
 
 from dev.fakes import FIXED_CODE
-from tests.bad_input.requests import find_server_errors, send_case
-from tests.bad_input.valid_cases import build_examples, build_valid_case
+from tests.api.bad_input.requests import find_server_errors, send_case
+from tests.api.bad_input.valid_cases import build_examples, build_valid_case
 from tests.support.accounts import deliver_emails
 from tests.support.guests import add_guest
 from tests.support.operations import OPERATIONS, create_resources

@@ -1,8 +1,8 @@
 import pytest
 from websockets.asyncio.client import connect
 
-from tests.bad_input.corruption import generate_corruptions
-from tests.bad_input.valid_cases import build_examples, build_value
+from tests.api.bad_input.corruption import generate_corruptions
+from tests.api.bad_input.valid_cases import build_examples, build_value
 from tests.support.operations import OPENAPI_DOCUMENT, create_resources
 from tests.support.sockets import SocketClient, run_socket_server
 

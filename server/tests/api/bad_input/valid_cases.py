@@ -2,7 +2,7 @@
 
 from pydantic.alias_generators import to_camel
 
-from tests.bad_input.requests import RequestCase
+from tests.api.bad_input.requests import RequestCase
 from tests.support.api import PASSWORD
 from tests.support.club import build_result_body
 from tests.support.operations import OPENAPI_DOCUMENT
