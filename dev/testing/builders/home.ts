@@ -22,7 +22,7 @@ export function buildHome(overrides: Partial<HomeResponse> = {}): HomeResponse {
     tasks: buildHomeTasks(),
     standing: null,
     lastMatch: null,
-    setup: { hasVenue: true, hasSeries: true },
+    setup: { hasVenue: true, hasSeries: true, hasPlayers: true },
     ...overrides,
   };
 }

@@ -49,6 +49,7 @@ class HomeStanding(Schema):
 class GroupSetup(Schema):
     has_venue: bool
     has_series: bool
+    has_players: bool = Field(description="There is another member or a pending invitation.")
 
 
 class HomeResponse(Schema):

@@ -98,9 +98,9 @@ test.each([
   ['captain', '1 of 3 done'],
   ['player', 'Nothing scheduled'],
 ])('shows a %s of a group without a series "%s"', async (myRole, expectedText) => {
-  const home = { nextEvent: null, setup: { hasVenue: false, hasSeries: false } };
+  const home = { nextEvent: null, setup: { hasVenue: false, hasSeries: false, hasPlayers: true } };
 
-  await renderApp('/groups/1', createServer(home, { myRole, memberCount: 2 }));
+  await renderApp('/groups/1', createServer(home, { myRole, memberCount: 1 }));
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });

@@ -26,7 +26,7 @@ const skeleton = (
 function HomeSections({ home }: { home: HomeResponse }): ReactNode {
   const group = useGroup();
   const { nextEvent, tasks, standing, lastMatch, setup } = home;
-  const needsSetup = group.myRole === 'captain' && (!setup.hasSeries || group.memberCount === 1);
+  const needsSetup = group.myRole === 'captain' && (!setup.hasSeries || !setup.hasPlayers);
   return (
     <>
       {nextEvent && <NextEventCard key={nextEvent.id} event={nextEvent} />}

@@ -27,7 +27,7 @@ export function SetupChecklist({ setup }: { setup: GroupSetup }): ReactNode {
       subtitle: `Paste a list, or share the code ${group.inviteCode}`,
       icon: 'people-outline',
       path: 'invite',
-      isDone: group.memberCount > 1,
+      isDone: setup.hasPlayers,
     },
   ] as const;
   const doneCount = steps.filter(({ isDone }) => isDone).length;

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.roster import invite_emails
 from tests.support.rsvps import parse_start_time, send_answer
 
 
@@ -29,10 +30,21 @@ async def court(club, events, player):
     return (await club.publish_courts(events[0], [player, club.captain]))[0]
 
 
-async def test_setup_reports_the_missing_series(club):
+async def test_setup_reports_the_missing_steps(club):
     home = await get_home(club, club.captain)
 
-    assert (home["nextEvent"], home["setup"]) == (None, {"hasVenue": True, "hasSeries": False})
+    assert home["nextEvent"] is None
+    assert home["setup"] == {"hasVenue": True, "hasSeries": False, "hasPlayers": False}
+
+
+async def test_setup_counts_another_member_as_a_player(club, player):
+    assert (await get_home(club, club.captain))["setup"]["hasPlayers"]
+
+
+async def test_setup_counts_an_invitee_as_a_player(club):
+    await invite_emails(club, ["mia@example.com"])
+
+    assert (await get_home(club, club.captain))["setup"]["hasPlayers"]
 
 
 async def test_next_event_has_my_court_and_the_taken_spots(club, player, court):

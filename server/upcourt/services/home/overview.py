@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, exists, or_, select
 from upcourt.domain.enums import EventState, RsvpAnswer, SeriesStatus
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership, Venue
+from upcourt.models.invitations import Invitation
 from upcourt.models.results import Standing
 from upcourt.models.series import Series
 from upcourt.schemas.home import GroupSetup, HomeResponse, HomeStanding, NextEvent
@@ -38,6 +39,19 @@ STANDINGS_QUERY = (
     .order_by(Series.status != SeriesStatus.ACTIVE, Series.id.desc())
 )
 
+SETUP_QUERY = select(
+    exists().where(Venue.group_id == bindparam("group_id")).label("has_venue"),
+    exists().where(Series.group_id == bindparam("group_id")).label("has_series"),
+    or_(
+        exists().where(
+            Membership.group_id == bindparam("group_id"),
+            Membership.id != bindparam("member_id"),
+            Membership.removed_at.is_(None),
+        ),
+        exists().where(Invitation.group_id == bindparam("group_id")),
+    ).label("has_players"),
+)
+
 
 async def get_home(context: Context, member: Membership) -> HomeResponse:
     next_event = await _find_next_event(context, member)
@@ -47,7 +61,7 @@ async def get_home(context: Context, member: Membership) -> HomeResponse:
         tasks=await list_tasks(context, member, next_event.id if next_event else None),
         standing=await _find_standing(context, member, next_event),
         last_match=latest_matches[0] if latest_matches else None,
-        setup=await _get_setup(context, member.group_id, next_event),
+        setup=await _load_setup(context, member, next_event),
     )
 
 
@@ -82,13 +96,13 @@ async def _find_standing(
     return next(iter(standings.values()), None)
 
 
-async def _get_setup(context: Context, group_id: int, next_event: NextEvent | None) -> GroupSetup:
-    if next_event:
-        return GroupSetup(has_venue=True, has_series=True)
+async def _load_setup(
+    context: Context, member: Membership, next_event: NextEvent | None
+) -> GroupSetup:
+    # An event implies a venue and a series, and a player implies a captain as another member.
+    if next_event and not member.is_captain:
+        return GroupSetup(has_venue=True, has_series=True, has_players=True)
     rows = await context.db.execute(
-        select(
-            exists().where(Venue.group_id == group_id).label("has_venue"),
-            exists().where(Series.group_id == group_id).label("has_series"),
-        )
+        SETUP_QUERY, {"group_id": member.group_id, "member_id": member.id}
     )
     return GroupSetup.model_validate(rows.one())
