@@ -32,7 +32,6 @@ export function buildResult(overrides: Partial<ResultResponse> = {}): ResultResp
     outcome: 'completed',
     state: 'pending',
     submittedBy: { id: 3, displayName: 'Marco Bianchi' },
-    submittedAt: '2027-01-05T20:30:00Z',
     rejectReason: null,
     ...overrides,
   };

@@ -35,7 +35,6 @@ class Result(GroupEntity):
     decided_by_id: Mapped[int | None] = mapped_column(
         ForeignKey("membership.id", ondelete="CASCADE")
     )
-    decided_at: Mapped[datetime | None]
     reject_reason: Mapped[str | None] = mapped_column(String(200))
 
     assignment: Mapped[CourtAssignment] = relationship(lazy="raise", innerjoin=True)
@@ -56,16 +55,14 @@ class Result(GroupEntity):
             and self.outcome is other.outcome
         )
 
-    def mark_approved(self, member: Membership, current_time: datetime) -> None:
+    def mark_approved(self, member: Membership) -> None:
         self.state = ResultState.APPROVED
         self.decided_by_id = member.id
-        self.decided_at = current_time
 
-    def mark_rejected(self, member: Membership, current_time: datetime, reason: str) -> None:
+    def mark_rejected(self, member: Membership, reason: str) -> None:
         self.state = ResultState.REJECTED
         self.reject_reason = reason
         self.decided_by_id = member.id
-        self.decided_at = current_time
 
 
 class Standing(Base):

@@ -1,5 +1,3 @@
-from datetime import datetime
-
 from pydantic import Field
 
 from upcourt.domain.enums import MatchOutcome, ResultState
@@ -52,7 +50,6 @@ class ResultResponse(Schema):
     outcome: MatchOutcome
     state: ResultState
     submitted_by: MemberSummary
-    submitted_at: datetime
     reject_reason: str | None
 
 

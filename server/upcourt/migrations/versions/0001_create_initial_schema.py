@@ -577,7 +577,6 @@ def upgrade() -> None:
         sa.Column("submitted_by_id", sa.BigInteger(), nullable=False),
         sa.Column("submitted_at", mysql.DATETIME(fsp=6), nullable=False),
         sa.Column("decided_by_id", sa.BigInteger(), nullable=True),
-        sa.Column("decided_at", mysql.DATETIME(fsp=6), nullable=True),
         sa.Column("reject_reason", sa.String(length=200), nullable=True),
         sa.ForeignKeyConstraint(
             ["assignment_id"],

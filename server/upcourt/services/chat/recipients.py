@@ -1,4 +1,4 @@
-"""Who hears about a change in a thread."""
+"""The recipients of the frames and pushes of a thread."""
 
 from dataclasses import dataclass
 

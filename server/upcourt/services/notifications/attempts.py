@@ -19,7 +19,7 @@ LEASE_DURATION = timedelta(minutes=5)
 MIN_RETRY_DELAY_SECONDS = 10
 MAX_RETRY_DELAY_SECONDS = 240
 MAX_JITTER_FACTOR = 1.25
-# A push soon gives way to an email. An email is attempted for about three days.
+# A push falls back to an email within minutes. An email is attempted for about three days.
 MAX_PUSH_ATTEMPTS = 5
 MAX_EMAIL_ATTEMPTS = 1000
 

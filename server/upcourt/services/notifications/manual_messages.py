@@ -14,7 +14,7 @@ from upcourt.services.groups.members import IS_GUEST
 from upcourt.services.locks import lock_event
 from upcourt.services.notifications.answers import load_answers
 from upcourt.services.notifications.queue import notify_members
-from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
+from upcourt.services.schedule.event_checks import check_event_open
 from upcourt.services.schedule.lineups import load_lineup
 
 MIN_INTERVAL = timedelta(hours=1)
@@ -60,8 +60,7 @@ async def _lock_open_event(context: Context, event: Event) -> datetime:
     """Return the time at which the lock was acquired."""
     await lock_event(context, event)
     current_time = context.get_current_time()
-    check_not_cancelled(event)
-    check_not_started(event, current_time)
+    check_event_open(event, current_time)
     return current_time
 
 

@@ -1,4 +1,4 @@
-"""A delivery can wait through an outage, after which its news may no longer be true."""
+"""Detects a delivery that became outdated while it was queued."""
 
 from sqlalchemy import exists, select
 
@@ -30,7 +30,7 @@ async def _is_relevant(context: Context, delivery: Delivery, details: Notificati
     if details.result:
         return details.result.state is ANNOUNCED_RESULT_STATES[details.kind]
     event = details.event
-    # News of a series also concerns the events after the one that it names.
+    # A change to a series also concerns the events after the one that it names.
     series_kinds = (NotificationKind.SERIES_CHANGED, NotificationKind.SERIES_SHORTENED)
     if event is None or details.kind in series_kinds:
         return True

@@ -11,7 +11,7 @@ from upcourt.models.groups import Group, Membership
 from upcourt.schemas.rsvps import RsvpStatus
 from upcourt.services.context import Context
 from upcourt.services.notifications.link_tokens import read_payload, sign_payload
-from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
+from upcourt.services.schedule.event_checks import check_event_open
 from upcourt.services.schedule.event_summaries import load_event_summary
 from upcourt.settings import Settings
 
@@ -48,8 +48,7 @@ async def resolve_rsvp_link(context: Context, token: str) -> RsvpLink:
     if row is None:
         raise NotFoundError("You are no longer in this group, or the event was deleted.")
     link = RsvpLink(*row)
-    check_not_cancelled(link.event)
-    check_not_started(link.event, context.get_current_time())
+    check_event_open(link.event, context.get_current_time())
     return link
 
 

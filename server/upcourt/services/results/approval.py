@@ -60,7 +60,7 @@ async def reject_result(
     is_repeated_request = result.reject_reason == reason
     if not is_repeated_request:
         _check_pending(result)
-        result.mark_rejected(captain, context.get_current_time(), reason)
+        result.mark_rejected(captain, reason)
         await update_series_status(context, result.assignment.event.series)
         await _notify_players(context, NotificationKind.RESULT_REJECTED, result, captain)
         context.mark_group_changed(result.group_id)
@@ -81,7 +81,7 @@ async def correct_result(
     correction = build_pending_result(context, result.assignment, captain, request)
     if correction.has_same_score(result):
         return await approve_result(context, result, captain)
-    result.mark_rejected(captain, context.get_current_time(), "Corrected by a captain.")
+    result.mark_rejected(captain, "Corrected by a captain.")
     context.db.add(correction)
     await context.db.flush()
     await _apply_approvals(context, [correction], captain, NotificationKind.RESULT_CORRECTED)
@@ -115,7 +115,7 @@ async def _apply_approvals(
 ) -> None:
     """The caller holds the locks of the series and events of `results`."""
     for result in results:
-        result.mark_approved(captain, context.get_current_time())
+        result.mark_approved(captain)
         await _notify_players(context, notification_kind, result, captain)
     events = {result.assignment.event for result in results}
     for event in events:

@@ -121,4 +121,4 @@ def _replace_result(context: Context, stored: Result, member: Membership) -> Non
     if stored.submitted_by_id != member.id:
         message = f"{stored.submitted_by.display_name} already entered {score} for this court."
         raise ConflictError("result_exists", message)
-    stored.mark_rejected(member, context.get_current_time(), "Replaced with a new score.")
+    stored.mark_rejected(member, "Replaced with a new score.")

@@ -52,4 +52,4 @@ async def _reject_pending_results(context: Context, event: Event, captain: Membe
         .where(CourtAssignment.event_id == event.id, Result.state == ResultState.PENDING)
     )
     for result in pending_results:
-        result.mark_rejected(captain, context.get_current_time(), "The event was cancelled.")
+        result.mark_rejected(captain, "The event was cancelled.")

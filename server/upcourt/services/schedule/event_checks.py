@@ -10,6 +10,7 @@ def check_not_cancelled(event: Event) -> None:
         raise ConflictError("event_cancelled", "This event was cancelled.")
 
 
-def check_not_started(event: Event, current_time: datetime) -> None:
+def check_event_open(event: Event, current_time: datetime) -> None:
+    check_not_cancelled(event)
     if current_time >= event.starts_at:
         raise ConflictError("event_started", "This event has already started.")

@@ -23,7 +23,7 @@ from upcourt.services.context import Context
 from upcourt.services.courts.spots import notify_displaced_member, offer_open_slots, release_spot
 from upcourt.services.groups.members import is_active_member_of
 from upcourt.services.locks import lock_event
-from upcourt.services.schedule.event_checks import check_not_cancelled, check_not_started
+from upcourt.services.schedule.event_checks import check_event_open
 from upcourt.services.schedule.event_summaries import load_event_summary
 
 
@@ -96,7 +96,7 @@ async def answer_in_advance(
     response = AdvanceRsvpResponse(applied_event_ids=[], skipped_events=[])
     for event in events:
         try:
-            _check_open(event, context.get_current_time())
+            check_event_open(event, context.get_current_time())
             await _apply_submission(context, event, rsvps.get(event.id), submission)
         except ConflictError as error:
             response.skipped_events.append(SkippedEvent(event_id=event.id, message=error.message))
@@ -144,7 +144,7 @@ async def _apply_submission(
 
     # Read after the lock, so that `answered_at` follows the order in which spots were given.
     current_time = context.get_current_time()
-    _check_open(event, current_time)
+    check_event_open(event, current_time)
     if rsvp is None:
         rsvp = Rsvp(event_id=event.id, member_id=submission.member_id)
     elif submission.submitted_at < rsvp.submitted_at:
@@ -162,11 +162,6 @@ async def _apply_submission(
         await notify_displaced_member(context, event, rsvp.member_id)
     await offer_open_slots(context, event)
     context.mark_group_changed(event.group_id)
-
-
-def _check_open(event: Event, current_time: datetime) -> None:
-    check_not_cancelled(event)
-    check_not_started(event, current_time)
 
 
 def _get_submission_time(context: Context, request: RsvpRequest) -> datetime:
