@@ -99,8 +99,8 @@ async def _find_standing(
 async def _load_setup(
     context: Context, member: Membership, next_event: NextEvent | None
 ) -> GroupSetup:
-    # An event implies a venue and a series, and a player implies a captain as another member.
-    if next_event and not member.is_captain:
+    # Saves a query: an event implies a venue and a series, and either condition a second member.
+    if next_event and (not member.is_captain or next_event.taken_spot_count > 1):
         return GroupSetup(has_venue=True, has_series=True, has_players=True)
     rows = await context.db.execute(
         SETUP_QUERY, {"group_id": member.group_id, "member_id": member.id}
