@@ -16,12 +16,21 @@ ROSTER_QUERY = select(Membership.id, Membership.display_name, IS_REGULAR).where(
     Membership.group_id == bindparam("group_id")
 )
 
+# Members who joined after a series finished stay out of its final table.
+FINAL_ROSTER_QUERY = ROSTER_QUERY.with_only_columns(
+    Membership.id,
+    Membership.display_name,
+    IS_REGULAR
+    & Membership.id.in_(select(Standing.member_id).filter_by(series_id=bindparam("series_id"))),
+)
+
 STANDINGS_DELETE = delete(Standing).where(Standing.series_id == bindparam("series_id"))
 
 
 async def rebuild_standings(context: Context, series: Series) -> None:
     """The caller holds the lock of `series`."""
-    members = await context.db.execute(ROSTER_QUERY, {"group_id": series.group_id})
+    query = FINAL_ROSTER_QUERY if series.status is SeriesStatus.FINISHED else ROSTER_QUERY
+    members = await context.db.execute(query, {"group_id": series.group_id, "series_id": series.id})
     rows = compute_standings(
         [RosterMember(*member) for member in members],
         await load_published_events(context, series.id),
