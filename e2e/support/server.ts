@@ -49,8 +49,7 @@ export class TestServer {
   }
 
   async listEmails(recipient: string) {
-    const { items } = await this.anonymous.get('/dev/mail');
-    return items.filter((email) => email.recipient === recipient);
+    return (await this.anonymous.get(`/dev/mail?${new URLSearchParams({ recipient })}`)).items;
   }
 
   /** Waits until `recipient` has `emailCount` emails, and returns the code in the last one. */

@@ -31,8 +31,9 @@ def create_dev_router(runtime: Runtime, fakes: Fakes) -> APIRouter:
     )
 
     @router.get("/mail")
-    async def list_mail() -> dict[str, list[Email]]:
-        return {"items": fakes.mail.sent_emails}
+    async def list_mail(recipient: str | None = None) -> dict[str, list[Email]]:
+        emails = fakes.mail.sent_emails
+        return {"items": [email for email in emails if recipient in (None, email.recipient)]}
 
     @router.get("/pushes")
     async def list_pushes() -> dict[str, list[SentPush]]:
