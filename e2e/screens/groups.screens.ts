@@ -1,4 +1,4 @@
-import { findText, pressButton } from '../support/actions';
+import { fillField, findText, pressButton } from '../support/actions';
 import { createClub } from '../support/club';
 import { expect, test } from '../support/fixtures';
 import { captureDataStates, captureScreen } from '../support/screenshots';
@@ -18,6 +18,29 @@ test('first group', async ({ server, openApp }) => {
   await pressButton(page, 'Create group');
   await expect(findText(page, 'Choose a sport.')).toBeVisible();
   await captureScreen(page, 'group-form-invalid');
+
+  await fillField(page, 'Group name', 'Riverside Padel');
+  await pressButton(page, 'Back');
+  await expect(findText(page, 'Discard your changes?')).toBeVisible();
+  await captureScreen(page, 'group-form-discard');
+});
+
+test('group details', async ({ club, openApp }) => {
+  const page = await openApp(`${club.path}/edit`, club.captain);
+  await expect(findText(page, 'Group name')).toBeVisible();
+  await captureScreen(page, 'group-edit');
+});
+
+test('join with code', async ({ server, openApp }) => {
+  const page = await openApp('/groups/join', await server.createUser('Ana Ruiz'));
+  await expect(findText(page, 'Invite code')).toBeVisible();
+  await captureScreen(page, 'join-empty');
+});
+
+test('unknown route', async ({ openApp }) => {
+  const page = await openApp('/unknown');
+  await expect(findText(page, 'Back to Upcourt')).toBeVisible();
+  await captureScreen(page, 'not-found');
 });
 
 test('group switcher', async ({ server, openApp }) => {
@@ -37,7 +60,10 @@ test('invitation and removal notice', async ({ server, club, openApp }) => {
   });
   const items = [{ email: player.session.user.email }];
   await otherClub.captain.post(`${otherClub.path}/members/import`, { items });
-  const page = await openApp('/groups', player);
+  const page = await openApp(club.path, player);
+  await pressButton(page, /switch group/);
+  await captureScreen(page, 'group-switcher-invitation');
+  await pressButton(page, /invited you/);
   await expect(findText(page, 'Accept')).toBeVisible();
   await captureScreen(page, 'groups-invitation');
 

@@ -22,7 +22,7 @@ import { LeaveGroupSheet } from './LeaveGroupSheet';
 
 export function GroupSwitcher(): ReactNode {
   const currentGroup = useGroup();
-  const groups = useListGroupsQuery().data?.items ?? [];
+  const { items: groups = [], invitations = [] } = useListGroupsQuery().data ?? {};
   const [openSheet, setOpenSheet] = useState<'switch' | 'leave' | null>(null);
 
   function closeSheet(): void {
@@ -50,7 +50,13 @@ export function GroupSwitcher(): ReactNode {
         visible={openSheet === 'switch'}
         title="Switch group"
         onClose={closeSheet}
-        footer={<Button label="All groups" variant="tonal" onPress={() => openScreen('/groups')} />}
+        footer={
+          <Button
+            label="Join or create a group"
+            variant="tonal"
+            onPress={() => openScreen('/groups')}
+          />
+        }
       >
         <ListCard>
           {groups.map((group) => (
@@ -66,6 +72,15 @@ export function GroupSwitcher(): ReactNode {
               }
               showChevron={false}
               onPress={() => selectGroup(group.id)}
+            />
+          ))}
+          {invitations.map((invitation) => (
+            <ListRow
+              key={invitation.id}
+              title={invitation.groupName}
+              subtitle={`${invitation.inviterName} invited you`}
+              leading={<CourtThumbnail sport={invitation.sport} />}
+              onPress={() => openScreen('/groups')}
             />
           ))}
         </ListCard>
