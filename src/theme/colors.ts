@@ -18,7 +18,7 @@ const brandColors = {
   onCourt: '#ffffff',
   courtChip: '#ffffff',
   onCourtChip: '#0a0a0a',
-  courtOpenSpot: '#00000066',
+  courtOpenSpot: '#123440',
   transparent: 'transparent',
 };
 

@@ -41,7 +41,7 @@ const useStyles = createStyles(({ colors }) => ({
   chip: {
     minHeight: chipHeight,
     justifyContent: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     borderWidth: 1,

@@ -100,5 +100,13 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
   },
   label: { fontSize: 11 },
-  badge: { position: 'absolute', top: 0, left: '55%' },
+  // The border separates the badge from the selected icon, which is also accent-coloured.
+  badge: {
+    position: 'absolute',
+    top: 0,
+    left: '54%',
+    borderWidth: 2,
+    borderColor: colors.tabBarStart,
+    borderRadius: radii.pill,
+  },
 }));

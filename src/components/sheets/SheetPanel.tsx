@@ -131,6 +131,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.outlineVariant,
   },
   header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: gutter },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   section: { gap: spacing.md, paddingHorizontal: gutter, paddingBottom: spacing.lg },
 }));
