@@ -60,6 +60,7 @@ main > :last-child { margin-bottom: 0; }
 h1 { margin: 0 0 8px; font-size: 24px; line-height: 1.25; }
 p { margin: 0 0 16px; }
 a { color: var(--primary); }
+:focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 label { display: block; margin: 16px 0 6px; font-size: 14px; font-weight: 600; }
 input:not([type="checkbox"]) {
   width: 100%;
@@ -71,6 +72,8 @@ input:not([type="checkbox"]) {
   color: inherit;
   font: inherit;
 }
+input:not([type="checkbox"]):focus-visible { outline-offset: -1px; }
+input:has(+ .field-error) { border-color: var(--error); outline-color: var(--error); }
 .button {
   display: block;
   width: 100%;
@@ -91,4 +94,5 @@ input:not([type="checkbox"]) {
 .field-error { margin: 6px 0 0; color: var(--error); font-size: 14px; }
 .muted { color: var(--on-surface-variant); }
 .notice { padding: 12px 16px; border-radius: 10px; background: var(--primary-container); color: var(--on-primary-container); }
+h1 + .notice { margin-top: 16px; }
 .notice.error { background: var(--error-container); color: var(--error); }
