@@ -63,6 +63,8 @@ test('direct thread', async ({ club, openApp }) => {
   await sendFromComposer(page, 'Yes please');
   await expect(findText(page, 'Not sent')).toBeVisible();
   await captureScreen(page, 'thread-not-sent');
+  await pressButton(page, 'Not sent');
+  await captureScreen(page, 'thread-not-sent-reason');
 });
 
 test('reports', async ({ club, openApp }) => {

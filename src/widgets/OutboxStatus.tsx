@@ -34,7 +34,7 @@ export function OutboxStatus({ item }: OutboxStatusProps): ReactNode {
         <Pill
           label={label}
           tone={isRefused ? 'error' : 'warning'}
-          icon={isRefused ? 'alert-circle-outline' : 'time-outline'}
+          icon={isRefused ? 'refresh' : 'time-outline'}
         />
       </Touchable>
       <BottomSheet

@@ -63,7 +63,7 @@ export function AddPlayersScreen(): ReactNode {
             {...field}
             label="Names or emails"
             placeholder={'Mia Wong, mia@example.com\nLeo Park\nsam@example.com'}
-            helperText="We’ll invite players with an email. The rest join as guests, and you answer for them."
+            helperText="Anyone with an email address gets an invitation. The rest join as guests, and you mark them In or Out."
             autoCapitalize="words"
             autoComplete="off"
             autoCorrect={false}

@@ -19,7 +19,7 @@ const sections: { status: ImportStatus; title: string; description: string }[] =
   {
     status: 'guest',
     title: 'Add as guests',
-    description: 'They join right away, and you answer for them.',
+    description: 'They join right away, and you mark them In or Out.',
   },
   {
     status: 'alreadyMember',

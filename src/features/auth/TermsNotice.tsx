@@ -22,8 +22,9 @@ function LegalLink({ page, label }: { page: LegalPage; label: string }): ReactNo
 export function TermsNotice(): ReactNode {
   return (
     <Text variant="bodySmall" color="onSurfaceVariant">
-      By creating an account, you agree to the <LegalLink page="terms" label="terms of use" />,
-      which forbid abuse, and the <LegalLink page="privacy" label="privacy policy" />.
+      By creating an account, you agree to the <LegalLink page="terms" label="terms of use" /> and
+      the <LegalLink page="privacy" label="privacy policy" />. Abuse and offensive content aren’t
+      allowed.
     </Text>
   );
 }

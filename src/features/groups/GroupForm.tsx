@@ -56,7 +56,7 @@ export function GroupForm({
           <TextField
             {...field}
             label="Group name"
-            placeholder="Tuesday Night Doubles"
+            placeholder="e.g. Tuesday Night Doubles"
             autoCapitalize="words"
             returnKeyType="done"
           />

@@ -50,7 +50,11 @@ function ReportList({ reports, onRefresh }: ReportListProps): ReactNode {
       ListEmptyComponent={<EmptyState icon="flag-outline" {...emptyTexts[filter]} />}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      contentContainerStyle={{ padding: gutter, paddingBottom: gutter + insets.bottom }}
+      contentContainerStyle={{
+        flexGrow: 1,
+        padding: gutter,
+        paddingBottom: gutter + insets.bottom,
+      }}
     />
   );
 }
@@ -59,7 +63,7 @@ export function ReportsScreen(): ReactNode {
   const query = useListReportsQuery({ groupId: useGroup().id });
   const header = <AppHeader title="Reports" />;
   return (
-    <QueryScreen query={query} header={header} skeleton={<CardSkeleton />}>
+    <QueryScreen query={query} header={header} skeleton={<CardSkeleton bodyHeight={140} />}>
       {({ items }) => (
         <Screen header={header}>
           <ReportList reports={items} onRefresh={query.refetch} />
