@@ -94,7 +94,7 @@ test('a captain’s screens have no serious violation', async ({ club, openApp }
   await checkChildScreen(page, /^Venues/, 'Open in Maps');
   await pressButton(page, /^Roster/);
   await checkScreen(page, 'Subs');
-  await checkSheet(page, /^Ana Ruiz/, 'View record');
+  await checkSheet(page, /^Ana Ruiz/, 'View profile');
   await pressButton(page, 'Back');
   await pressButton(page, /^Series/);
   await checkScreen(page, 'Running');

@@ -39,10 +39,10 @@ test('invitations', async ({ club, openApp }) => {
   await page.getByRole('radio', { name: 'Invited' }).click();
   await captureScreen(page, 'roster-empty');
 
+  await page.getByRole('radio', { name: 'All' }).click();
   await pressButton(page, 'Add players');
   await previewText(page, 'mia@example.com, leopold.vanderbilt@club.example.com');
   await pressButton(page, 'Add 2 players');
-  await page.getByRole('radio', { name: 'All' }).click();
   await expect(findText(page, '2 pending invitations')).toBeVisible();
   await captureScreen(page, 'roster-invited');
 

@@ -67,7 +67,7 @@ export function MemberDetails({
         </Text>
       )}
       <ListCard>
-        <ListRow icon="stats-chart-outline" title="View record" onPress={openRecord} />
+        <ListRow icon="person-outline" title="View profile" onPress={openRecord} />
         {canManage && member.kind === 'guest' && (
           <ListRow
             icon="mail-outline"

@@ -28,7 +28,7 @@ test('offers a player only the record of another member', async () => {
 
   await pressTexts('Ana Ruiz');
 
-  expect(await screen.findByText('View record')).toBeOnTheScreen();
+  expect(await screen.findByText('View profile')).toBeOnTheScreen();
   expect(screen.queryByText(/Remove|Substitute|Ranking points/)).not.toBeOnTheScreen();
 });
 

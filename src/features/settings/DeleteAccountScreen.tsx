@@ -31,7 +31,7 @@ export function DeleteAccountScreen(): ReactNode {
           <ListCard>
             <CheckboxRow
               title="Also erase my messages"
-              subtitle="Otherwise they stay in chats, from “Former member”."
+              subtitle="Otherwise they stay in chats, without your name."
               value={eraseMessages}
               onChange={setEraseMessages}
             />

@@ -22,7 +22,7 @@ export function DeleteAccountSheet({
   const deleteAccount = useAccountDeletion();
   const messagesOutcome = eraseMessages
     ? 'Your messages will be erased too.'
-    : 'Your messages will stay, from “Former member”.';
+    : 'Your messages will stay, without your name.';
 
   return (
     <ConfirmRequestSheet

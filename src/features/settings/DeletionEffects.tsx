@@ -40,7 +40,7 @@ export function DeletionEffects({ groupsToDelete }: AccountDeletionPreview): Rea
           icon="podium-outline"
           iconTone="neutral"
           title="Your results stay"
-          subtitle="They read “Former member”, so nobody else’s record changes."
+          subtitle="You appear as “Former member”, so nobody else’s record changes."
         />
       </ListCard>
     </>
