@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { type MemberSummary, useReportMemberMutation } from '@/api';
-import { ListCard, ListRow, Spinner } from '@/components';
+import { Button, ListCard, ListRow, Row } from '@/components';
 import { useDirectThread } from '@/hooks/useDirectThread';
 import { useGroup } from '@/hooks/useGroup';
 import { selectThreadList } from '@/store/chat/selectors';
@@ -24,8 +24,8 @@ export function MemberActions({ member }: { member: MemberSummary }): ReactNode 
 
   return (
     <>
-      <ListCard>
-        {isBlocked ? (
+      {isBlocked && (
+        <ListCard>
           <ListRow
             title="Blocked"
             subtitle="Unblock to message each other again"
@@ -33,29 +33,37 @@ export function MemberActions({ member }: { member: MemberSummary }): ReactNode 
             iconTone="neutral"
             onPress={() => router.push('/settings/blocked')}
           />
-        ) : (
-          <ListRow
-            title="Message"
+        </ListCard>
+      )}
+      <Row wrap>
+        {!isBlocked && (
+          <Button
+            label="Message"
             icon="chatbubble-outline"
-            trailing={pendingMemberId === member.id && <Spinner />}
+            variant="tonal"
+            compact
+            loading={pendingMemberId === member.id}
+            style={{ flexGrow: 4 }}
             onPress={() => openThread(member.id)}
           />
         )}
-        <ListRow
-          title="Report"
-          icon="flag-outline"
-          iconTone="warning"
+        <Button
+          label="Report"
+          variant="neutral"
+          compact
+          style={{ flexGrow: 1 }}
           onPress={() => setOpenSheet('report')}
         />
         {!isBlocked && (
-          <ListRow
-            title="Block"
-            icon="ban-outline"
-            destructive
+          <Button
+            label="Block"
+            variant="neutral"
+            compact
+            style={{ flexGrow: 1 }}
             onPress={() => setOpenSheet('block')}
           />
         )}
-      </ListCard>
+      </Row>
       <ReportSheet
         visible={openSheet === 'report'}
         title={`Report ${member.displayName}`}

@@ -32,6 +32,7 @@ class LadderWeek(Schema):
 
 
 class SeriesRank(Schema):
+    group_id: int
     series_id: int
     series_name: str
     rank: int

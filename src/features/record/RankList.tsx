@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import type { SeriesRank } from '@/api';
 import { ListCard, ListRow, Pill, SectionHeader } from '@/components';
+import { useGroup } from '@/hooks/useGroup';
 import { formatOrdinal } from '@/utils/numbers';
 
 function MovementPill({ movement }: Pick<SeriesRank, 'movement'>): ReactNode {
@@ -11,16 +13,22 @@ function MovementPill({ movement }: Pick<SeriesRank, 'movement'>): ReactNode {
 }
 
 export function RankList({ ranks }: { ranks: SeriesRank[] }): ReactNode {
+  const group = useGroup();
   if (ranks.length === 0) return null;
   return (
     <>
       <SectionHeader icon="podium-outline" title="Rankings" />
       <ListCard>
-        {ranks.map(({ seriesId, seriesName, rank, movement }) => (
+        {ranks.map(({ groupId, seriesId, seriesName, rank, movement }) => (
           <ListRow
             key={seriesId}
             title={`${formatOrdinal(rank)} in ${seriesName}`}
             trailing={<MovementPill movement={movement} />}
+            onPress={
+              groupId === group.id
+                ? () => router.dismissTo(`/groups/${groupId}/standings?seriesId=${seriesId}`)
+                : undefined
+            }
           />
         ))}
       </ListCard>

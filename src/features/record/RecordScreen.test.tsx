@@ -1,6 +1,6 @@
 import { buildPlayedMatch, buildRecord, buildResult } from '@dev/testing/builders/results';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { PlayerRecord } from '@/api';
 
@@ -10,13 +10,34 @@ function createServer(overrides?: Partial<PlayerRecord>) {
 
 test('shows the rank with its movement', async () => {
   const ranks = [
-    { seriesId: 1, seriesName: 'Winter Ladder', rank: 3, movement: -2, ladderWeeks: [] },
+    {
+      groupId: 1,
+      seriesId: 1,
+      seriesName: 'Winter Ladder',
+      rank: 3,
+      movement: -2,
+      ladderWeeks: [],
+    },
   ];
 
   await renderApp('/groups/1/me', createServer({ ranks }));
 
   expect(await screen.findByText('Captain · 3rd in Winter Ladder')).toBeOnTheScreen();
   expect(screen.getByText('Down 2')).toBeOnTheScreen();
+});
+
+test.each(['me', 'members/1'])('opens the standings of a rank from %s', async (path) => {
+  const ranks = [
+    { groupId: 1, seriesId: 7, seriesName: 'Mixer', rank: 3, movement: -2, ladderWeeks: [] },
+  ];
+  const server = createServer({ ranks });
+  await renderApp(`/groups/1/${path}`, server);
+
+  await userEvent.press(await screen.findByText('Down 2'));
+
+  await waitFor(() =>
+    expect(server.listRequests('GET /groups/1/standings').at(-1)?.params).toEqual({ seriesId: 7 }),
+  );
 });
 
 test('describes a losing streak', async () => {

@@ -14,7 +14,7 @@ from upcourt.schemas.records import LadderWeek, SeriesRank
 from upcourt.services.context import Context
 
 RANKS_QUERY = (
-    select(Series.id, Series.name, Standing.rank, Standing.movement)
+    select(Series.group_id, Series.id, Series.name, Standing.rank, Standing.movement)
     .join(Standing, Standing.series_id == Series.id)
     .where(Standing.member_id.in_(bindparam("member_ids")), Standing.played > 0)
     .order_by(
@@ -48,13 +48,14 @@ async def list_series_ranks(
     ladder_weeks = await _load_ladder_weeks(context, member_ids)
     return [
         SeriesRank(
+            group_id=series_group_id,
             series_id=series_id,
             series_name=series_name,
             rank=rank,
             movement=movement,
             ladder_weeks=ladder_weeks[series_id],
         )
-        for series_id, series_name, rank, movement in rows
+        for series_group_id, series_id, series_name, rank, movement in rows
     ]
 
 
