@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { type EventSummary, useListEventPagesInfiniteQuery } from '@/api';
 import {
@@ -13,6 +14,8 @@ import {
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useGroup } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
+import { useAppSelector } from '@/store/hooks';
+import { selectRsvpItem } from '@/store/outbox/rsvps';
 import { getEventPhase } from '@/utils/eventPhase';
 import { navigateBack } from '@/utils/navigation';
 import { AppHeader } from '@/widgets/AppHeader';
@@ -39,10 +42,25 @@ function listSeriesOptions(events: EventSummary[]): { value: number; label: stri
   return Array.from(namesById, ([value, label]) => ({ value, label }));
 }
 
+/** Returns the ids of the `events` in `seriesId` that have neither a stored nor a queued answer. */
+function useUnansweredIds(events: EventSummary[], seriesId: number): number[] {
+  return useAppSelector(
+    (state) =>
+      events
+        .filter((event) => event.seriesId === seriesId && event.myRsvp.answer === 'none')
+        .map(({ id }) => id)
+        .filter((id) => !selectRsvpItem(state, id)),
+    shallowEqual,
+  );
+}
+
 function AdvanceRsvpForm({ events }: { events: EventSummary[] }): ReactNode {
   const currentTime = useCurrentTime();
-  const [chosenSeriesId, setChosenSeriesId] = useState(useIdParam('seriesId'));
-  const [selectedIds, setSelectedIds] = useState<number[]>([]);
+  const linkedSeriesId = useIdParam('seriesId');
+  const [chosenSeriesId, setChosenSeriesId] = useState(linkedSeriesId);
+  const defaultIds = useUnansweredIds(events, linkedSeriesId);
+  const [chosenIds, setChosenIds] = useState<number[] | null>(null);
+  const selectedIds = chosenIds ?? defaultIds;
 
   const openEvents = events.filter((event) => getEventPhase(event, currentTime) === 'upcoming');
   const seriesOptions = listSeriesOptions(openEvents);
@@ -52,13 +70,15 @@ function AdvanceRsvpForm({ events }: { events: EventSummary[] }): ReactNode {
   const selectedEvents = seriesEvents.filter(({ id }) => selectedIds.includes(id));
 
   function setSelected(eventId: number, isSelected: boolean): void {
-    setSelectedIds((ids) => (isSelected ? [...ids, eventId] : ids.filter((id) => id !== eventId)));
+    setChosenIds(
+      isSelected ? [...selectedIds, eventId] : selectedIds.filter((id) => id !== eventId),
+    );
   }
 
   return (
     <ScrollScreen
       header={header}
-      footer={<AdvanceRsvpButtons events={selectedEvents} onAnswered={() => setSelectedIds([])} />}
+      footer={<AdvanceRsvpButtons events={selectedEvents} onAnswered={() => setChosenIds([])} />}
     >
       <ChipGroup
         label="Series"
@@ -74,7 +94,7 @@ function AdvanceRsvpForm({ events }: { events: EventSummary[] }): ReactNode {
           title="Select all"
           value={selectedEvents.length === seriesEvents.length}
           onChange={(isSelected) =>
-            setSelectedIds(isSelected ? seriesEvents.map(({ id }) => id) : [])
+            setChosenIds(isSelected ? seriesEvents.map(({ id }) => id) : [])
           }
         />
         {seriesEvents.map((event) => (

@@ -55,18 +55,26 @@ describe('Schedule', () => {
 });
 
 describe('Advance RSVP', () => {
-  test('selects the open events of one series across all pages', async () => {
+  test('preselects the open events of the linked series across all pages', async () => {
     const cancelledEvent = buildEventSummary({ id: 3, state: 'cancelled' });
     const otherSeriesEvent = buildEventSummary({ id: 4, seriesId: 2, seriesName: 'Mixer' });
     const server = createServer([otherSeriesEvent, januaryEvent, cancelledEvent], [februaryEvent]);
     await renderApp('/groups/1/answer-ahead?seriesId=1', server);
     await screen.findByText('Tue 2 Feb');
 
-    await pressByRole('checkbox', /Select all/);
     await pressByRole('button', 'Out for 2');
 
     const [request] = server.listRequests('POST /rsvps/advance');
     expect(request.body).toMatchObject({ answer: 'out', eventIds: [1, 2] });
+  });
+
+  test('does not preselect an answered event', async () => {
+    const answeredEvent = buildEventSummary({ myRsvp: buildRsvp({ answer: 'out' }) });
+    const server = createServer([answeredEvent, februaryEvent]);
+
+    await renderApp('/groups/1/answer-ahead?seriesId=1', server);
+
+    expect(await screen.findByRole('button', { name: 'In for 1' })).toBeOnTheScreen();
   });
 
   test('reports a skipped event', async () => {

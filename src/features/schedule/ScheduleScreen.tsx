@@ -99,15 +99,18 @@ export function ScheduleScreen(): ReactNode {
   const [period, setPeriod] = useState<EventPeriod>('upcoming');
   const [isCalendarSheetOpen, setIsCalendarSheetOpen] = useState(false);
   const query = useListEventPagesInfiniteQuery({ groupId, period });
+  const canAnswerAhead = period === 'upcoming' && query.currentData?.pages[0]?.items.length !== 0;
   return (
     <Screen header={<TabHeader />}>
       <Row gap="xs" justify="space-between" wrap style={styles.toolbar}>
         <ChipGroup label="Period" options={periodOptions} value={period} onChange={setPeriod} />
-        <TextLink
-          label="Answer ahead"
-          icon={isNarrow ? undefined : 'checkbox-outline'}
-          onPress={() => router.push(`/groups/${groupId}/answer-ahead`)}
-        />
+        {canAnswerAhead && (
+          <TextLink
+            label="Answer ahead"
+            icon={isNarrow ? undefined : 'checkbox-outline'}
+            onPress={() => router.push(`/groups/${groupId}/answer-ahead`)}
+          />
+        )}
       </Row>
       <QueryContent
         query={query}
