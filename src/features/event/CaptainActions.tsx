@@ -67,7 +67,7 @@ export function CaptainActions({ event, currentTime }: CaptainActionsProps): Rea
             {...buttons[action]}
             icon={undefined}
             compact
-            style={styles.gridButton}
+            style={[styles.gridButton, action === 'results' && styles.fullWidthButton]}
           />
         ))}
       </Row>
@@ -84,4 +84,5 @@ const useStyles = createStyles(() => ({
   hint: { flex: 1 },
   grid: { alignItems: 'stretch' },
   gridButton: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.xs },
+  fullWidthButton: { flexBasis: '100%' },
 }));

@@ -46,6 +46,21 @@ test('draws the open spots of a partial court', async () => {
   expect(screen.getAllByText('Open spot')).toHaveLength(3);
 });
 
+test('lists the court of the user first', async () => {
+  const courts = [2, 1].map((memberId, index) => ({
+    id: index + 1,
+    courtNumber: index + 1,
+    sideA: [memberId],
+    sideB: [],
+    players: [{ id: memberId, displayName: 'Sam' }],
+    result: null,
+  }));
+
+  await renderEvent({ state: 'assigned', courts });
+
+  expect(screen.getAllByText(/^Court \d$/)[0]).toHaveTextContent('Court 2');
+});
+
 test('lists the names by answer', async () => {
   const rsvps = [
     { answer: 'in' },

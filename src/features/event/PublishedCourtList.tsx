@@ -19,6 +19,10 @@ import type { CourtSide } from '@/utils/scores';
 import { CourtResult } from '@/widgets/CourtResult';
 import { MemberChip } from '@/widgets/MemberChip';
 
+function hasPlayer(court: PublishedCourt, memberId: number): boolean {
+  return court.players.some(({ id }) => id === memberId);
+}
+
 function PublishedCourtCard({
   event,
   court,
@@ -47,9 +51,7 @@ function PublishedCourtCard({
         <Text role="heading" weight="semibold">
           {title}
         </Text>
-        {court.players.some(({ id }) => id === myMemberId) && (
-          <Pill label="Your court" tone="success" />
-        )}
+        {hasPlayer(court, myMemberId) && <Pill label="Your court" tone="success" />}
       </Row>
       <CourtDiagram sport={sport} playType={event.playType} renderSlot={renderSlot} />
       <CourtResult event={event} court={court} />
@@ -64,9 +66,11 @@ export function PublishedCourtList({
   event: EventDetail;
   phase: EventPhase;
 }): ReactNode {
-  const { sport } = useGroup();
+  const { sport, myMemberId } = useGroup();
   if (event.courts.length > 0) {
-    return event.courts.map((court) => (
+    const ownCourts = event.courts.filter((court) => hasPlayer(court, myMemberId));
+    const otherCourts = event.courts.filter((court) => !hasPlayer(court, myMemberId));
+    return [...ownCourts, ...otherCourts].map((court) => (
       <PublishedCourtCard key={court.id} event={event} court={court} />
     ));
   }

@@ -43,6 +43,11 @@ export function RsvpFooter({ event, phase }: { event: EventDetail; phase: EventP
           <OutboxStatus item={unsentItem} />
         </Row>
       )}
+      {isOpen && rsvp.answer === 'none' && (
+        <Text variant="caption" weight="medium" color="onSurfaceVariant" align="center">
+          Are you playing?
+        </Text>
+      )}
       {isOpen && isAnsweredByCaptain && (
         <Text variant="caption" color="onSurfaceVariant" align="center">
           {answeredByCaptainText}

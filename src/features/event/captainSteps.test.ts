@@ -28,5 +28,5 @@ test.each([
 test('offers neither a change nor a cancellation once a result is approved', () => {
   const event = buildEventDetail({ courts: [{ result: { state: 'approved' } }] });
 
-  expect(listCaptainActions(event, startTime)).toEqual(['assign', 'results']);
+  expect(listCaptainActions(event, startTime)).toEqual(['results', 'assign']);
 });

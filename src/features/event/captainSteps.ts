@@ -19,9 +19,8 @@ const assignmentLeadTimeMs = hoursToMilliseconds(3);
 export function listCaptainActions(event: EventDetail, currentTime: number): CaptainAction[] {
   const resultStates = event.courts.map(({ result }) => result?.state);
   const hasApprovedResult = resultStates.includes('approved');
-  const actions: CaptainAction[] = ['assign'];
+  const actions: CaptainAction[] = event.courts.length > 0 ? ['results', 'assign'] : ['assign'];
   if (getEventPhase(event, currentTime) === 'upcoming') actions.push('callSubs', 'remind');
-  if (event.courts.length > 0) actions.push('results');
   if (!hasApprovedResult && !resultStates.includes('pending')) actions.push('change');
   if (!hasApprovedResult) actions.push('cancel');
   return actions;

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { NextEvent } from '@/api';
 import { Banner, HeroCard, Icon, ProgressBar, Row, Text, Touchable } from '@/components';
@@ -15,9 +16,13 @@ import { RsvpButtons } from '@/widgets/RsvpButtons';
 
 import { describeMatchup, formatHeadline } from './nextEventText';
 
+/** Below this window width, the longest weekday wraps at the display size. */
+const minWidthForDisplayText = 360;
+
 export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
   const styles = useStyles();
   const { myMemberId } = useGroup();
+  const isNarrow = useWindowDimensions().width < minWidthForDisplayText;
   const currentTime = useCurrentTime();
   const { rsvp, unsentItem } = useRsvp(event);
   const isOpen = getEventPhase(event, currentTime) === 'upcoming';
@@ -33,7 +38,11 @@ export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
         onPress={() => router.push(`/groups/${event.groupId}/events/${event.id}`)}
       >
         <Row gap="xs">
-          <Text variant="display" color="onHero" style={styles.wrappingText}>
+          <Text
+            variant={isNarrow ? 'headline' : 'display'}
+            color="onHero"
+            style={styles.wrappingText}
+          >
             {formatHeadline(event.startsAt, currentTime)}
           </Text>
           <Icon name="chevron-forward" color="onHero" />
