@@ -76,7 +76,7 @@ test('player no longer In', async ({ club, openApp }) => {
   await club.captain.post(`/events/${event.id}/assign`);
   await club.answerEvent(event, [players[2]], 'out');
   const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
-  await expect(findCourt(page, 1)).toContainText('no longer In');
+  await expect(findCourt(page, 1)).toContainText('no longer playing');
   await captureScreen(page, 'courts-withdrawn');
 });
 
@@ -93,6 +93,6 @@ test('locked court', async ({ server, club, openApp }) => {
 test('nobody In', async ({ club, openApp }) => {
   const [event] = await club.createEvents();
   const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
-  await expect(findText(page, 'Nobody is In yet')).toBeVisible();
+  await expect(findText(page, 'Nobody’s in yet')).toBeVisible();
   await captureScreen(page, 'courts-empty');
 });

@@ -33,15 +33,15 @@ function CancelEventForm({ event, onClose }: CancelEventFormProps): ReactNode {
   return (
     <>
       <Text color="onSurfaceVariant">
-        We’ll tell everyone who isn’t Out. This can’t be undone: to play on another day, change the
-        event instead.
+        We’ll tell everyone who might be playing. This can’t be undone: to play on another day,
+        change the event instead.
       </Text>
       <FormField form={form} name="reason">
         {(field) => (
           <TextField
             {...field}
             label="Reason (optional)"
-            placeholder="Courts being resurfaced"
+            placeholder="e.g. Courts being resurfaced"
             returnKeyType="done"
           />
         )}

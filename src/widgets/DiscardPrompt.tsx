@@ -29,8 +29,10 @@ export function DiscardPrompt({ hasUnsavedChanges, onSaveDraft }: DiscardPromptP
   return (
     <ConfirmSheet
       visible={blockedNavigation !== null}
-      title="Discard your changes?"
-      message="What you entered here hasn’t been saved."
+      title={onSaveDraft ? 'Save your changes?' : 'Discard your changes?'}
+      message={
+        onSaveDraft ? 'Only captains can see a draft.' : 'What you entered here hasn’t been saved.'
+      }
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       destructive

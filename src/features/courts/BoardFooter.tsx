@@ -21,7 +21,7 @@ function getHint(state: EditorState): string {
   if (listWithdrawnPlayers(state).length > 0) return 'Everyone on court must be In to publish';
   if (state.draft.publishedCourts && !state.draft.hasStarted && !isBoardPublished(state))
     return 'Only players whose match changed are told';
-  return 'Hold and drag, or tap two players, to swap';
+  return 'Tap two players to swap, or hold and drag';
 }
 
 export function BoardFooter({ onPublish }: { onPublish: () => void }): ReactNode {

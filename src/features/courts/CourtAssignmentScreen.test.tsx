@@ -131,7 +131,7 @@ test('blocks publishing while a player on court is no longer In', async () => {
     players: [buildDraftPlayer(1), buildDraftPlayer(2, { isIn: false })],
   });
 
-  await screen.findByText('Ben is no longer In');
+  await screen.findByText('Ben is no longer playing');
   expect(screen.getByRole('button', { name: /^Publish/ })).toBeDisabled();
 });
 
@@ -145,5 +145,5 @@ test('offers no swap on a locked court', async () => {
 test('shows an empty state when nobody is In', async () => {
   await renderDraft({ courts: [buildDraftCourt(1, [], [])] });
 
-  expect(await screen.findByText('Nobody is In yet')).toBeOnTheScreen();
+  expect(await screen.findByText('Nobody’s in yet')).toBeOnTheScreen();
 });

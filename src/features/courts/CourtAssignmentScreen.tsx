@@ -34,7 +34,7 @@ function NobodyInState({ eventId }: { eventId: number }): ReactNode {
   return (
     <EmptyState
       illustration={<CourtIllustration sport={sport} />}
-      title="Nobody is In yet"
+      title="Nobody’s in yet"
       message="You can assign the courts as soon as players answer."
       action={{ label: 'Remind players', onPress: remindMembers, loading: isReminding }}
       secondaryAction={{ label: 'Call subs', onPress: callSubs }}

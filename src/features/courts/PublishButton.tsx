@@ -39,7 +39,7 @@ export function PublishButton({ onPublish }: { onPublish: () => void }): ReactNo
       <ConfirmSheet
         visible={isConfirming}
         title="Fill the open spots?"
-        message={`Nobody waits while a spot is open. ${describeAutoFill(autoFilledCount)}`}
+        message={describeAutoFill(autoFilledCount)}
         confirmLabel="Fill and publish"
         cancelLabel="Keep editing"
         onConfirm={confirmAutoFill}

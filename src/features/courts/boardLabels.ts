@@ -39,13 +39,13 @@ export function describePartialCourts(courts: BoardCourt[]): string {
 
 export function describeWithdrawals(players: DraftPlayer[]): string {
   const names = formatList(players.map((player) => player.displayName));
-  return `${names} ${players.length === 1 ? 'is' : 'are'} no longer In`;
+  return `${names} ${players.length === 1 ? 'is' : 'are'} no longer playing`;
 }
 
 export function describeAutoFill(slotCount: number): string {
   return slotCount === 1
-    ? 'Publishing gives an open spot to the first player in line off court.'
-    : `Publishing gives ${slotCount} open spots to the players off court, in waitlist order.`;
+    ? 'Someone is still waiting for a court. When you publish, the next in line gets an open spot.'
+    : `Players are still waiting for a court. When you publish, the next ${slotCount} in line get an open spot each.`;
 }
 
 /** "court 1, side A", for screen readers. */
@@ -57,7 +57,7 @@ export function describeLocation(location: BoardLocation, playType: PlayType): s
 
 export function describeTrayPlayer(player: DraftPlayer): string {
   const details = joinDetails(
-    !player.isIn && 'Not In',
+    !player.isIn && 'Not playing',
     player.waitlistPosition !== null && `Waitlist ${player.waitlistPosition}`,
     player.isSub && 'Sub',
     player.earnedCourtNumber !== null && `Earned court ${player.earnedCourtNumber}`,

@@ -23,7 +23,7 @@ export function AddToCalendarSheet({ visible, onClose }: AddToCalendarSheetProps
     <ConfirmSheet
       visible={visible}
       title="Add to your calendar"
-      message="Every upcoming event that you’re In for goes into your phone’s calendar. If one moves or is cancelled, it’s updated the next time you open Upcourt."
+      message="Every upcoming event that you’re in for goes into your phone’s calendar. If one moves or is cancelled, it’s updated the next time you open Upcourt."
       confirmLabel="Add my events"
       loading={isAdding}
       onConfirm={() => addEvents().then(onClose)}

@@ -21,14 +21,20 @@ export function CourtsSection({
         {(field) => <CourtCountField {...field} venue={venue} playType={values.playType} />}
       </FormField>
       <FormField form={form} name="assignRule">
-        {(field) => <SelectField {...field} label="Assignment rule" options={assignRuleOptions} />}
+        {(field) => (
+          <SelectField {...field} label="How courts are drawn" options={assignRuleOptions} />
+        )}
       </FormField>
       {isDecidedByMovement && (
         <Banner message="This rule sets the first week’s courts. After that, results decide who moves up and down." />
       )}
       <FormField form={form} name="waitlistPolicy">
         {(field) => (
-          <SelectField {...field} label="When too many are In" options={waitlistPolicyOptions} />
+          <SelectField
+            {...field}
+            label="Who plays when it’s full"
+            options={waitlistPolicyOptions}
+          />
         )}
       </FormField>
     </FormSection>

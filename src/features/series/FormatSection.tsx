@@ -33,7 +33,7 @@ export function FormatSection({
         {(field) => (
           <SelectField
             {...field}
-            label="Play type"
+            label="Singles or doubles"
             options={playTypeOptions}
             disabled={isPlayTypeLocked}
             helperText={

@@ -71,7 +71,7 @@ export function SeriesForm({
           <TextField
             {...field}
             label="Series name"
-            placeholder="Winter League"
+            placeholder="e.g. Winter League"
             autoCapitalize="words"
             returnKeyType="done"
           />

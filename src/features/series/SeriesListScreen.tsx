@@ -31,7 +31,7 @@ function SeriesCards({ items }: { items: SeriesListItem[] }): ReactNode {
 }
 
 export function SeriesListScreen(): ReactNode {
-  const { id: groupId } = useGroup();
+  const { id: groupId, sport } = useGroup();
   const query = useListSeriesQuery({ groupId });
   const createAction = {
     label: 'New series',
@@ -39,7 +39,7 @@ export function SeriesListScreen(): ReactNode {
   };
   const emptyState = (
     <EmptyState
-      illustration={<CourtIllustration />}
+      illustration={<CourtIllustration sport={sport} />}
       title="Plan your season once"
       message="Pick a day and a format. We’ll schedule every week and send the invitations."
       action={createAction}

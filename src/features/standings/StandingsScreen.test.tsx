@@ -96,5 +96,5 @@ test('explains a series without results', async () => {
 test('offers a captain to create the first series', async () => {
   await renderStandings({ series: [], items: [] });
 
-  expect(await screen.findByRole('button', { name: 'Create a series' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Schedule a series' })).toBeOnTheScreen();
 });

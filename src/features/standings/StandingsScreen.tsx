@@ -23,7 +23,7 @@ function NoSeriesState(): ReactNode {
   const group = useGroup();
   const isCaptain = group.myRole === 'captain';
   const createAction = {
-    label: 'Create a series',
+    label: 'Schedule a series',
     onPress: () => router.push(`/groups/${group.id}/series/new`),
   };
   return (
@@ -32,7 +32,7 @@ function NoSeriesState(): ReactNode {
       title="No standings yet"
       message={
         isCaptain
-          ? 'Create a series and its table appears here.'
+          ? 'Schedule a series and its table appears here.'
           : 'The table appears here once your captain creates a series.'
       }
       action={isCaptain ? createAction : undefined}

@@ -73,7 +73,7 @@ export function VenueForm({ title, submitLabel, venue, onSubmit }: VenueFormProp
           <TextField
             {...field}
             label="Venue name"
-            placeholder="Riverside Club"
+            placeholder="e.g. Riverside Club"
             autoCapitalize="words"
             returnKeyType="next"
             onSubmitEditing={() => form.setFocus('addressText')}
@@ -107,7 +107,7 @@ export function VenueForm({ title, submitLabel, venue, onSubmit }: VenueFormProp
           <TextField
             {...field}
             label="Coordinates (optional)"
-            placeholder="51.4613, -0.3037"
+            placeholder="e.g. 51.4613, -0.3037"
             helperText="To show players a map, drop a pin in your maps app, copy its coordinates and paste them here."
             autoCapitalize="none"
             autoCorrect={false}

@@ -27,7 +27,7 @@ export function ApproveAllButton({ resultIds }: { resultIds: number[] }): ReactN
 
   return (
     <Button
-      label={`Approve all ${resultIds.length}`}
+      label={resultIds.length === 2 ? 'Approve both' : `Approve all ${resultIds.length}`}
       icon="checkmark-done"
       loading={isLoading}
       onPress={handlePress}

@@ -18,7 +18,7 @@ test('Approve all names only the pending results', async () => {
   const server = createServer(courts);
   await renderApp(resultsUrl, server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Approve all 2' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Approve both' }));
 
   expect(server.listRequests('POST /groups/1/results/approve')).toMatchObject([
     { body: { resultIds: [1, 3] } },

@@ -39,7 +39,7 @@ export function RejectForm({ resultId, onRejected }: RejectFormProps): ReactNode
           <TextField
             {...field}
             label="Reason"
-            placeholder="The second set was 6–2"
+            placeholder="e.g. The second set was 6–2"
             helperText="The players see your reason and can enter the score again."
             returnKeyType="send"
             onSubmitEditing={form.submit}

@@ -23,7 +23,7 @@ test('reports the results that Approve all skipped', async () => {
   });
   await renderApp('/groups/1/results', server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Approve all 2' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Approve both' }));
 
   expect(await screen.findByText('1 score approved. 1 changed in the meantime.')).toBeOnTheScreen();
 });

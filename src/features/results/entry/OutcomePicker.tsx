@@ -50,7 +50,7 @@ export function OutcomePicker({ sides, entry, dispatch }: OutcomePickerProps): R
                 label={listPlayerNames(getSidePlayers(sides, side), myMemberId, getFirstName).join(
                   ' & ',
                 )}
-                variant={side === entry.forfeitingSide ? 'primary' : 'tonal'}
+                variant={side === entry.forfeitingSide ? 'primary' : 'neutral'}
                 selected={side === entry.forfeitingSide}
                 compact
                 onPress={() => dispatch({ type: 'forfeitingSideSelected', side })}

@@ -65,7 +65,9 @@ export function useScoreSubmission(eventId: number, court: PublishedCourt): Scor
       setStatus('editing');
       return;
     }
-    showToast(item ? 'Score saved. It goes out as soon as it can.' : 'Score sent for approval');
+    showToast(
+      item ? 'Score saved. We’ll send it once you’re connected.' : 'Score sent for approval',
+    );
     setStatus('submitted');
   }
 
