@@ -11,6 +11,8 @@ import { Text } from '../display/Text';
 
 export interface ListRowProps {
   title: string;
+  /** Truncates the title. By default it wraps. */
+  titleLineCount?: number;
   subtitle?: string;
   /** Truncates the subtitle. By default it wraps. */
   subtitleLineCount?: number;
@@ -31,6 +33,7 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
+  titleLineCount,
   subtitle,
   subtitleLineCount,
   icon,
@@ -52,7 +55,11 @@ export function ListRow({
       {icon && <IconTile icon={icon} tone={destructive ? 'error' : iconTone} />}
       {avatar && <Avatar {...avatar} />}
       <View style={styles.text}>
-        <Text weight="semibold" color={destructive ? 'error' : 'onSurface'}>
+        <Text
+          weight="semibold"
+          color={destructive ? 'error' : 'onSurface'}
+          numberOfLines={titleLineCount}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -43,10 +43,10 @@ function InvitationActions({ invitation, onDone }: InvitationActionsProps): Reac
         onPress={async () => reportOutcome(await resendInvitation(args), 'Invitation sent again')}
       />
       <Button
-        label="Revoke invitation"
+        label="Withdraw invitation"
         variant="dangerTonal"
         loading={revokeRequest.isLoading}
-        onPress={async () => reportOutcome(await revokeInvitation(args), 'Invitation revoked')}
+        onPress={async () => reportOutcome(await revokeInvitation(args), 'Invitation withdrawn')}
       />
     </>
   );

@@ -68,6 +68,7 @@ export function RosterList({
             icon="mail-outline"
             iconTone="warning"
             title={row.invitation.inviteeName ?? row.invitation.email}
+            titleLineCount={1}
             subtitle={describeInvitation(row.invitation)}
             showChevron={false}
             onPress={() => onSelectInvitation(row.invitation.id)}

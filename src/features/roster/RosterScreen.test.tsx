@@ -80,7 +80,7 @@ test('shows why the last captain cannot leave', async () => {
 
 test.each([
   ['Resend invitation', 'POST /invitations/7/resend', 'Invitation sent again'],
-  ['Revoke invitation', 'DELETE /invitations/7', 'Invitation revoked'],
+  ['Withdraw invitation', 'DELETE /invitations/7', 'Invitation withdrawn'],
 ])('"%s" calls %s', async (label, route, expectedToast) => {
   await renderApp('/groups/1/roster', createServer().setReply(route, null));
 
