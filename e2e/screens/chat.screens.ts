@@ -10,7 +10,7 @@ test('chat tab', async ({ server, openApp }) => {
   const [{ id }] = (await captain.get('/groups')).items;
   const page = await openApp(`/groups/${id}/threads/new`, captain);
   await expect(findText(page, 'Ben Carter')).toBeVisible();
-  await captureScreen(page, 'chat-new-message');
+  await captureDataStates(page, 'chat-new-message', `/groups/${id}/contacts`);
 
   await page.goto(`/groups/${id}/chat`);
   await expect(findText(page, 'Jonas Keller')).toBeVisible();
@@ -35,6 +35,9 @@ test('thread', async ({ club, openApp }) => {
   await setOffline(page, true);
   await sendFromComposer(page, 'I’ll bring three new tubes');
   await captureScreen(page, 'thread-pending');
+  await pressButton(page, 'Pending');
+  await captureScreen(page, 'thread-pending-reason');
+  await pressButton(page, 'Close');
   await setOffline(page, false);
   await fillField(page, 'Message', 'A long story. '.repeat(150));
   await captureScreen(page, 'thread-too-long');
@@ -65,6 +68,27 @@ test('direct thread', async ({ club, openApp }) => {
   await captureScreen(page, 'thread-not-sent');
   await pressButton(page, 'Not sent');
   await captureScreen(page, 'thread-not-sent-reason');
+  await pressButton(page, 'Close');
+
+  await pressButton(page, 'Conversation options');
+  await captureScreen(page, 'thread-direct-options');
+  await pressButton(page, /View profile/);
+  await pressButton(page, 'Report');
+  await captureScreen(page, 'member-report');
+});
+
+test('thread states', async ({ club, openApp }) => {
+  const thread = await getGroupThread(club);
+  await postMessage(club.captain, thread, 'Welcome, everyone');
+  const page = await openApp(`${club.path}/threads/${thread.id}`, club.captain);
+  await longPressMessage(page, 'Welcome, everyone');
+  await captureScreen(page, 'message-own-options');
+  await pressButton(page, 'Close');
+  await captureDataStates(page, 'thread', `${club.path}/threads`);
+
+  await page.goto(`${club.path}/threads/${thread.id + 1}`);
+  await expect(findText(page, 'This conversation isn’t available')).toBeVisible();
+  await captureScreen(page, 'thread-unavailable');
 });
 
 test('reports', async ({ club, openApp }) => {
@@ -96,5 +120,5 @@ test('blocked users', async ({ club, openApp }) => {
   }
   await page.reload();
   await expect(findText(page, 'Marco Bianchi')).toBeVisible();
-  await captureScreen(page, 'blocked-users');
+  await captureDataStates(page, 'blocked-users', '/me/blocks');
 });

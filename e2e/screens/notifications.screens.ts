@@ -26,7 +26,7 @@ test('notification settings', async ({ club, openApp }) => {
   await captureScreen(page, 'notification-settings');
 
   await pressButton(page, 'Not now');
-  await captureScreen(page, 'notification-settings-email-only');
+  await captureDataStates(page, 'notification-settings-email-only', '/me/notification-settings');
 });
 
 test('account and group emails', async ({ server, club, page }) => {

@@ -31,6 +31,10 @@ test('member sheets', async ({ club, openApp }) => {
     await captureScreen(page, `roster-${name}`);
     await pressButton(page, 'Close');
   }
+
+  await club.captain.patch(`/members/${player.memberId}`, { role: 'captain' });
+  await pressButton(page, /Remove captain role/);
+  await captureScreen(page, 'roster-demote');
 });
 
 test('invitations', async ({ club, openApp }) => {
