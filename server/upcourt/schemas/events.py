@@ -46,6 +46,7 @@ class PublishedCourt(Schema):
 
 class Attendee(MemberSummary):
     is_sub: bool
+    is_guest: bool
     rsvp: RsvpStatus
     is_answered_by_captain: bool
 

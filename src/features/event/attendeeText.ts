@@ -5,8 +5,12 @@ import { formatOrdinal } from '@/utils/numbers';
 export const answeredByCaptainText = 'Answered by the captain';
 
 /** Empty for a regular who answered for themselves. */
-export function describeAttendee({ isSub, isAnsweredByCaptain }: Attendee): string {
-  return joinDetails(isSub && 'Sub', isAnsweredByCaptain && answeredByCaptainText);
+export function describeAttendee({ isSub, isGuest, isAnsweredByCaptain }: Attendee): string {
+  return joinDetails(
+    isSub && 'Sub',
+    isGuest && 'Guest',
+    isAnsweredByCaptain && answeredByCaptainText,
+  );
 }
 
 export function describePosition(rsvp: RsvpStatus): string | null {

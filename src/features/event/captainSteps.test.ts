@@ -6,10 +6,12 @@ import { getNextStep, listCaptainActions } from './captainSteps';
 const startTime = Date.parse(buildEventDetail().startsAt);
 const unansweredRegular = { isSub: false, rsvp: buildRsvp(), isAnsweredByCaptain: false };
 const unansweredSub = { isSub: true, rsvp: buildRsvp(), isAnsweredByCaptain: false };
+const unansweredGuest = { ...unansweredRegular, isGuest: true };
 
 test.each([
   ['a regular has not answered', { inCount: 10, attendees: [unansweredRegular] }, 48, 'remind'],
   ['only a sub has not answered', { inCount: 10, attendees: [unansweredSub] }, 48, 'callSubs'],
+  ['only a guest has not answered', { inCount: 10, attendees: [unansweredGuest] }, 48, 'assign'],
   ['the start is imminent', { inCount: 10, attendees: [unansweredRegular] }, 1, 'assign'],
   ['the event is full', { inCount: 12 }, 48, 'assign'],
   ['a published slot is open', { inCount: 11, courts: [{ result: null }] }, 48, 'callSubs'],

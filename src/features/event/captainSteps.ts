@@ -37,7 +37,10 @@ function getStepBeforeStart(event: EventDetail, currentTime: number): NextStep {
 
   const hint = `You’re ${formatCount(missingCount, 'player')} short.`;
   if (hasCourts) return { action: 'callSubs', hint };
-  const unanswered = event.attendees.filter(({ rsvp }) => rsvp.answer === 'none');
+  // No message reaches a guest.
+  const unanswered = event.attendees.filter(
+    ({ rsvp, isGuest }) => rsvp.answer === 'none' && !isGuest,
+  );
   const isImminent = Date.parse(event.startsAt) - currentTime < assignmentLeadTimeMs;
   if (isImminent || unanswered.length === 0) return { action: 'assign', hint };
   return { action: unanswered.every(({ isSub }) => isSub) ? 'callSubs' : 'remind', hint };

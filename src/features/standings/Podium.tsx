@@ -11,7 +11,8 @@ const badgeSize = 22;
 
 function PodiumEntry({ standing }: { standing: StandingResponse | undefined }): ReactNode {
   const styles = useStyles();
-  if (!standing) return <View style={styles.entry} />;
+  // A member without a match can outrank one who only lost, but has not earned the podium.
+  if (!standing?.played) return <View style={styles.entry} />;
 
   const isLeader = standing.rank === 1;
   return (

@@ -11,7 +11,7 @@ from upcourt.models.groups import Membership
 from upcourt.schemas.events import Attendee, EventDetail, PublishedCourt
 from upcourt.services.context import Context
 from upcourt.services.courts.published_courts import list_published_courts
-from upcourt.services.groups.members import is_active_member_of
+from upcourt.services.groups.members import IS_GUEST, is_active_member_of
 from upcourt.services.schedule.event_summaries import build_event_summary, build_rsvp_status
 from upcourt.services.schedule.lineups import load_lineup
 
@@ -20,6 +20,7 @@ ATTENDEES_QUERY = (
         Membership.id,
         Membership.display_name,
         Membership.is_sub,
+        IS_GUEST,
         Rsvp.answer,
         Rsvp.is_answered_by_captain,
     )
@@ -56,10 +57,11 @@ async def _list_attendees(
             id=member_id,
             display_name=display_name,
             is_sub=is_sub,
+            is_guest=is_guest,
             rsvp=build_rsvp_status(member_id, answer, court_numbers.get(member_id), lineup),
             is_answered_by_captain=bool(is_answered_by_captain),
         )
-        for member_id, display_name, is_sub, answer, is_answered_by_captain in rows
+        for member_id, display_name, is_sub, is_guest, answer, is_answered_by_captain in rows
     ]
     queue = lineup.playing + lineup.waitlisted + lineup.standby
     queue_indexes = {member_id: index for index, member_id in enumerate(queue)}
