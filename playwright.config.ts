@@ -1,4 +1,5 @@
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
@@ -21,7 +22,7 @@ function findChromium(): string {
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/buildBundle.ts',
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
