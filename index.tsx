@@ -7,6 +7,7 @@ import { getConfiguredApiUrl } from '@/services/native/apiUrl';
 import { deviceCalendar } from '@/services/native/calendar';
 import { createCrashReporter } from '@/services/native/crashReporter';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { focusScreenReader } from '@/services/native/focusScreenReader';
 import { getMapView } from '@/services/native/MapView';
 import { pickFile } from '@/services/native/pickFile';
 import { createPushClient } from '@/services/native/pushClient';
@@ -21,6 +22,7 @@ const services: Services = {
   openSocket: createSocketOpener(apiUrl),
   crashReporter: createCrashReporter(),
   DateTimePicker,
+  focusScreenReader,
   MapView: getMapView(),
   pickFile,
   pushClient: createPushClient(),

@@ -8,6 +8,7 @@ import { createHttpClient } from '@/api';
 import { App } from '@/App';
 import type { Services } from '@/services';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { focusScreenReader } from '@/services/native/focusScreenReader';
 import { pickFile } from '@/services/native/pickFile';
 import { shareCsvFile } from '@/services/native/shareCsvFile';
 import { shareText } from '@/services/native/shareText';
@@ -33,6 +34,7 @@ const services: Services = {
   openSocket: createSocketOpener(apiUrl),
   crashReporter: consoleCrashReporter,
   DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
+  focusScreenReader: isBrowser ? (view) => view.focus() : focusScreenReader,
   MapView: isBrowser ? BrowserMapView : DeviceMapView,
   pickFile: isBrowser ? pickBrowserFile : pickFile,
   pushClient: createDevPushClient(),

@@ -3,6 +3,7 @@ import { jest } from '@jest/globals';
 import { createHttpClient } from '@/api';
 import type { Services } from '@/services';
 import { DateTimePicker } from '@/services/native/DateTimePicker';
+import { focusScreenReader } from '@/services/native/focusScreenReader';
 
 import { FakeCalendar } from '../services/FakeCalendar';
 import { FakePushClient } from '../services/FakePushClient';
@@ -17,6 +18,7 @@ export function createTestServices(server: FakeServer): Services {
     openSocket: new FakeSocketServer().openSocket,
     crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
     DateTimePicker,
+    focusScreenReader,
     MapView: () => null,
     pickFile: jest.fn<Services['pickFile']>(),
     pushClient: new FakePushClient(),

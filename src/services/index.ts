@@ -6,6 +6,7 @@ import type { OpenSocket } from '@/utils/textSocket';
 import type { DeviceCalendar } from './calendar';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { FocusScreenReader } from './focusScreenReader';
 import type { MapViewProps } from './map';
 import type { PickFile } from './pickFile';
 import type { PushClient } from './pushClient';
@@ -18,6 +19,7 @@ export interface Services {
   openSocket: OpenSocket;
   crashReporter: CrashReporter;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  focusScreenReader: FocusScreenReader;
   /** Null when this build cannot show a map. */
   MapView: ComponentType<MapViewProps> | null;
   pickFile: PickFile;

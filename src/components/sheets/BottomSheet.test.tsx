@@ -1,7 +1,7 @@
+import { ComponentProviders } from '@dev/testing/ComponentProviders';
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform, Text } from 'react-native';
 
-import { UiProvider } from '../UiProvider';
 import { BottomSheet } from './BottomSheet';
 
 jest.useFakeTimers();
@@ -18,7 +18,7 @@ function RosterScreen({ isSheetOpen }) {
 
 async function renderClosingSheet() {
   await render(<BottomSheet visible title="Ana Ruiz" onClose={jest.fn()} />, {
-    wrapper: UiProvider,
+    wrapper: ComponentProviders,
   });
   await screen.rerender(<BottomSheet visible={false} title="" onClose={jest.fn()} />);
 }
@@ -38,7 +38,9 @@ test('closes on the Android back button', async () => {
   jest.replaceProperty(Platform, 'OS', 'android');
   const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
   const onClose = jest.fn();
-  await render(<BottomSheet visible title="Ana Ruiz" onClose={onClose} />, { wrapper: UiProvider });
+  await render(<BottomSheet visible title="Ana Ruiz" onClose={onClose} />, {
+    wrapper: ComponentProviders,
+  });
 
   const [, handleBackPress] = addEventListener.mock.lastCall;
   handleBackPress();
@@ -47,7 +49,7 @@ test('closes on the Android back button', async () => {
 });
 
 test('hides the screen below it from screen readers until it closes', async () => {
-  await render(<RosterScreen isSheetOpen />, { wrapper: UiProvider });
+  await render(<RosterScreen isSheetOpen />, { wrapper: ComponentProviders });
   expect(screen.queryByText('Roster')).toBeNull();
 
   await screen.rerender(<RosterScreen isSheetOpen={false} />);
@@ -57,7 +59,7 @@ test('hides the screen below it from screen readers until it closes', async () =
 
 test('takes the focus of a screen reader when it opens', async () => {
   jest.mocked(AccessibilityInfo.sendAccessibilityEvent).mockClear();
-  await render(<RosterScreen isSheetOpen />, { wrapper: UiProvider });
+  await render(<RosterScreen isSheetOpen />, { wrapper: ComponentProviders });
 
   await act(() => jest.advanceTimersByTime(500));
 

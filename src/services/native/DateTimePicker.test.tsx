@@ -1,8 +1,9 @@
+import { ComponentProviders } from '@dev/testing/ComponentProviders';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { TimeField, UiProvider } from '@/components';
+import { TimeField } from '@/components';
 import { ServicesContext } from '@/services';
 
 import { DateTimePicker } from './DateTimePicker';
@@ -25,7 +26,7 @@ test('reports the picked time as HH:mm', async () => {
     <ServicesContext value={{ DateTimePicker }}>
       <TimeField label="Start time" value="19:00" onChange={onChange} />
     </ServicesContext>,
-    { wrapper: UiProvider },
+    { wrapper: ComponentProviders },
   );
   await pickDate('Start time', new Date(2027, 0, 12, 8, 30));
   expect(onChange).toHaveBeenCalledWith('08:30');
