@@ -5,16 +5,16 @@ import { captureDataStates, captureScreen } from '../support/screenshots';
 
 const longName = 'Maximiliana Wolfeschlegelsteinhausen-Roy';
 
-test('chat tab', async ({ server, openApp }) => {
-  const captain = await server.signInDemoUser('captain');
-  const [{ id }] = (await captain.get('/groups')).items;
-  const page = await openApp(`/groups/${id}/threads/new`, captain);
+test('new message', async ({ server, openApp }) => {
+  const page = await openApp('/groups/1/threads/new', await server.signInDemoUser('captain'));
   await expect(findText(page, 'Ben Carter')).toBeVisible();
-  await captureDataStates(page, 'chat-new-message', `/groups/${id}/contacts`);
+  await captureDataStates(page, 'chat-new-message', '/groups/1/contacts');
+});
 
-  await page.goto(`/groups/${id}/chat`);
+test('chat tab', async ({ server, openApp }) => {
+  const page = await openApp('/groups/1/chat', await server.signInDemoUser('captain'));
   await expect(findText(page, 'Jonas Keller')).toBeVisible();
-  await captureDataStates(page, 'chat', `/groups/${id}/threads`);
+  await captureDataStates(page, 'chat', '/groups/1/threads');
 });
 
 test('thread', async ({ club, openApp }) => {
