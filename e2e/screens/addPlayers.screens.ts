@@ -1,10 +1,10 @@
 import { findText, pressButton } from '../support/actions';
 import { previewFile, previewText } from '../support/addPlayers';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, longName } from '../support/screenshots';
 
 const pastedList = `1. Mia Wong mia@example.com
-2. Maximiliana Featherstonehaugh-Cholmondel maximiliana.featherstonehaugh@club.example.com
+2. ${longName} maximiliana.featherstonehaugh@club.example.com
 3. Leo Park leo@example
 4. Inés Ortega
 5. Tom Hale

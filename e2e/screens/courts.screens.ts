@@ -3,9 +3,8 @@ import { addHours } from 'date-fns';
 import { findText, pressButton } from '../support/actions';
 import { findChip, findCourt, movePointerTo, startDrag } from '../support/courts';
 import { expect, test } from '../support/fixtures';
-import { captureDataStates, captureScreen } from '../support/screenshots';
+import { captureDataStates, captureScreen, longName } from '../support/screenshots';
 
-const longName = 'Maximiliana Featherstonehaugh-Villalobos';
 const names = [
   'Ben Carter',
   'Elena Vidal',

@@ -1,7 +1,7 @@
 import { fillField, findText, pressButton } from '../support/actions';
 import { createClub } from '../support/club';
 import { expect, test } from '../support/fixtures';
-import { captureDataStates, captureScreen } from '../support/screenshots';
+import { captureDataStates, captureScreen, longName } from '../support/screenshots';
 
 test('groups', async ({ server, openApp }) => {
   const page = await openApp('/groups', await server.signInDemoUser('captain'));
@@ -56,7 +56,7 @@ test('invitation and removal notice', async ({ server, club, openApp }) => {
   const otherClub = await createClub(server, {
     name: 'Wolverhampton Wednesday Night Racketeers',
     sport: 'tennis',
-    captainName: 'Maximiliana Featherstonehaugh-Cholmondel',
+    captainName: longName,
   });
   const items = [{ email: player.session.user.email }];
   await otherClub.captain.post(`${otherClub.path}/members/import`, { items });

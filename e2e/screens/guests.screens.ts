@@ -1,10 +1,8 @@
 import { fillField, findText, pressButton, setOffline } from '../support/actions';
 import { Mailbox } from '../support/emailMembers';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, longName } from '../support/screenshots';
 import { generateEmail } from '../support/server';
-
-const longName = 'Maximiliana Featherstonehaugh-Cholmondel';
 
 test('guest sheets', async ({ club, openApp }) => {
   await club.addGuests([longName]);

@@ -1,7 +1,7 @@
 import { findText, pressButton } from '../support/actions';
 import { previewText } from '../support/addPlayers';
 import { expect, test } from '../support/fixtures';
-import { captureDataStates, captureScreen } from '../support/screenshots';
+import { captureDataStates, captureScreen, longName } from '../support/screenshots';
 
 test('roster', async ({ server, openApp }) => {
   const page = await openApp('/groups/1/roster', await server.signInDemoUser('captain'));
@@ -19,7 +19,7 @@ test('roster of a player', async ({ server, openApp }) => {
 });
 
 test('member sheets', async ({ club, openApp }) => {
-  const [player] = await club.addPlayers(['Maximiliana Featherstonehaugh-Cholmondel']);
+  const [player] = await club.addPlayers([longName]);
   await club.captain.patch(`/members/${player.memberId}`, { isSub: true, rankingPoints: 120 });
   const page = await openApp(`${club.path}/roster`, club.captain);
   await pressButton(page, /Maximiliana/);
@@ -38,7 +38,7 @@ test('member sheets', async ({ club, openApp }) => {
 });
 
 test('invitations', async ({ club, openApp }) => {
-  await club.addPlayers(['Maximiliana Featherstonehaugh-Cholmondel']);
+  await club.addPlayers([longName]);
   const page = await openApp(`${club.path}/roster`, club.captain);
   await page.getByRole('radio', { name: 'Invited' }).click();
   await captureScreen(page, 'roster-empty');

@@ -2,6 +2,9 @@ import { expect, type Page, type Route } from '@playwright/test';
 
 import { findText, setOffline } from './actions';
 
+/** A display name of the maximum length, 40 characters. */
+export const longName = 'Maximiliana Featherstonehaugh-Villalobos';
+
 const viewports = [
   { width: 320, height: 568 },
   { width: 390, height: 844 },
