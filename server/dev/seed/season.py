@@ -9,13 +9,14 @@ from sqlalchemy.orm import joinedload
 
 from dev.clock import AdjustableClock
 from upcourt.domain.enums import RsvpAnswer
+from upcourt.models.courts import CourtAssignment
 from upcourt.models.events import Event
 from upcourt.models.groups import Membership
 from upcourt.models.results import Result
 from upcourt.schemas.courts import DraftCourt
 from upcourt.schemas.results import ScorePair, SubmitResultRequest
 from upcourt.schemas.series import CreateSeriesRequest
-from upcourt.services.access import load_access
+from upcourt.services.access import LOADER_OPTIONS
 from upcourt.services.context import Context
 from upcourt.services.courts.drafts import propose_draft
 from upcourt.services.courts.publishing import publish_draft
@@ -94,7 +95,6 @@ class SeasonSimulator:
         return self.rng.choice(sequences)
 
     async def _submit_score(self, court: DraftCourt, set_winners: str) -> Result:
-        user_ids = {member.id: user_id for user_id, member in self.members.items()}
         request = SubmitResultRequest(
             assignment_id=court.id,
             side_a=court.side_a,
@@ -102,9 +102,13 @@ class SeasonSimulator:
             sets=[self._generate_set(winner) for winner in set_winners],
             client_id="demo",
         )
-        user_id = user_ids[court.side_b[0]]
-        submitted = await submit_result(self.context, user_id, request)
-        return (await load_access(self.context, Result, submitted.id, user_id)).resource
+        db = self.context.db
+        assignments = await db.scalars(
+            select(CourtAssignment).filter_by(id=court.id).options(*LOADER_OPTIONS[CourtAssignment])
+        )
+        submitter = await db.get_one(Membership, court.side_b[0])
+        submitted = await submit_result(self.context, assignments.one(), submitter, request)
+        return await db.get_one(Result, submitted.id, options=LOADER_OPTIONS[Result])
 
     def _generate_set(self, winning_side: str) -> ScorePair:
         won, lost = self.rng.choice(SET_SCORES)

@@ -5,14 +5,14 @@ from typing import Annotated, Any
 
 from fastapi import Depends
 
-from upcourt.api.dependencies import ConfirmedCaller, RequestContext
+from upcourt.api.dependencies import RequestContext, TokenId
 from upcourt.models.courts import CourtAssignment
 from upcourt.models.events import Event
 from upcourt.models.groups import Group, Membership, Venue
 from upcourt.models.results import Result
 from upcourt.models.series import Series
 from upcourt.schemas.base import RowId
-from upcourt.services.access import Access, load_access, load_group_access, require_captain
+from upcourt.services.access import Access, load_access, require_captain
 
 AccessDependency = Callable[..., Awaitable[Access[Any]]]
 
@@ -26,45 +26,45 @@ def restrict_to_captains(dependency: AccessDependency) -> AccessDependency:
 
 
 async def authorize_group(
-    group_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    group_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Group]:
-    return await load_group_access(context, group_id, caller.user_id)
+    return await load_access(context, Group, group_id, token_id)
 
 
 async def authorize_member(
-    member_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    member_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Membership]:
-    return await load_access(context, Membership, member_id, caller.user_id)
+    return await load_access(context, Membership, member_id, token_id)
 
 
 async def authorize_venue(
-    venue_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    venue_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Venue]:
-    return await load_access(context, Venue, venue_id, caller.user_id)
+    return await load_access(context, Venue, venue_id, token_id)
 
 
 async def authorize_series(
-    series_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    series_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Series]:
-    return await load_access(context, Series, series_id, caller.user_id)
+    return await load_access(context, Series, series_id, token_id)
 
 
 async def authorize_event(
-    event_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    event_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Event]:
-    return await load_access(context, Event, event_id, caller.user_id)
+    return await load_access(context, Event, event_id, token_id)
 
 
 async def authorize_assignment(
-    assignment_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    assignment_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[CourtAssignment]:
-    return await load_access(context, CourtAssignment, assignment_id, caller.user_id)
+    return await load_access(context, CourtAssignment, assignment_id, token_id)
 
 
 async def authorize_result(
-    result_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    result_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Result]:
-    return await load_access(context, Result, result_id, caller.user_id)
+    return await load_access(context, Result, result_id, token_id)
 
 
 GroupForMember = Annotated[Access[Group], Depends(authorize_group)]

@@ -6,8 +6,13 @@ from typing import Annotated
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
-from upcourt.errors import ForbiddenError, InvalidTokenError
-from upcourt.services.accounts.tokens import Caller, authenticate_token
+from upcourt.errors import InvalidTokenError
+from upcourt.services.accounts.tokens import (
+    Caller,
+    decode_token_id,
+    load_caller,
+    require_confirmed_email,
+)
 from upcourt.services.context import Context, open_transaction
 
 
@@ -24,22 +29,29 @@ BearerCredentials = Annotated[
 ]
 
 
-async def authenticate_caller(credentials: BearerCredentials, context: RequestContext) -> Caller:
+async def read_token_id(credentials: BearerCredentials, request: Request) -> str:
     if credentials is None:
         raise InvalidTokenError
-    return await authenticate_token(context, credentials.credentials)
+    return decode_token_id(request.app.state.runtime.settings, credentials.credentials)
+
+
+# Correctly signed, but possibly revoked. `load_caller` and `load_access` check that.
+TokenId = Annotated[str, Depends(read_token_id)]
+
+
+async def authenticate_caller(token_id: TokenId, context: RequestContext) -> Caller:
+    return await load_caller(context, token_id)
 
 
 SignedInCaller = Annotated[Caller, Depends(authenticate_caller)]
 
 
-async def require_confirmed_email(caller: SignedInCaller) -> Caller:
-    if not caller.email_verified:
-        raise ForbiddenError("email_unconfirmed", "Confirm your email first.")
+async def authenticate_confirmed_caller(caller: SignedInCaller) -> Caller:
+    require_confirmed_email(caller)
     return caller
 
 
-ConfirmedCaller = Annotated[Caller, Depends(require_confirmed_email)]
+ConfirmedCaller = Annotated[Caller, Depends(authenticate_confirmed_caller)]
 
 
 async def get_ip_address(request: Request) -> str:

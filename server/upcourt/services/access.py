@@ -1,22 +1,25 @@
-"""Loads a resource together with the caller's active membership of its group."""
+"""Checks a token, and loads a resource with the caller's active membership, in one query."""
 
 from dataclasses import dataclass
-from functools import cache
-from typing import Any, Generic, TypeVar
+from functools import cache, partial
+from typing import Generic, TypeVar
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Executable, and_, bindparam
 from sqlalchemy.orm import aliased, joinedload
 from sqlalchemy.orm.interfaces import ORMOption
 
-from upcourt.errors import ForbiddenError, MembershipRemovedError, NotFoundError
+from upcourt.errors import ForbiddenError, InvalidTokenError, MembershipRemovedError, NotFoundError
+from upcourt.models.accounts import User
+from upcourt.models.base import Entity
 from upcourt.models.courts import CourtAssignment
 from upcourt.models.events import Event
 from upcourt.models.groups import Group, GroupEntity, Membership
 from upcourt.models.results import Result
+from upcourt.services.accounts.tokens import CALLER_QUERY, accept_token, require_confirmed_email
 from upcourt.services.context import Context
 
 ResourceT = TypeVar("ResourceT")
-GroupEntityT = TypeVar("GroupEntityT", bound=GroupEntity)
+EntityT = TypeVar("EntityT", bound=Entity)
 
 # An alias, because the resource can be a membership too.
 CallerMembership = aliased(Membership)
@@ -29,35 +32,37 @@ class Access(Generic[ResourceT]):
     member: Membership
 
 
-GROUP_ACCESS_QUERY = (
-    select(Group, Membership)
-    .join(Membership, Membership.group_id == Group.id)
-    .where(Group.id == bindparam("group_id"), Membership.user_id == bindparam("user_id"))
-)
-
-# The relationships that are loaded with a resource.
-LOADER_OPTIONS: dict[type[GroupEntity], list[ORMOption]] = {
-    Event: [joinedload(Event.series), joinedload(Event.venue)],
-    CourtAssignment: [joinedload(CourtAssignment.event).joinedload(Event.series)],
+# The relationships that are loaded with a resource. The resource itself is outer-joined.
+outerjoin_load = partial(joinedload, innerjoin=False)
+EVENT_WITH_SERIES = outerjoin_load(CourtAssignment.event).options(outerjoin_load(Event.series))
+LOADER_OPTIONS: dict[type[Entity], list[ORMOption]] = {
+    Event: [outerjoin_load(Event.series), outerjoin_load(Event.venue)],
+    CourtAssignment: [EVENT_WITH_SERIES],
     Result: [
-        joinedload(Result.assignment).joinedload(CourtAssignment.event).joinedload(Event.series),
-        joinedload(Result.submitted_by),
+        outerjoin_load(Result.assignment).options(EVENT_WITH_SERIES),
+        outerjoin_load(Result.submitted_by),
     ],
 }
 
 
-async def load_group_access(context: Context, group_id: int, user_id: int) -> Access[Group]:
-    rows = await context.db.execute(GROUP_ACCESS_QUERY, {"group_id": group_id, "user_id": user_id})
-    return _grant_access(rows.first())
-
-
 async def load_access(
-    context: Context, model: type[GroupEntityT], resource_id: int, user_id: int
-) -> Access[GroupEntityT]:
+    context: Context, model: type[EntityT], resource_id: int, token_id: str
+) -> Access[EntityT]:
+    """`model` is Group or a GroupEntity."""
     rows = await context.db.execute(
-        _build_access_query(model), {"resource_id": resource_id, "user_id": user_id}
+        _build_access_query(model), {"resource_id": resource_id, "token_id": token_id}
     )
-    return _grant_access(rows.first())
+    row = rows.first()
+    if row is None:
+        raise InvalidTokenError
+    *caller_values, resource, member = row
+    require_confirmed_email(await accept_token(context, token_id, *caller_values))
+    # A caller outside the group gets the same reply as for an id that does not exist.
+    if member is None:
+        raise NotFoundError
+    if member.removed_at is not None:
+        raise MembershipRemovedError
+    return Access(resource, member)
 
 
 def require_captain(member: Membership) -> None:
@@ -66,22 +71,14 @@ def require_captain(member: Membership) -> None:
 
 
 @cache
-def _build_access_query(model: type[GroupEntity]) -> Select[Any, Membership]:
+def _build_access_query(model: type[Entity]) -> Executable:
+    group_id = model.group_id if issubclass(model, GroupEntity) else Group.id
     return (
-        select(model, CallerMembership)
-        .join(CallerMembership, CallerMembership.group_id == model.group_id)
-        .where(
-            model.id == bindparam("resource_id"), CallerMembership.user_id == bindparam("user_id")
+        CALLER_QUERY.add_columns(model, CallerMembership)
+        .outerjoin(model, model.id == bindparam("resource_id"))
+        .outerjoin(
+            CallerMembership,
+            and_(CallerMembership.group_id == group_id, CallerMembership.user_id == User.id),
         )
         .options(*LOADER_OPTIONS.get(model, []))
     )
-
-
-def _grant_access(row: tuple[ResourceT, Membership] | None) -> Access[ResourceT]:
-    # A caller outside the group gets the same reply as for an id that does not exist.
-    if row is None:
-        raise NotFoundError
-    resource, member = row
-    if member.removed_at is not None:
-        raise MembershipRemovedError
-    return Access(resource, member)

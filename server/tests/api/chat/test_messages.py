@@ -12,6 +12,7 @@ from tests.support.chat import (
     send_message,
 )
 from upcourt.schemas.chat import SendMessageRequest
+from upcourt.services.accounts.tokens import decode_token_id
 from upcourt.services.chat import messages
 from upcourt.services.chat.threads import load_thread_access
 from upcourt.services.context import open_transaction
@@ -95,7 +96,8 @@ async def test_catch_up_lists_removal_of_earlier_message(club, thread, ana, ben)
 
 async def test_catch_up_includes_message_of_slower_transaction(runtime, thread, ana, ben):
     async with open_transaction(runtime) as context:
-        access = await load_thread_access(context, thread["id"], ana.user_id)
+        token_id = decode_token_id(runtime.settings, ana.token)
+        access = await load_thread_access(context, thread["id"], token_id)
         request = SendMessageRequest(client_id="slow", text="Slow")
         await messages.send_message(context, access.resource, access.member, request)
         fast_send = asyncio.create_task(send_message(ben, thread, "Fast"))

@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Query
 
 from upcourt.api.authorization import GroupForMember, MembershipForMember
-from upcourt.api.dependencies import ConfirmedCaller, RequestContext
+from upcourt.api.dependencies import RequestContext, TokenId
 from upcourt.models.chat import Thread
 from upcourt.schemas.base import RowId
 from upcourt.schemas.chat import (
@@ -25,9 +25,9 @@ router = APIRouter(tags=["chat"])
 
 
 async def authorize_thread(
-    thread_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    thread_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Thread]:
-    return await threads.load_thread_access(context, thread_id, caller.user_id)
+    return await threads.load_thread_access(context, thread_id, token_id)
 
 
 ThreadForParticipant = Annotated[Access[Thread], Depends(authorize_thread)]

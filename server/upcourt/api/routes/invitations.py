@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 
 from upcourt.api.authorization import restrict_to_captains
-from upcourt.api.dependencies import ConfirmedCaller, RequestContext
+from upcourt.api.dependencies import ConfirmedCaller, RequestContext, TokenId
 from upcourt.models.invitations import Invitation
 from upcourt.schemas.base import RowId
 from upcourt.schemas.groups import GroupResponse
@@ -15,9 +15,9 @@ router = APIRouter(tags=["invitations"])
 
 
 async def authorize_invitation(
-    invitation_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    invitation_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Invitation]:
-    return await load_access(context, Invitation, invitation_id, caller.user_id)
+    return await load_access(context, Invitation, invitation_id, token_id)
 
 
 InvitationForCaptain = Annotated[

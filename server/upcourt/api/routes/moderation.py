@@ -4,7 +4,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 
 from upcourt.api.authorization import GroupForCaptain, MembershipForMember, restrict_to_captains
-from upcourt.api.dependencies import ConfirmedCaller, RequestContext
+from upcourt.api.dependencies import ConfirmedCaller, RequestContext, TokenId
 from upcourt.models.chat import Message, Report
 from upcourt.schemas.base import RowId
 from upcourt.schemas.moderation import BlockedUserList, ReportList, ReportRequest
@@ -17,13 +17,13 @@ router = APIRouter(tags=["moderation"])
 async def authorize_message(
     message_id: RowId, caller: ConfirmedCaller, context: RequestContext
 ) -> Access[Message]:
-    return await threads.load_message_access(context, message_id, caller.user_id)
+    return await threads.load_message_access(context, message_id, caller.token_id)
 
 
 async def authorize_report(
-    report_id: RowId, caller: ConfirmedCaller, context: RequestContext
+    report_id: RowId, token_id: TokenId, context: RequestContext
 ) -> Access[Report]:
-    return await load_access(context, Report, report_id, caller.user_id)
+    return await load_access(context, Report, report_id, token_id)
 
 
 MessageForParticipant = Annotated[Access[Message], Depends(authorize_message)]

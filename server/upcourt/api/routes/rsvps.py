@@ -1,9 +1,11 @@
 from fastapi import APIRouter
 
 from upcourt.api.authorization import EventForCaptain, EventForMember
-from upcourt.api.dependencies import ConfirmedCaller, RequestContext
+from upcourt.api.dependencies import RequestContext, TokenId
+from upcourt.models.events import Event
 from upcourt.schemas.base import RowId
 from upcourt.schemas.rsvps import AdvanceRsvpRequest, AdvanceRsvpResponse, RsvpRequest, RsvpStatus
+from upcourt.services.access import load_access
 from upcourt.services.schedule import rsvps
 
 router = APIRouter(tags=["rsvps"])
@@ -25,6 +27,7 @@ async def answer_for_member(
 
 @router.post("/rsvps/advance")
 async def answer_in_advance(
-    body: AdvanceRsvpRequest, caller: ConfirmedCaller, context: RequestContext
+    body: AdvanceRsvpRequest, token_id: TokenId, context: RequestContext
 ) -> AdvanceRsvpResponse:
-    return await rsvps.answer_in_advance(context, caller.user_id, body)
+    access = await load_access(context, Event, body.event_ids[0], token_id)
+    return await rsvps.answer_in_advance(context, access.member, body)

@@ -4,7 +4,6 @@ import asyncio
 
 from fastapi import WebSocket, status
 
-from upcourt.api.dependencies import require_confirmed_email
 from upcourt.api.error_handlers import report_database_outage
 from upcourt.api.sockets.connection import Connection
 from upcourt.api.sockets.hub import SocketHub
@@ -20,7 +19,12 @@ from upcourt.schemas.frames import (
     SendMessageFrame,
     ServerFrame,
 )
-from upcourt.services.accounts.tokens import Caller, authenticate_token
+from upcourt.services.accounts.tokens import (
+    Caller,
+    decode_token_id,
+    load_caller,
+    require_confirmed_email,
+)
 from upcourt.services.chat.messages import send_message
 from upcourt.services.chat.reporting import report_message
 from upcourt.services.chat.threads import load_message_access, load_thread_access
@@ -56,7 +60,9 @@ async def _authenticate_socket(websocket: WebSocket, runtime: Runtime) -> Caller
         if not isinstance(frame, AuthFrame):
             raise InvalidTokenError
         async with open_transaction(runtime) as context:
-            return await require_confirmed_email(await authenticate_token(context, frame.token))
+            caller = await load_caller(context, decode_token_id(runtime.settings, frame.token))
+            require_confirmed_email(caller)
+            return caller
     except AppError as error:
         await websocket.send_text(build_error_frame(payload, error).model_dump_json())
         return None
@@ -75,7 +81,7 @@ async def _answer_frame(payload: bytes, connection: Connection, runtime: Runtime
     try:
         frame = parse_frame(payload)
         async with open_transaction(runtime) as context:
-            reply = await _handle_request(context, connection.caller.user_id, frame)
+            reply = await _handle_request(context, connection.caller.token_id, frame)
     except AppError as error:
         reply = build_error_frame(payload, error)
     except DATABASE_OUTAGE_ERRORS as error:
@@ -83,16 +89,16 @@ async def _answer_frame(payload: bytes, connection: Connection, runtime: Runtime
     connection.queue_frame(reply.model_dump_json())
 
 
-async def _handle_request(context: Context, user_id: int, frame: ClientFrame) -> AckFrame:
+async def _handle_request(context: Context, token_id: str, frame: ClientFrame) -> AckFrame:
     match frame:
         case SendMessageFrame():
-            thread_access = await load_thread_access(context, frame.thread_id, user_id)
+            thread_access = await load_thread_access(context, frame.thread_id, token_id)
             message = await send_message(
                 context, thread_access.resource, thread_access.member, frame
             )
             return AckFrame(client_id=frame.client_id, message=message)
         case ReportMessageFrame():
-            access = await load_message_access(context, frame.message_id, user_id)
+            access = await load_message_access(context, frame.message_id, token_id)
             await report_message(context, access.member, access.resource, frame.reason)
             return AckFrame(client_id=frame.client_id)
         case AuthFrame():

@@ -2,14 +2,15 @@
 
 import secrets
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import jwt
 from sqlalchemy import bindparam, delete, select, update
 
-from upcourt.errors import InvalidTokenError
+from upcourt.errors import ForbiddenError, InvalidTokenError
 from upcourt.models.accounts import AuthToken, User
 from upcourt.services.context import Context
+from upcourt.settings import Settings
 
 JWT_ALGORITHM = "HS256"
 JWT_AUDIENCE = "upcourt-api"
@@ -34,26 +35,45 @@ def issue_token(context: Context, user_id: int) -> str:
 
 CALLER_QUERY = (
     select(User.id, User.email_verified, AuthToken.last_used_at)
-    .join(AuthToken)
-    .where(AuthToken.id == bindparam("token_id"), AuthToken.last_used_at > bindparam("used_after"))
+    .join_from(AuthToken, User)
+    .where(AuthToken.id == bindparam("token_id"))
 )
 
 
-async def authenticate_token(context: Context, token: str) -> Caller:
-    token_id = _decode_token_id(context, token)
-    current_time = context.get_current_time()
-    rows = await context.db.execute(
-        CALLER_QUERY, {"token_id": token_id, "used_after": current_time - IDLE_LIFETIME}
-    )
+def decode_token_id(settings: Settings, token: str) -> str:
+    secret_key = settings.secret_key.get_secret_value()
+    try:
+        claims = jwt.decode(token, secret_key, [JWT_ALGORITHM], audience=JWT_AUDIENCE)
+    except jwt.InvalidTokenError as error:
+        raise InvalidTokenError from error
+    return str(claims["jti"])
+
+
+async def load_caller(context: Context, token_id: str) -> Caller:
+    rows = await context.db.execute(CALLER_QUERY, {"token_id": token_id})
     row = rows.first()
     if row is None:
         raise InvalidTokenError
-    user_id, email_verified, last_used_at = row
+    return await accept_token(context, token_id, *row)
+
+
+async def accept_token(
+    context: Context, token_id: str, user_id: int, email_verified: bool, last_used_at: datetime
+) -> Caller:
+    """Check and extend the lifetime of `token_id`, given its row of CALLER_QUERY."""
+    current_time = context.get_current_time()
+    if current_time - last_used_at >= IDLE_LIFETIME:
+        raise InvalidTokenError
     if current_time - last_used_at > LAST_USED_RESOLUTION:
         await context.db.execute(
             update(AuthToken).where(AuthToken.id == token_id).values(last_used_at=current_time)
         )
     return Caller(user_id, token_id, email_verified)
+
+
+def require_confirmed_email(caller: Caller) -> None:
+    if not caller.email_verified:
+        raise ForbiddenError("email_unconfirmed", "Confirm your email first.")
 
 
 async def revoke_token(context: Context, caller: Caller) -> None:
@@ -70,12 +90,3 @@ async def revoke_user_tokens(
         )
     )
     context.mark_access_changed(user_id)
-
-
-def _decode_token_id(context: Context, token: str) -> str:
-    secret_key = context.settings.secret_key.get_secret_value()
-    try:
-        claims = jwt.decode(token, secret_key, [JWT_ALGORITHM], audience=JWT_AUDIENCE)
-    except jwt.InvalidTokenError as error:
-        raise InvalidTokenError from error
-    return str(claims["jti"])

@@ -23,19 +23,19 @@ OTHER_MEMBERS_QUERY = (
 )
 
 
-async def load_thread_access(context: Context, thread_id: int, user_id: int) -> Access[Thread]:
-    access = await load_access(context, Thread, thread_id, user_id)
+async def load_thread_access(context: Context, thread_id: int, token_id: str) -> Access[Thread]:
+    access = await load_access(context, Thread, thread_id, token_id)
     is_direct = access.resource.type is ThreadType.DIRECT
     if is_direct and not await context.db.get(ThreadMember, (thread_id, access.member.id)):
         raise NotFoundError
     return access
 
 
-async def load_message_access(context: Context, message_id: int, user_id: int) -> Access[Message]:
+async def load_message_access(context: Context, message_id: int, token_id: str) -> Access[Message]:
     message = await context.db.get(Message, message_id)
     if message is None or message.removed_sequence is not None:
         raise NotFoundError
-    access = await load_thread_access(context, message.thread_id, user_id)
+    access = await load_thread_access(context, message.thread_id, token_id)
     return Access(message, access.member)
 
 

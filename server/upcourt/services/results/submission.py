@@ -13,7 +13,6 @@ from upcourt.models.groups import Membership
 from upcourt.models.notifications import NotificationKind
 from upcourt.models.results import Result
 from upcourt.schemas.results import ResultResponse, ScoreRequest, SubmitResultRequest
-from upcourt.services.access import load_access
 from upcourt.services.context import Context
 from upcourt.services.courts.assignments import build_court
 from upcourt.services.groups.members import load_captain_ids
@@ -32,10 +31,9 @@ COURT_RESULTS_QUERY = (
 
 
 async def submit_result(
-    context: Context, user_id: int, request: SubmitResultRequest
+    context: Context, assignment: CourtAssignment, member: Membership, request: SubmitResultRequest
 ) -> ResultResponse:
-    access = await load_access(context, CourtAssignment, request.assignment_id, user_id)
-    assignment, member, event = access.resource, access.member, access.resource.event
+    event = assignment.event
     await lock_series_and_event(context, event)
 
     stored_results = await load_court_results(context, assignment.id)

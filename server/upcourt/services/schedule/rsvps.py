@@ -18,7 +18,6 @@ from upcourt.schemas.rsvps import (
     RsvpStatus,
     SkippedEvent,
 )
-from upcourt.services.access import load_access
 from upcourt.services.context import Context
 from upcourt.services.courts.spots import notify_displaced_member, offer_open_slots, release_spot
 from upcourt.services.groups.members import is_active_member_of
@@ -82,11 +81,10 @@ async def answer_for_member(
 
 
 async def answer_in_advance(
-    context: Context, user_id: int, request: AdvanceRsvpRequest
+    context: Context, member: Membership, request: AdvanceRsvpRequest
 ) -> AdvanceRsvpResponse:
-    """Answer for events of one group, and report those that no longer take this answer."""
+    """Answer for events of the group of `member`, and report those that refuse the answer."""
     submitted_at = _get_submission_time(context, request)
-    member = (await load_access(context, Event, request.event_ids[0], user_id)).member
     events = await _lock_events(context, member.group_id, set(request.event_ids))
     stored_rsvps = await context.db.scalars(
         RSVPS_QUERY, {"member_id": member.id, "event_ids": request.event_ids}
