@@ -4,12 +4,12 @@ const path = require('node:path');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
-/** For each directory of src/, the other directories of src/ that it may import. */
+/** For each directory of src/, those that it may import. Each lists only earlier ones. */
 const allowedImports = {
   utils: [],
   theme: [],
+  services: ['theme', 'utils'],
   components: ['services', 'theme', 'utils'],
-  services: ['components', 'theme', 'utils'],
   api: ['utils'],
   store: ['api', 'services', 'utils'],
   hooks: ['store', 'api', 'components', 'services', 'theme', 'utils'],

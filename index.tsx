@@ -2,11 +2,11 @@ import { registerRootComponent } from 'expo';
 
 import { createHttpClient } from '@/api';
 import { App } from '@/App';
+import { SystemDateTimePicker } from '@/components/fields/SystemDateTimePicker';
 import type { Services } from '@/services';
 import { getConfiguredApiUrl } from '@/services/native/apiUrl';
 import { deviceCalendar } from '@/services/native/calendar';
 import { createCrashReporter } from '@/services/native/crashReporter';
-import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { focusScreenReader } from '@/services/native/focusScreenReader';
 import { getMapView } from '@/services/native/MapView';
 import { pickFile } from '@/services/native/pickFile';
@@ -21,7 +21,7 @@ const services: Services = {
   httpClient: createHttpClient(apiUrl),
   openSocket: createSocketOpener(apiUrl),
   crashReporter: createCrashReporter(),
-  DateTimePicker,
+  DateTimePicker: SystemDateTimePicker,
   focusScreenReader,
   MapView: getMapView(),
   pickFile,

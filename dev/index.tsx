@@ -6,8 +6,8 @@ import { Platform } from 'react-native';
 
 import { createHttpClient } from '@/api';
 import { App } from '@/App';
+import { SystemDateTimePicker } from '@/components/fields/SystemDateTimePicker';
 import type { Services } from '@/services';
-import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { focusScreenReader } from '@/services/native/focusScreenReader';
 import { pickFile } from '@/services/native/pickFile';
 import { shareCsvFile } from '@/services/native/shareCsvFile';
@@ -33,7 +33,7 @@ const services: Services = {
   httpClient: createHttpClient(apiUrl),
   openSocket: createSocketOpener(apiUrl),
   crashReporter: consoleCrashReporter,
-  DateTimePicker: isBrowser ? BrowserDateTimePicker : DateTimePicker,
+  DateTimePicker: isBrowser ? BrowserDateTimePicker : SystemDateTimePicker,
   focusScreenReader: isBrowser ? (view) => view.focus() : focusScreenReader,
   MapView: isBrowser ? BrowserMapView : DeviceMapView,
   pickFile: isBrowser ? pickBrowserFile : pickFile,

@@ -1,8 +1,8 @@
 import { jest } from '@jest/globals';
 
 import { createHttpClient } from '@/api';
+import { SystemDateTimePicker } from '@/components/fields/SystemDateTimePicker';
 import type { Services } from '@/services';
-import { DateTimePicker } from '@/services/native/DateTimePicker';
 import { focusScreenReader } from '@/services/native/focusScreenReader';
 
 import { FakeCalendar } from '../services/FakeCalendar';
@@ -17,7 +17,7 @@ export function createTestServices(server: FakeServer): Services {
     httpClient,
     openSocket: new FakeSocketServer().openSocket,
     crashReporter: { recordError: jest.fn(), setUserId: jest.fn() },
-    DateTimePicker,
+    DateTimePicker: SystemDateTimePicker,
     focusScreenReader,
     MapView: () => null,
     pickFile: jest.fn<Services['pickFile']>(),

@@ -3,10 +3,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { TimeField } from '@/components';
-import { ServicesContext } from '@/services';
-
-import { DateTimePicker } from './DateTimePicker';
+import { TimeField } from './TimeField';
 
 jest.useFakeTimers();
 
@@ -22,12 +19,11 @@ async function pickDate(label, date) {
 
 test('reports the picked time as HH:mm', async () => {
   const onChange = jest.fn();
-  await render(
-    <ServicesContext value={{ DateTimePicker }}>
-      <TimeField label="Start time" value="19:00" onChange={onChange} />
-    </ServicesContext>,
-    { wrapper: ComponentProviders },
-  );
+  await render(<TimeField label="Start time" value="19:00" onChange={onChange} />, {
+    wrapper: ComponentProviders,
+  });
+
   await pickDate('Start time', new Date(2027, 0, 12, 8, 30));
+
   expect(onChange).toHaveBeenCalledWith('08:30');
 });

@@ -2,15 +2,17 @@ import SystemPicker, { DateTimePickerAndroid } from '@react-native-community/dat
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { BottomSheet, Button, Touchable } from '@/components';
+import type { DateTimePickerProps } from '@/services/dateTimePicker';
 import { createStyles, radii, useTheme } from '@/theme';
 import { uses24HourClock } from '@/utils/deviceLocale';
 import { formatPickerValue, parsePickerValue } from '@/utils/pickerValues';
 
-import type { DateTimePickerProps } from '../dateTimePicker';
+import { Button } from '../buttons/Button';
+import { Touchable } from '../buttons/Touchable';
+import { BottomSheet } from '../sheets/BottomSheet';
 
 /** Opens the system dialog on Android. The iOS picker is an inline view, so a sheet hosts it. */
-export function DateTimePicker({
+export function SystemDateTimePicker({
   mode,
   label,
   value,
