@@ -40,7 +40,7 @@ const sendRequest: BaseQueryFn<RequestOptions, unknown, ApiError> = async (
 
 export const baseApi = createApi({
   baseQuery: sendRequest,
-  // Entries serve as the offline cache. store/persistence.ts bounds what is written to disk.
+  // Entries serve as the offline cache. store/cachePersistence.ts bounds what is stored.
   keepUnusedDataFor: Infinity,
   endpoints: () => ({}),
 });

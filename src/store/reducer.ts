@@ -2,13 +2,14 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { api } from '@/api';
 
+import { cachePersistOptions } from './cachePersistence';
 import { chatPersistOptions } from './chat/persistence';
 import { chatSlice } from './chat/slice';
 import { connectivitySlice } from './connectivity';
 import { freshnessSlice } from './freshness';
 import { inviteLinkSlice } from './inviteLink';
 import { outboxSlice } from './outbox/slice';
-import { cachePersistOptions, createPersistedReducer } from './persistence';
+import { createPersistedReducer } from './persistence';
 import { pushPersistOptions, pushSlice } from './push';
 import { sessionSlice } from './session';
 
