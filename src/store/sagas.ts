@@ -5,7 +5,9 @@ import { watchCalendar } from './calendar/saga';
 import { watchChat } from './chat/saga';
 import { watchConnectivity } from './connectivitySaga';
 import { watchMemberships } from './membershipSaga';
+import { refetchDuringOutage } from './outageSaga';
 import { drainOutbox } from './outbox/saga';
+import { flushStorageInBackground } from './persistenceSaga';
 import { watchPrefetch } from './prefetchSaga';
 import { watchPushRegistration } from './pushSaga';
 import { watchSession } from './sessionSaga';
@@ -16,6 +18,8 @@ type Watcher = (dependencies: SagaDependencies) => SagaIterator;
 
 const watchers: Watcher[] = [
   watchConnectivity,
+  flushStorageInBackground,
+  refetchDuringOutage,
   watchSession,
   watchMemberships,
   watchSocket,

@@ -6,7 +6,12 @@ import type { ServerFrame, SocketClient } from '@/api';
 import { computeBackoffMs } from '@/utils/backoff';
 
 import { messageReceived, messagesRemoved } from './chat/slice';
-import { selectHasNetwork, selectIsInForeground, socketConnected } from './connectivity';
+import {
+  networkChanged,
+  selectHasNetwork,
+  selectIsInForeground,
+  socketConnected,
+} from './connectivity';
 import { serverDataChanged } from './freshness';
 import { selectToken, selectUser, tokenRejected } from './session';
 import type { RootState, SagaDependencies } from './types';
@@ -84,7 +89,15 @@ export function* watchSocket({ socketClient, dispatch }: SagaDependencies): Saga
   );
   while (true) {
     const token: string | null = yield select(selectSocketToken);
-    const tokenChange = call(waitForTokenChange, token);
-    yield token ? race([tokenChange, call(connectWithBackoff, socketClient, token)]) : tokenChange;
+    if (!token) {
+      yield call(waitForTokenChange, token);
+      continue;
+    }
+    yield race([
+      call(waitForTokenChange, token),
+      // After a switch between Wi-Fi and mobile data, the old socket can stay open without traffic.
+      take(networkChanged),
+      call(connectWithBackoff, socketClient, token),
+    ]);
   }
 }

@@ -7,6 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { api } from '@/api';
 
+import { appBackgrounded } from './connectivity';
 import { commandQueued, selectOutboxItems } from './outbox/slice';
 import { selectToken, signedIn, tokenRejected } from './session';
 
@@ -102,4 +103,44 @@ test('leaves nothing of one user in the stored cache of the next', async () => {
   await stopApp(store);
 
   expect(selectHome(await restoreState()).data).toBeUndefined();
+});
+
+test.each(['exportResults', 'exportStandings'])('does not store the file of %s', async (name) => {
+  const { server, store } = await createStoreWithCachedHome();
+  const file = { fileName: 'winter.csv', content: 'Rank,Player' };
+  server
+    .setReply('GET /series/1/exports/results', file)
+    .setReply('GET /series/1/exports/standings', file);
+
+  await store.dispatch(api.endpoints[name].initiate({ seriesId: 1 })).unwrap();
+  await stopApp(store);
+
+  expect(await AsyncStorage.getItem('persist:cache')).not.toContain(file.content);
+});
+
+test('does not restore an entry whose refetch was refused', async () => {
+  const { server, store } = await createStoreWithCachedHome();
+  server.setError('GET /groups/1/home', 404);
+
+  await store.dispatch(getHome.initiate({ groupId: 1 }, { forceRefetch: true }));
+  await stopApp(store);
+
+  expect(selectHome(await restoreState()).data).toBeUndefined();
+});
+
+test('discards a cache of another version', async () => {
+  const { store } = await createStoreWithCachedHome();
+  await stopApp(store);
+
+  await AsyncStorage.mergeItem('persist:cache', JSON.stringify({ _persist: '{"version":1}' }));
+
+  expect(selectHome(await restoreState()).data).toBeUndefined();
+});
+
+test('writes without a timer when the app enters the background', async () => {
+  const { store } = await createStoreWithCachedHome();
+
+  store.dispatch(appBackgrounded());
+
+  expect(await AsyncStorage.getItem('persist:cache')).toContain('getHome');
 });
