@@ -41,6 +41,13 @@ export class FakeServer {
     return this.setHandler(route, () => body);
   }
 
+  setDelayedReply(route: Route, body: unknown, delayMs: number): this {
+    return this.setHandler(
+      route,
+      () => new Promise((resolve) => setTimeout(resolve, delayMs, body)),
+    );
+  }
+
   setError(route: Route, status: number, body?: Partial<ErrorResponse>): this {
     return this.setHandler(route, () => Promise.reject(new HttpError(status, body)));
   }

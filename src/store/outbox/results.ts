@@ -1,6 +1,7 @@
 import { api, type PublishedCourt, type ResultResponse } from '@/api';
 
 import type { AppThunk, RootState } from '../types';
+import { waitForRunningQueries } from './runningQueries';
 import { selectOutboxItems } from './slice';
 import type { OutboxItem, ResultCommand } from './types';
 
@@ -38,6 +39,7 @@ export function sendResult(
     const result = await dispatch(
       api.endpoints.submitResult.initiate({ submitResultRequest }, { track: false }),
     ).unwrap();
+    await dispatch(waitForRunningQueries());
     dispatch(
       api.util.updateQueryData('getEvent', { eventId }, (event) => {
         const court = event.courts.find(({ id }) => id === result.assignmentId);

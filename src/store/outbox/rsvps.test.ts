@@ -36,10 +36,7 @@ test('writes an accepted answer to every cached copy of the event', async () => 
 });
 
 test('keeps an accepted answer when an earlier read arrives after it', async () => {
-  const server = createServer().setHandler(
-    'GET /events/1',
-    () => new Promise((resolve) => setTimeout(() => resolve(buildEventDetail()), 500)),
-  );
+  const server = createServer().setDelayedReply('GET /events/1', buildEventDetail(), 500);
   const { store } = await createTestStore(server);
   void store.dispatch(getEvent.initiate({ eventId: 1 }));
 

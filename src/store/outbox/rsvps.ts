@@ -9,6 +9,7 @@ import {
 
 import type { AppThunk, RootState } from '../types';
 import { isAnswerFor } from './commands';
+import { waitForRunningQueries } from './runningQueries';
 import { commandsRefused, selectOutboxItems } from './slice';
 import type { AdvanceRsvpCommand, OutboxItem, RsvpCommand } from './types';
 
@@ -33,11 +34,6 @@ export function applyAnswer(rsvp: RsvpStatus, answer: RsvpStatus['answer']): Rsv
 
 function getAgeMs(createdAt: number): number {
   return Math.max(0, Date.now() - createdAt);
-}
-
-/** A read that started before a write would otherwise restore the older answer. */
-function waitForRunningQueries(): AppThunk<Promise<unknown>> {
-  return (dispatch) => Promise.all(dispatch(api.util.getRunningQueriesThunk()));
 }
 
 /** Updates every cached copy of `eventIds`, so that no screen falls back to an older answer. */

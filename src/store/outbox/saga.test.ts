@@ -1,7 +1,7 @@
 import { buildUser } from '@dev/testing/builders/accounts';
 import { buildRsvp } from '@dev/testing/builders/events';
 import { createTestStore } from '@dev/testing/createTestStore';
-import { FakeServer } from '@dev/testing/FakeServer';
+import { FakeServer, HttpError } from '@dev/testing/FakeServer';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { networkChanged } from '../connectivity';
@@ -12,10 +12,6 @@ const rsvpRoute = 'PUT /events/1/rsvp';
 
 function queueRsvp(answer, eventId = 1) {
   return commandQueued({ kind: 'rsvp', groupId: 1, eventId, answer });
-}
-
-function replyAfter(delayMs) {
-  return () => new Promise((resolve) => setTimeout(() => resolve(buildRsvp()), delayMs));
 }
 
 function listSentAnswers(server) {
@@ -49,7 +45,7 @@ test('sends an offline answer with its age once the network returns', async () =
 });
 
 test('keeps one request in flight', async () => {
-  const server = new FakeServer().setHandler(rsvpRoute, replyAfter(5_000));
+  const server = new FakeServer().setDelayedReply(rsvpRoute, buildRsvp(), 5_000);
   const { store } = await createTestStore(server);
 
   store.dispatch(queueRsvp('in', 1));
@@ -73,7 +69,7 @@ test('replaces a queued answer with a newer one for the same event', async () =>
 });
 
 test('dates an answer after the slow request that preceded it', async () => {
-  const server = new FakeServer().setHandler(rsvpRoute, replyAfter(5_000));
+  const server = new FakeServer().setDelayedReply(rsvpRoute, buildRsvp(), 5_000);
   const { store } = await createTestStore(server);
   store.dispatch(queueRsvp('in'));
   await jest.advanceTimersByTimeAsync(1_000);
@@ -100,24 +96,75 @@ test('retries after a 503 until the server accepts', async () => {
   expect(selectOutboxItems(store.getState())).toEqual([]);
 });
 
-test('keeps a refused item with its reason and does not retry it', async () => {
-  const server = new FakeServer().setError(rsvpRoute, 409, {
-    message: 'This event was cancelled.',
-  });
+test('does not retry a refused item', async () => {
+  const server = new FakeServer().setError(rsvpRoute, 409);
   const { store } = await createTestStore(server);
 
   store.dispatch(queueRsvp('in'));
   await jest.advanceTimersByTimeAsync(120_000);
 
   expect(listSentAnswers(server)).toEqual(['in']);
+});
+
+test('keeps a refused item with its reason', async () => {
+  const server = new FakeServer().setError(rsvpRoute, 409, {
+    message: 'This event was cancelled.',
+  });
+  const { store } = await createTestStore(server);
+
+  store.dispatch(queueRsvp('in'));
+  await jest.advanceTimersByTimeAsync(0);
+
   expect(selectOutboxItems(store.getState())).toMatchObject([
     { status: 'refused', refusalMessage: 'This event was cancelled.' },
   ]);
 });
 
+test('drops a refusal that arrives after a newer answer was queued', async () => {
+  const server = new FakeServer().setHandler(rsvpRoute, ({ body }) => {
+    if (body.answer === 'in') throw new HttpError(409);
+    return buildRsvp({ answer: 'out' });
+  });
+  const { store } = await createTestStore(server);
+
+  store.dispatch(queueRsvp('in'));
+  store.dispatch(queueRsvp('out'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectOutboxItems(store.getState())).toEqual([]);
+});
+
+test('a single answer replaces its part of a refused advance RSVP', async () => {
+  const server = new FakeServer()
+    .setError('POST /rsvps/advance', 404)
+    .setReply(rsvpRoute, buildRsvp());
+  const { store } = await createTestStore(server);
+  store.dispatch(
+    commandQueued({ kind: 'advanceRsvp', groupId: 1, eventIds: [1, 2], answer: 'in' }),
+  );
+  await jest.advanceTimersByTimeAsync(0);
+
+  store.dispatch(queueRsvp('out', 1));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectOutboxItems(store.getState())).toMatchObject([
+    { status: 'refused', command: { kind: 'rsvp', eventId: 2, answer: 'in' } },
+  ]);
+});
+
+test('reports a malformed reply to the crash reporter', async () => {
+  const server = new FakeServer().setReply('POST /rsvps/advance', null);
+  const { store, services } = await createTestStore(server);
+
+  store.dispatch(commandQueued({ kind: 'advanceRsvp', groupId: 1, eventIds: [1], answer: 'in' }));
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(services.crashReporter.recordError).toHaveBeenCalledWith(expect.any(TypeError));
+});
+
 test('sends an item that was in flight when the app was killed', async () => {
   const { store } = await createTestStore(
-    new FakeServer().setHandler(rsvpRoute, replyAfter(9_000)),
+    new FakeServer().setDelayedReply(rsvpRoute, buildRsvp(), 9_000),
   );
   store.dispatch(queueRsvp('in'));
   await jest.advanceTimersByTimeAsync(100);

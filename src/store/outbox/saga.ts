@@ -12,7 +12,7 @@ import {
 } from '../connectivity';
 import { serverDataChanged } from '../freshness';
 import { selectToken, signedIn } from '../session';
-import type { AppDispatch, RootState, SagaDependencies } from '../types';
+import type { RootState, SagaDependencies } from '../types';
 import { sendItem } from './sendItem';
 import {
   attemptEnded,
@@ -40,14 +40,20 @@ function selectSendableItem(state: RootState): OutboxItem | undefined {
   return selectToken(state) && selectHasNetwork(state) ? selectNextItem(state) : undefined;
 }
 
-async function attemptDelivery(dispatch: AppDispatch, item: OutboxItem): Promise<AttemptOutcome> {
+async function attemptDelivery(
+  { dispatch, services }: SagaDependencies,
+  item: OutboxItem,
+): Promise<AttemptOutcome> {
   try {
     await dispatch(sendItem(item));
     return { type: 'accepted' };
   } catch (error) {
+    // A failed request rejects with a plain object, so an Error is a defect of the app.
+    if (error instanceof Error) services.crashReporter.recordError(error);
     // After a 401 the item waits for the same user to sign in again.
-    if (isRefusal(error) && error.status !== 401)
+    if (isRefusal(error) && error.status !== 401) {
       return { type: 'refused', message: error.message };
+    }
     return { type: 'retryable' };
   }
 }
@@ -60,7 +66,7 @@ function* requeueInterruptedItem(): SagaIterator {
 }
 
 /** Sends the queued items in order, one at a time, without a retry limit. */
-export function* drainOutbox({ dispatch, flushStorage }: SagaDependencies): SagaIterator {
+export function* drainOutbox(dependencies: SagaDependencies): SagaIterator {
   yield call(requeueInterruptedItem);
   let failureCount = 0;
   while (true) {
@@ -71,9 +77,9 @@ export function* drainOutbox({ dispatch, flushStorage }: SagaDependencies): Saga
     }
 
     yield put(attemptStarted(item.id));
-    yield call(flushStorage);
+    yield call(dependencies.flushStorage);
     const startedAt = Date.now();
-    const outcome: AttemptOutcome = yield call(attemptDelivery, dispatch, item);
+    const outcome: AttemptOutcome = yield call(attemptDelivery, dependencies, item);
     yield put(attemptEnded({ itemId: item.id, durationMs: Date.now() - startedAt, outcome }));
 
     // A refusal usually means that the screen showed outdated data.

@@ -37,6 +37,18 @@ function postdateLaterAnswers(state: OutboxState, sentItem: OutboxItem, duration
   }
 }
 
+/** An advance RSVP becomes one item per event, so that a later answer replaces only its own. */
+function buildRefusedItems(item: OutboxItem, refusalMessage: string): OutboxItem[] {
+  const refusedItem: OutboxItem = { ...item, status: 'refused', refusalMessage };
+  if (item.command.kind !== 'advanceRsvp') return [refusedItem];
+  const { groupId, eventIds, answer } = item.command;
+  return eventIds.map((eventId) => ({
+    ...refusedItem,
+    id: `${item.id}-${eventId}`,
+    command: { kind: 'rsvp', groupId, eventId, answer },
+  }));
+}
+
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
@@ -74,7 +86,12 @@ export const outboxSlice = createSlice({
     },
     attemptStarted(state, action: PayloadAction<string>) {
       const item = state.items.find(({ id }) => id === action.payload);
-      if (item) item.status = 'sending';
+      if (!item) return;
+      item.status = 'sending';
+      // A refusal that arrived after `item` was queued must not outlast it and offer a retry.
+      state.items = state.items.filter(
+        ({ status, command }) => status !== 'refused' || !isSupersededBy(command, item.command),
+      );
     },
     attemptEnded(state, { payload: { itemId, durationMs, outcome } }: PayloadAction<Attempt>) {
       const item = state.items.find(({ id }) => id === itemId);
@@ -83,8 +100,11 @@ export const outboxSlice = createSlice({
       if (outcome.type === 'accepted') {
         removeItem(state, itemId);
       } else if (outcome.type === 'refused') {
-        item.status = 'refused';
-        item.refusalMessage = outcome.message;
+        state.items.splice(
+          state.items.indexOf(item),
+          1,
+          ...buildRefusedItems(item, outcome.message),
+        );
       } else {
         item.status = 'queued';
       }
