@@ -7,6 +7,7 @@ import { FakeServer } from '@dev/testing/FakeServer';
 import { api } from '@/api';
 
 import { serverDataChanged } from '../freshness';
+import { signedOut } from '../session';
 import { upsertEntries } from './entries';
 
 const eventsRoute = 'GET /groups/1/events';
@@ -27,7 +28,7 @@ async function createAppWithEntries(addedEvents = [buildEventSummary()]) {
     store.dispatch(serverDataChanged());
     await jest.advanceTimersByTimeAsync(31_000);
   }
-  return { calendar, server, runSync, recordError: services.crashReporter.recordError };
+  return { calendar, server, store, runSync, recordError: services.crashReporter.recordError };
 }
 
 test('moves the entry of a moved event', async () => {
@@ -121,12 +122,28 @@ test('fetches no events of a group without entries', async () => {
   expect(server.listRequests(eventsRoute)).toEqual([]);
 });
 
-test('recovers silently from an unreachable server', async () => {
-  const { calendar, runSync, recordError } = await createAppWithEntries();
+test('synchronizes again after the server was unreachable', async () => {
+  const { calendar, runSync } = await createAppWithEntries();
   await runSync();
 
   await runSync([buildEventSummary({ state: 'cancelled' })]);
 
   expect(calendar.entries).toMatchObject([{ title: cancelledTitle }]);
+});
+
+test('reports no error when the server is unreachable', async () => {
+  const { runSync, recordError } = await createAppWithEntries();
+
+  await runSync();
+
+  expect(recordError).not.toHaveBeenCalled();
+});
+
+test('reports no error when a sign-out aborts the request', async () => {
+  const { server, store, runSync, recordError } = await createAppWithEntries();
+  server.setHandler(eventsRoute, () => store.dispatch(signedOut()));
+
+  await runSync();
+
   expect(recordError).not.toHaveBeenCalled();
 });

@@ -1,7 +1,7 @@
 import type { SagaIterator } from 'redux-saga';
 import { throttle } from 'redux-saga/effects';
 
-import { api, isApiError } from '@/api';
+import { api } from '@/api';
 import type { Services } from '@/services';
 
 import { appForegrounded, socketConnected } from '../connectivity';
@@ -15,9 +15,9 @@ const minIntervalMs = 30_000;
 const syncTriggers = [groupOpened, appForegrounded, socketConnected, serverDataChanged];
 
 function syncCalendar({ calendar, crashReporter }: Services): AppThunk<Promise<void>> {
-  function reportFailure(cause: unknown): void {
-    // The next sync repeats a failed request.
-    if (!isApiError(cause)) crashReporter.recordError(new Error('syncCalendar failed', { cause }));
+  function reportFailure(error: unknown): void {
+    // A failed or aborted request rejects with a plain object, and the next sync repeats it.
+    if (error instanceof Error) crashReporter.recordError(error);
   }
 
   return async (dispatch, getState) => {
