@@ -34,8 +34,9 @@ export function convertToApiError(error: unknown): ApiError {
   if (!error.response) return error.code === 'ETIMEDOUT' ? timeoutError : unreachableError;
   const { status, data } = error.response;
   // A proxy in front of the server replies with a body of its own.
-  if (!isErrorResponse(data))
+  if (!isErrorResponse(data)) {
     return { status, code: 'unexpected', message: unexpectedErrorMessage };
+  }
   return { ...data, status };
 }
 

@@ -5,7 +5,6 @@ export * from './generated';
 export { generatedApi as api } from './generated';
 export { createHttpClient } from './httpClient';
 export * from './notificationPages';
-export { type Cursor, cursorPagingOptions, type Page } from './paging';
 export * from './recordPages';
 export * from './rosterUpload';
 export { type ClientFrame, type ServerFrame, SocketClient } from './SocketClient';

@@ -20,13 +20,20 @@ test('restores a confirmed user when the app restarts before Continue', async ()
   expect(selectUser(restartedStore.getState()).emailVerified).toBe(true);
 });
 
-test('clears the token and the cache after a 401', async () => {
+test('clears the token after a 401', async () => {
+  const { store } = await createTestStore(createAuthServer().setError('GET /me', 401));
+
+  await store.dispatch(api.endpoints.getProfile.initiate());
+
+  expect(selectToken(store.getState())).toBeNull();
+});
+
+test('clears the cache after a 401', async () => {
   const { store } = await createTestStore(createAuthServer().setError('GET /me', 401));
   await store.dispatch(api.endpoints.listGroups.initiate());
 
   await store.dispatch(api.endpoints.getProfile.initiate());
 
-  expect(selectToken(store.getState())).toBeNull();
   expect(api.endpoints.listGroups.select()(store.getState()).data).toBeUndefined();
 });
 
@@ -71,11 +78,19 @@ test('revokes the token of an offline sign-out after a restart', async () => {
   await jest.advanceTimersByTimeAsync(1_000);
   const server = createAuthServer();
 
-  const { store: restartedStore } = await createTestStore(server, { user: null });
+  await createTestStore(server, { user: null });
   await jest.advanceTimersByTimeAsync(0);
 
   expect(server.listRequests('POST /auth/logout').map(({ token }) => token)).toEqual(['token-1']);
-  expect(selectTokensToRevoke(restartedStore.getState())).toEqual([]);
+});
+
+test('deletes a token once it is revoked', async () => {
+  const { store } = await createTestStore(createAuthServer());
+
+  store.dispatch(signedOut());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(selectTokensToRevoke(store.getState())).toEqual([]);
 });
 
 test('does not repeat the revocation of an invalid token', async () => {

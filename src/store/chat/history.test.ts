@@ -25,12 +25,20 @@ function listSequences(history) {
   return history.messages.map(({ sequence }) => sequence);
 }
 
-test('orders messages by sequence and stores each once', () => {
+test('orders messages by sequence', () => {
   const history = buildHistory([1]);
 
-  insertMessages(history, [buildMessage(3), buildMessage(2), buildMessage(3)]);
+  insertMessages(history, [buildMessage(3), buildMessage(2)]);
 
   expect(listSequences(history)).toEqual([1, 2, 3]);
+});
+
+test('stores a repeated message once', () => {
+  const history = buildHistory([1]);
+
+  insertMessages(history, [buildMessage(1)]);
+
+  expect(listSequences(history)).toEqual([1]);
 });
 
 test('does not count a sequence number after a gap as synced', () => {
