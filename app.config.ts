@@ -60,7 +60,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
     googleServicesFile: androidFirebaseFile,
-    // App storage holds the session token, which must not be restored on another device.
+    // App storage holds the session token, which must not reach a cloud backup.
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: getAssetPath('adaptive-icon.png'),
@@ -71,7 +71,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    'expo-localization',
+    // The text is English, and a mirrored layout would reverse scores and courts.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {
