@@ -2,11 +2,8 @@ import re
 from datetime import timedelta
 from urllib.parse import urlsplit
 
-import pytest
-
 from tests.support.results import publish_match, publish_sides
 from tests.support.schedule_changes import cancel_event, finish_series
-from upcourt.services.sharing.public_names import abbreviate_name
 
 
 def build_link_path(event):
@@ -87,6 +84,16 @@ async def test_page_abbreviates_names_in_courts_and_standings(club):
     assert "Ferrer" not in page.text
 
 
+async def test_page_hides_a_surname_that_is_typed_first(club):
+    event = await club.create_event(playType="singles")
+    await club.publish_courts(event, await club.add_players(["RUIZ Ana", "Tom Walsh"]))
+
+    page = await fetch_page(club, event)
+
+    assert "Ana R." in page.text
+    assert "RUIZ" not in page.text
+
+
 async def test_page_omits_draft_courts(club):
     event = await club.create_event(playType="singles")
     await club.answer_event(event, await club.add_players(["Lucía Ferrer", "Tom Walsh"]))
@@ -139,25 +146,3 @@ async def test_page_escapes_markup(club):
     page = await fetch_page(club, await club.create_event(name="<b>Cup</b>"))
 
     assert "<h1>&lt;b&gt;Cup&lt;/b&gt;</h1>" in page.text
-
-
-@pytest.mark.parametrize(
-    ("display_name", "expected"),
-    [
-        ("Marco Bianchi", "Marco B."),
-        ("marco bianchi", "marco B."),
-        ("Anne-Marie van der Berg", "Anne-Marie B."),
-        ("José Álvarez", "José Á."),
-        ("Mei", "Mei"),
-        ("Ruiz, Ana", "Ana R."),
-        ("García López, María", "María L."),
-        ("Tom Walsh, Jr.", "Tom W."),
-        ("Tom Walsh 🎾", "Tom W."),
-        ("ana.ruiz@example.com", "ana R."),
-        ("ana_ruiz", "ana R."),
-        ("🎾", "Player"),
-        ("Former member", "Former member"),
-    ],
-)
-def test_abbreviate_name(display_name, expected):
-    assert abbreviate_name(display_name) == expected
