@@ -11,7 +11,7 @@ from sqlalchemy.exc import OperationalError
 from dev.databases import build_scratch_database_url, create_database
 from dev.seed.accounts import has_only_real_accounts
 from dev.seed.demo import seed_empty_database
-from dev.settings import get_database_url, get_port
+from dev.settings import SECRET_KEY, get_database_url, get_port
 from upcourt.migrate import describe_connection_error, upgrade_database
 
 
@@ -23,6 +23,8 @@ def prepare_database(database_url: str, *, drop_existing: bool) -> None:
     # The stand-ins accept a fixed code for any account, so they must never serve real users.
     if has_only_real_accounts(database_url):
         sys.exit("This database has users but no demo accounts: set DATABASE_URL to another one.")
+    # Migrations read the key from the environment.
+    os.environ["SECRET_KEY"] = SECRET_KEY
     upgrade_database(database_url)
     asyncio.run(seed_empty_database(database_url))
 

@@ -57,6 +57,17 @@ async def test_removed_member_cannot_rejoin_by_signing_up(api, club):
     assert error["code"] == "membership_removed"
 
 
+async def test_removed_member_who_signs_up_and_is_invited_keeps_membership(api, club):
+    member = await add_email_member(club)
+    await remove_member(club, member)
+    user = await sign_up_and_confirm(api)
+    await add_entry(club, "Mia", EMAIL)
+
+    group = await user.post("/groups/join", {"code": club.invite_code})
+
+    assert group["myMemberId"] == member.member_id
+
+
 async def test_deleting_linked_account_erases_address(api, club):
     await add_email_member(club)
     user = await sign_up_and_confirm(api)

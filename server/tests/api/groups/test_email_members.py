@@ -148,6 +148,12 @@ async def test_removal_stops_queued_email(api, club):
     assert "invited you" in email.subject
 
 
+async def test_removal_erases_address(api, club):
+    await remove_member(club, await add_email_member(club))
+
+    assert await find_tables_containing(api, EMAIL) == []
+
+
 async def test_removed_member_who_accepts_again_keeps_membership(club):
     member = await add_email_member(club)
     await remove_member(club, member)

@@ -8,6 +8,7 @@ from upcourt.models.accounts import User
 from upcourt.models.groups import Membership
 from upcourt.models.notifications import Notification
 from upcourt.services.context import Context
+from upcourt.services.groups.removed_addresses import has_address
 from upcourt.services.locks import lock_group
 from upcourt.services.results.standings_cache import rebuild_group_standings
 
@@ -20,7 +21,7 @@ async def lock_user_memberships(context: Context, user_id: int) -> Sequence[Memb
 async def confirm_address(context: Context, user: User) -> None:
     """Record that `user` owns their address, and link the memberships that it has by email."""
     user.email_verified = True
-    for member in await _lock_memberships(context, Membership.email == user.email):
+    for member in await _lock_memberships(context, has_address(context.settings, user.email)):
         await attach_account(context, member, user.id)
         await rename_member(context, member, user.display_name)
 

@@ -11,6 +11,7 @@ from upcourt.services.groups.invitation_links import (
     resolve_membership_link,
 )
 from upcourt.services.groups.joining import activate_membership, admit_user, claim_membership
+from upcourt.services.groups.removed_addresses import has_address
 from upcourt.services.locks import lock_group
 from upcourt.services.notifications.subscriptions import hash_address, set_subscription
 
@@ -26,7 +27,9 @@ async def accept_invitation_link(context: Context, token: str, display_name: str
         return await admit_user(context, group, user)
 
     former_member = await context.db.scalar(
-        select(Membership).filter_by(group_id=group.id, email=invitation.email)
+        select(Membership).where(
+            Membership.group_id == group.id, has_address(context.settings, invitation.email)
+        )
     )
     await context.db.delete(invitation)
     member = await claim_membership(context, group.id, former_member, invitation.guest_id)

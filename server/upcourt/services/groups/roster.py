@@ -14,6 +14,7 @@ from upcourt.services.accounts.memberships import rename_member
 from upcourt.services.context import Context
 from upcourt.services.groups.departure import end_membership
 from upcourt.services.groups.members import MEMBER_EMAIL, is_active_member_of, load_captain_ids
+from upcourt.services.groups.removed_addresses import hash_removed_address
 from upcourt.services.groups.sent_invitations import load_invitations
 from upcourt.services.locks import lock_future_events, lock_group
 from upcourt.services.results.standings_cache import rebuild_group_standings
@@ -71,6 +72,8 @@ async def remove_member(context: Context, member: Membership, caller: Membership
     member.role = Role.PLAYER
     member.has_left = is_leaving
     member.has_removal_notice = not is_leaving and member.kind is MemberKind.ACCOUNT
+    if member.email is not None:
+        member.email = hash_removed_address(context.settings, member.email)
 
 
 def _check_changes_suit_kind(member: Membership, request: UpdateMemberRequest) -> None:

@@ -10,7 +10,7 @@
   <li><strong>Chat:</strong> your messages, how far you’ve read, your reports and who you’ve blocked. Messages are encrypted on their way to us, but not end to end.</li>
   <li><strong>Your phone:</strong> when it last used your account and, if you allow notifications, the token that delivers them.</li>
   <li><strong>Security records:</strong> request logs, which can include your IP address, and short-lived counts of attempts to sign up or sign in.</li>
-  <li><strong>If you have no account:</strong> the name or email address that a captain entered for you, and your RSVPs and results. Leaving the group through the link in our emails erases your address. If a captain removes you, we keep it so that a new invitation restores your results.</li>
+  <li><strong>If you have no account:</strong> the name or email address that a captain entered for you, and your RSVPs and results. An invitation holds your address until it’s answered or withdrawn. We erase your address from a group when you leave through the link in our emails, or when a captain removes you. After a removal we keep a hash of it, so that only a new invitation lets you back in, with your results.</li>
 </ul>
 <p>The app never reads your location or your contacts. If you add matches to your calendar, the app searches it on your phone to keep them up to date, and we receive nothing from it.</p>
 
