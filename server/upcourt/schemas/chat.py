@@ -1,18 +1,27 @@
 from datetime import datetime
 from typing import Annotated
 
-from pydantic import Field, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
+from upcourt.domain.slurs import contains_slur
 from upcourt.models.chat import MAX_MESSAGE_LENGTH, ThreadType
 from upcourt.schemas.base import ClientId, MemberSummary, Schema
 
 SequenceNumber = Annotated[int, Field(ge=0, le=2**31 - 1)]
 
 
+def check_no_slur(text: str) -> str:
+    if contains_slur(text):
+        raise ValueError("This message has an offensive word that isn’t allowed. Please reword it.")
+    return text
+
+
 class SendMessageRequest(Schema):
     client_id: ClientId
     text: Annotated[
-        str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_MESSAGE_LENGTH)
+        str,
+        StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_MESSAGE_LENGTH),
+        AfterValidator(check_no_slur),
     ]
 
 

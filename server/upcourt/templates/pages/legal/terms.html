@@ -14,7 +14,7 @@
   <li>send spam, or share someone’s private details without their permission</li>
   <li>try to get into someone else’s account or group, or disrupt the service.</li>
 </ul>
-<p>You can report or block a member in the app. Captains can remove messages and members from their group, and we may remove content or close an account that breaks these rules.</p>
+<p>We filter chat messages for slurs, and you can report or block a member in the app. Captains can remove messages and members from their group, and we may remove content or close an account that breaks these rules.</p>
 
 <h2>If you’re a captain</h2>
 <p>Add or invite only people who expect to hear from your group, and deal with reports promptly. Check with your players before you share a public link to a series.</p>
