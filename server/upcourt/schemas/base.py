@@ -1,6 +1,7 @@
 """The base class and the field types that several schemas share."""
 
 import unicodedata
+from contextlib import suppress
 from typing import Annotated
 
 from email_validator import EmailNotValidError, validate_email
@@ -8,6 +9,7 @@ from pydantic import AfterValidator, BaseModel, BeforeValidator, ConfigDict, Fie
 from pydantic.alias_generators import to_camel
 
 MAX_DISPLAY_NAME_LENGTH = 40
+MAX_EMAIL_LENGTH = 254
 
 
 class Schema(BaseModel):
@@ -29,10 +31,12 @@ def normalize_single_line(value: object) -> object:
 
 
 def normalize_email(value: str) -> str:
-    try:
-        return validate_email(value.strip().lower(), check_deliverability=False).normalized
-    except EmailNotValidError as error:
-        raise ValueError("Enter a valid email address.") from error
+    address = value.strip().lower()
+    # validate_email checks the length last, and takes up to cubic time before that.
+    if len(address.encode()) <= MAX_EMAIL_LENGTH:
+        with suppress(EmailNotValidError):
+            return validate_email(address, check_deliverability=False).normalized
+    raise ValueError("Enter a valid email address.")
 
 
 SingleLine = BeforeValidator(normalize_single_line)
@@ -40,7 +44,7 @@ SingleLine = BeforeValidator(normalize_single_line)
 # The upper bound is the largest integer that JavaScript represents exactly.
 RowId = Annotated[int, Field(ge=1, le=2**53 - 1)]
 ClientId = Annotated[str, Field(min_length=1, max_length=64)]
-EmailAddress = Annotated[str, Field(max_length=254), AfterValidator(normalize_email)]
+EmailAddress = Annotated[str, Field(max_length=MAX_EMAIL_LENGTH), AfterValidator(normalize_email)]
 DisplayName = Annotated[str, Field(min_length=1, max_length=MAX_DISPLAY_NAME_LENGTH), SingleLine]
 Name = Annotated[str, Field(min_length=1, max_length=60), SingleLine]
 Reason = Annotated[str, Field(min_length=1, max_length=200), SingleLine]

@@ -1,3 +1,5 @@
+from unittest.mock import Mock
+
 import pytest
 
 from tests.support.accounts import WRONG_CODE, find_tables_containing, receive_code
@@ -24,6 +26,16 @@ async def test_invalid_email_is_reported_and_kept_as_text(api):
 
     assert "Enter a valid email address." in response.text
     assert 'value="&lt;b&gt;ana"' in response.text
+
+
+async def test_overlong_email_is_refused_before_the_slow_validator(api, monkeypatch):
+    validate_email = Mock()
+    monkeypatch.setattr("upcourt.schemas.base.validate_email", validate_email)
+
+    response = await post_form(api, email="\u0f73" * 20_000 + "@example.com")
+
+    assert response.status_code == 422
+    validate_email.assert_not_called()
 
 
 async def test_code_page_is_same_for_known_and_unknown_email(api):
