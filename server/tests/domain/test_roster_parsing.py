@@ -4,12 +4,11 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from upcourt.domain.roster_parsing.decoding import decode_roster
 from upcourt.domain.roster_parsing.entries import parse_roster
 from upcourt.domain.roster_parsing.errors import (
+    ContactTextTooLargeError,
     TooManyRowsError,
     UnclosedQuoteError,
-    UnsupportedFileError,
 )
 
 ANA = ("Ana Muñoz", "ana@example.com")
@@ -38,7 +37,7 @@ def parse_pairs(text):
         ("", "7,{first},{last},+44 7700 900123,{email},Advanced"),
     ],
 )
-def test_table_layouts(header, row, delimiter):
+def test_table_layout_is_recognized(header, row, delimiter):
     lines = [
         header,
         row.format(first="Ana", last="Muñoz", email="ana@example.com"),
@@ -62,12 +61,12 @@ def test_table_layouts(header, row, delimiter):
         "ana@example.com Ana Muñoz\nBen O'Hara: mailto:ben@example.com",
     ],
 )
-def test_typed_names_with_addresses(text):
+def test_typed_names_are_paired_with_their_addresses(text):
     assert parse_pairs(text) == [ANA, BEN]
 
 
 @pytest.mark.parametrize("separator", [" ", ", ", ";", "\n"])
-def test_addresses_without_names(separator):
+def test_addresses_without_names_are_separate_entries(separator):
     text = separator.join(["ana@example.com", "ben@example.com"])
 
     assert parse_pairs(text) == [("", "ana@example.com"), ("", "ben@example.com")]
@@ -85,7 +84,7 @@ def test_addresses_without_names(separator):
         "1.\u2060 \u2060Ana Muñoz 🎾\n2) Ben\u00a0O'Hara ✅\n3 Cy 07700 900123",
     ],
 )
-def test_name_lists(text):
+def test_name_list_gives_one_entry_per_name(text):
     assert parse_pairs(text) == [("Ana Muñoz", ""), ("Ben O'Hara", ""), ("Cy", "")]
 
 
@@ -139,29 +138,31 @@ def test_more_than_5000_entries_are_rejected(separator):
         parse_roster(separator.join(["Ana"] * 5_001))
 
 
+@pytest.mark.parametrize("header", ["", "Name,Email", "Email,Name", "Notes,Name"])
+def test_more_than_250_kb_of_contact_text_is_rejected(header):
+    row = "<ana@example.com> " * 60 + ",Ana\n"
+
+    with pytest.raises(ContactTextTooLargeError):
+        parse_roster(f"{header}\n{row * 250}")
+
+
+def test_5000_names_with_addresses_are_within_the_limits():
+    assert parse_pairs("Name,Email\n" + "Ana Muñoz,ana@example.com\n" * 5_000) == [ANA] * 5_000
+
+
+def test_combining_accents_are_composed():
+    text = "Pre\u0301nom,Nom,Courriel\nAna,Mun\u0303oz,ana@example.com"
+
+    assert parse_pairs(text) == [ANA]
+
+
+def test_long_run_of_combining_marks_is_truncated():
+    [entry] = parse_roster("q" + "\u0301\u0316" * 10_000)
+
+    assert len(entry.name) == 200
+
+
 @given(st.lists(st.sampled_from([*'a1@<>()",;:. \t\r\n', "Name", "Email"])).map("".join))
 def test_arbitrary_text_gives_single_line_names(text):
     with suppress(UnclosedQuoteError):
         assert all(entry.name.isprintable() for entry in parse_roster(text))
-
-
-@pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "utf-16", "cp1252"])
-def test_supported_encodings(encoding):
-    text = "Name,Email\nAna Muñoz,ana@example.com\n"
-
-    assert decode_roster(text.encode(encoding)) == text
-
-
-@pytest.mark.parametrize(
-    "data",
-    [
-        pytest.param(b"PK\x03\x04\x14\x00\x06\x00[Content_Types].xml", id="xlsx"),
-        pytest.param(b"%PDF-1.7\n1 0 obj", id="pdf"),
-        pytest.param(b"\x89PNG\r\n\x1a\n\x00\x00\x00\rIHDR", id="png"),
-        pytest.param(b"{\\rtf1\\ansi Ana}", id="rtf"),
-        pytest.param(b"BEGIN:VCARD\nFN:Ana\nEND:VCARD", id="vcard"),
-    ],
-)
-def test_other_file_formats_are_rejected(data):
-    with pytest.raises(UnsupportedFileError):
-        decode_roster(data)

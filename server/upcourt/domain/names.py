@@ -8,6 +8,9 @@ STROKED_LETTERS = str.maketrans("øłđħ", "oldh")
 
 def normalize_name(name: str) -> str:
     """Return a sort key for `name` that ignores case, accents and the style of apostrophes."""
-    name = name.replace("’", "'")
-    decomposed = unicodedata.normalize("NFKD", name).casefold().translate(STROKED_LETTERS)
-    return "".join(character for character in decomposed if not unicodedata.combining(character))
+    if name.isascii():
+        return name.lower()
+    # Per character, because normalizing a run of combining marks takes quadratic time.
+    decomposed = "".join(unicodedata.normalize("NFKD", character) for character in name)
+    folded = decomposed.casefold().translate(STROKED_LETTERS).replace("’", "'")
+    return "".join(character for character in folded if not unicodedata.combining(character))

@@ -7,6 +7,7 @@ from tests.support.roster import get_roster, insert_members
 ANA = {"displayName": "Ana Muñoz", "email": "ana@example.com"}
 BEN = {"displayName": "Ben O'Hara", "email": None}
 WIDE_ROW = b"ab," * 120 + b"\n"
+LONG_ROW = b"Ana " * 250 + b"\n"
 
 
 async def request_preview(club, source):
@@ -99,6 +100,7 @@ async def test_second_person_with_a_shared_address_becomes_a_guest(club):
         pytest.param(b"Ana\n" * 6_000, 422, "5,000 rows", id="row_limit"),
         pytest.param(WIDE_ROW * 300, 422, "25,000 cells", id="cell_limit"),
         pytest.param(b"Name,Email\n" + WIDE_ROW * 300, 422, "25,000 cells", id="short_header"),
+        pytest.param(LONG_ROW * 300, 422, "250 KB", id="text_limit"),
         pytest.param(b"a" * (2 * 1024 * 1024 + 1), 413, "2 MB", id="size_limit"),
     ],
 )

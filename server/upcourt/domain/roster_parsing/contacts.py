@@ -1,6 +1,7 @@
 """Finds names and email addresses in the text of one cell."""
 
 import re
+import unicodedata
 from dataclasses import dataclass
 from email.utils import getaddresses
 
@@ -17,6 +18,8 @@ LIST_MARKER_PATTERN = re.compile(r"^(?:#?\d{1,4}(?: ?[.):-] ?| |\ufe0f?\u20e3 ?)
 PHONE_NUMBER_PATTERN = re.compile(r"[+(]{0,2}\d[\d ()./-]{6,20}\d\)?")
 EMOJI_PATTERN = re.compile("[\u2600-\u27bf\u2b50\U0001f000-\U0001faff][\ufe0f\u200d]*")
 NAME_PADDING = ' ,;:-–—<>[]"“”*~@'
+# Far above any valid name. Normalizing a run of combining marks takes quadratic time.
+MAX_NAME_TEXT_LENGTH = 200
 # Google Contacts joins the addresses of one person with this.
 ALTERNATIVE_SEPARATOR = ":::"
 
@@ -57,4 +60,6 @@ def clean_name(text: str) -> str:
         name = name.strip("' ")
     has_letter = any(character.isalpha() for character in name)
     # Mail apps repeat the address as the name of an unnamed recipient.
-    return name if has_letter and not ADDRESS_PATTERN.search(name) else ""
+    if not has_letter or ADDRESS_PATTERN.search(name):
+        return ""
+    return unicodedata.normalize("NFC", name[:MAX_NAME_TEXT_LENGTH])

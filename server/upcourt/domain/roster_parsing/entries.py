@@ -1,14 +1,16 @@
 """Parses a roster: a CSV export, cells from a spreadsheet, email recipients or a list of names."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from dataclasses import dataclass
 from itertools import islice, takewhile
 
 from upcourt.domain.roster_parsing.contacts import ADDRESS_PATTERN, LIST_MARKER_PATTERN, Contact
 from upcourt.domain.roster_parsing.errors import (
+    MAX_CONTACT_TEXT_BYTES,
     MAX_ROW_COUNT,
     MAX_UNNAMED_CELL_COUNT,
+    ContactTextTooLargeError,
     TooManyRowsError,
     TooManyUnnamedCellsError,
 )
@@ -62,6 +64,10 @@ def _iterate_table(rows: list[Row], header: Header, cell_count: int) -> Iterator
         yield from _iterate_list(rows)
         return
     _check_unnamed_cell_count([row for row in rows if _is_misaligned(row, cell_count)])
+    _check_contact_text_size(
+        row.cells if _is_misaligned(row, cell_count) else header.select_contact_cells(row.cells)
+        for row in rows
+    )
     for row in rows:
         if _is_misaligned(row, cell_count):
             yield from _build_entries(row, infer_contacts(row.cells, is_only_row=False))
@@ -71,6 +77,7 @@ def _iterate_table(rows: list[Row], header: Header, cell_count: int) -> Iterator
 
 def _iterate_list(rows: list[Row]) -> Iterator[RosterEntry]:
     _check_unnamed_cell_count(rows)
+    _check_contact_text_size(row.cells for row in rows)
     rows = _join_alternating_rows(rows)
     title_count = _count_title_rows(rows)
     for index, row in enumerate(rows):
@@ -113,6 +120,12 @@ def _check_unnamed_cell_count(rows: list[Row]) -> None:
     cell_count = sum(len(row.cells) - row.cells.count("") for row in rows)
     if cell_count > MAX_UNNAMED_CELL_COUNT:
         raise TooManyUnnamedCellsError(cell_count)
+
+
+def _check_contact_text_size(cells_by_row: Iterable[list[str]]) -> None:
+    byte_count = sum(len("".join(cells).encode()) for cells in cells_by_row)
+    if byte_count > MAX_CONTACT_TEXT_BYTES:
+        raise ContactTextTooLargeError(byte_count)
 
 
 def _is_misaligned(row: Row, header_cell_count: int) -> bool:

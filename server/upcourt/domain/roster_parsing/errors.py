@@ -1,8 +1,10 @@
 """Reasons why a whole roster cannot be parsed."""
 
 MAX_ROW_COUNT = 5_000
-# Bounds the CPU time of a parse, because every cell without a column name is searched for contacts.
+# These two bound the CPU time of a parse. The contact text is what is searched for names and
+# addresses: their columns, and every cell without a column name.
 MAX_UNNAMED_CELL_COUNT = 25_000
+MAX_CONTACT_TEXT_BYTES = 250 * 1024
 
 
 class UnsupportedFileError(ValueError):
@@ -20,6 +22,14 @@ class TooManyUnnamedCellsError(ValueError):
         super().__init__(
             f"text must have at most {MAX_UNNAMED_CELL_COUNT} cells without a column name, "
             f"got {cell_count}"
+        )
+
+
+class ContactTextTooLargeError(ValueError):
+    def __init__(self, byte_count: int) -> None:
+        super().__init__(
+            f"text must have at most {MAX_CONTACT_TEXT_BYTES} bytes of names and addresses, "
+            f"got {byte_count}"
         )
 
 

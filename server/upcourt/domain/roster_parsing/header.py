@@ -6,6 +6,10 @@ from dataclasses import dataclass
 from upcourt.domain.names import normalize_name
 from upcourt.domain.roster_parsing.contacts import Contact, parse_contacts
 
+# An Outlook export has about 90.
+MAX_COLUMN_COUNT = 300
+# Longer than any match of the patterns below.
+MAX_LABEL_LENGTH = 50
 # Punctuation, and a remark such as "(optional)".
 LABEL_NOISE_PATTERN = re.compile(r"\([^()]*\)|[\W_]")
 # The patterns below match a column name without its case, accents and noise.
@@ -34,13 +38,18 @@ class Header:
     def column_count(self) -> int:
         return len(self.name_indexes) + len(self.email_indexes)
 
-    def read_contact(self, cells: list[str]) -> Contact:
-        name_text = " ".join(_select_cells(cells, self.name_indexes))
-        contact = next(iter(parse_contacts(name_text)), Contact("", ""))
+    def select_contact_cells(self, cells: list[str]) -> list[str]:
+        """Return the joined name cells, followed by each cell that can hold the address."""
+        name_cells = _select_cells(cells, self.name_indexes)
         if self.email_indexes:
             email_cells = _select_cells(cells, self.email_indexes)
         else:
-            email_cells = [cell for cell in cells if "@" in cell and cell not in name_text]
+            email_cells = [cell for cell in cells if "@" in cell and cell not in name_cells]
+        return [" ".join(name_cells), *email_cells]
+
+    def read_contact(self, cells: list[str]) -> Contact:
+        name_text, *email_cells = self.select_contact_cells(cells)
+        contact = next(iter(parse_contacts(name_text)), Contact("", ""))
         for cell in email_cells:
             if not PLACEHOLDER_PATTERN.fullmatch(cell):
                 return Contact(contact.name, _extract_address(cell))
@@ -49,7 +58,11 @@ class Header:
 
 def parse_header(cells: list[str]) -> Header | None:
     """Return None unless `cells` name a name column or an email column."""
-    labels = [LABEL_NOISE_PATTERN.sub("", normalize_name(cell)) for cell in cells]
+    if len(cells) > MAX_COLUMN_COUNT:
+        return None
+    labels = [
+        normalize_name(LABEL_NOISE_PATTERN.sub("", cell)[:MAX_LABEL_LENGTH]) for cell in cells
+    ]
 
     def find_indexes(pattern: re.Pattern[str]) -> list[int]:
         return [index for index, label in enumerate(labels) if pattern.fullmatch(label)]
@@ -67,7 +80,7 @@ def parse_header(cells: list[str]) -> Header | None:
 
 
 def _select_cells(cells: list[str], indexes: list[int]) -> list[str]:
-    return [cells[index] for index in indexes if index < len(cells)]
+    return [cells[index] for index in indexes if index < len(cells) and cells[index]]
 
 
 def _extract_address(cell: str) -> str:

@@ -3,7 +3,6 @@
 import csv
 import io
 import re
-import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
@@ -35,8 +34,7 @@ class Row:
 
 def split_rows(text: str) -> list[Row]:
     """Return the non-empty rows of `text`, with trimmed cells."""
-    text = unicodedata.normalize("NFC", INVISIBLE_PATTERN.sub("", text))
-    text = LINE_PREFIX_PATTERN.sub("", text).rstrip()
+    text = LINE_PREFIX_PATTERN.sub("", INVISIBLE_PATTERN.sub("", text)).rstrip()
     max_count = MAX_PREAMBLE_ROW_COUNT + MAX_ROW_COUNT
     try:
         rows = list(islice(_iterate_rows(text), max_count + 1))
@@ -64,7 +62,10 @@ def _iterate_rows(text: str) -> Iterator[Row]:
             raise UnclosedQuoteError(line_number)
         if len(fields) > MAX_ROW_COUNT:
             raise TooManyRowsError
-        cells = [field and WHITESPACE_PATTERN.sub(" ", field).strip() for field in fields]
-        if any(cells):
+        if any(fields) and any(cells := _trim_fields(fields)):
             yield Row(line_number, cells)
         line_number = reader.line_num + 1
+
+
+def _trim_fields(fields: list[str]) -> list[str]:
+    return [field and WHITESPACE_PATTERN.sub(" ", field).strip() for field in fields]

@@ -1,6 +1,7 @@
 """Previewing a roster against a group, and importing the players that the captain confirms."""
 
 import asyncio
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 from datetime import timedelta
 
@@ -27,6 +28,8 @@ IMPORT_PREVIEWS_LIMIT = RateLimit(
     window=timedelta(hours=1),
     message="You can preview 60 lists an hour. Please try again later.",
 )
+# Parsing is CPU-bound, so each further thread would take a share of the GIL from the event loop.
+PARSING_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 
 @dataclass(frozen=True)
@@ -47,8 +50,8 @@ async def preview_import(
     context: Context, captain: Membership, source: bytes | str
 ) -> ImportPreview:
     await consume_attempts(context, IMPORT_PREVIEWS_LIMIT, str(captain.user_id))
-    # Validating thousands of addresses is CPU-bound and would block the event loop.
-    items = await asyncio.to_thread(build_preview_items, source)
+    loop = asyncio.get_running_loop()
+    items = await loop.run_in_executor(PARSING_EXECUTOR, build_preview_items, source)
     known_players = await _load_known_players(context, captain.group_id)
     for item in items:
         if item.status is not ImportStatus.UNREADABLE:

@@ -4,8 +4,10 @@ from upcourt.domain.names import normalize_name
 from upcourt.domain.roster_parsing.decoding import decode_roster
 from upcourt.domain.roster_parsing.entries import RosterEntry, parse_roster
 from upcourt.domain.roster_parsing.errors import (
+    MAX_CONTACT_TEXT_BYTES,
     MAX_ROW_COUNT,
     MAX_UNNAMED_CELL_COUNT,
+    ContactTextTooLargeError,
     TooManyRowsError,
     TooManyUnnamedCellsError,
     UnclosedQuoteError,
@@ -46,6 +48,12 @@ def _parse_source(source: bytes | str) -> list[RosterEntry]:
             "Keep only the name and email columns, then try again."
         )
         raise InvalidInputError("too_many_cells", message) from error
+    except ContactTextTooLargeError as error:
+        message = (
+            f"This list has more than {MAX_CONTACT_TEXT_BYTES // 1024} KB of names and email "
+            "addresses. Keep only your players, then try again."
+        )
+        raise InvalidInputError("too_much_text", message) from error
     except UnclosedQuoteError as error:
         message = f"A quotation mark on line {error.line_number} is never closed. Please remove it."
         raise InvalidInputError("unclosed_quote", message) from error
