@@ -24,5 +24,7 @@ def build_dev_settings(database_url: str) -> Settings:
         public_url=HttpUrl(os.environ.get("PUBLIC_URL", f"http://localhost:{get_port()}")),
         operator_name="Example Racket Club",
         support_email="support@example.com",
+        app_store_url=HttpUrl("https://example.com/app-store"),
+        play_store_url=HttpUrl("https://example.com/play-store"),
         password_hash_rounds=4,
     )

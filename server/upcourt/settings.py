@@ -27,6 +27,9 @@ class Settings(BaseSettings):
     # With these, invite links open the installed app instead of the invite page.
     ios_app_id: str | None = None
     android_certificate_fingerprint: str | None = None
+    # The pages for people without the app link to these listings.
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
     password_hash_rounds: int = Field(default=12, ge=4, le=31)
 
     @field_validator("public_url")

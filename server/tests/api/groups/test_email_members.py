@@ -51,6 +51,14 @@ async def test_accepting_adds_member_under_chosen_name(api, club):
     assert (member["kind"], member["email"]) == ("email", EMAIL)
 
 
+async def test_welcome_page_links_to_the_app_store(api, club):
+    await add_entry(club, "Mia", EMAIL)
+
+    response = await accept_on_web(api)
+
+    assert 'href="https://example.com/app-store"' in response.text
+
+
 async def test_overlong_name_is_reported_and_kept(api, club):
     await add_entry(club, None, EMAIL)
 

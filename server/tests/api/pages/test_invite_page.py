@@ -20,3 +20,19 @@ async def test_invite_page_rejects_truncated_code(api):
 
     assert page.status_code == 404
     assert "This link isn’t complete" in page.text
+
+
+async def test_invite_page_links_to_both_stores(api):
+    page = await api.client.get("/join/K7M4QX")
+
+    assert 'href="https://example.com/app-store"' in page.text
+    assert 'href="https://example.com/play-store"' in page.text
+
+
+async def test_invite_page_omits_a_store_without_a_url(api, runtime, monkeypatch):
+    monkeypatch.setattr(runtime.settings, "play_store_url", None)
+
+    page = await api.client.get("/join/K7M4QX")
+
+    assert "App Store" in page.text
+    assert "Google Play" not in page.text

@@ -11,6 +11,7 @@ from upcourt.api.dependencies import RequestContext
 from upcourt.api.error_handlers import describe_validation_error
 from upcourt.api.pages.email_action_route import EmailActionRoute
 from upcourt.api.pages.rendering import render_page
+from upcourt.api.pages.store_links import list_store_links
 from upcourt.models.groups import Group
 from upcourt.schemas.base import DisplayName
 from upcourt.services.groups import email_members, invitation_links
@@ -44,7 +45,12 @@ async def submit_invitation_page(
             error=describe_validation_error(error.errors()[0]),
         )
     member = await email_members.accept_invitation_link(context, token, display_name)
-    return render_page("invitation_accepted", invitation=invitation, member=member)
+    return render_page(
+        "invitation_accepted",
+        invitation=invitation,
+        member=member,
+        store_links=list_store_links(context.settings),
+    )
 
 
 @router.get("/membership/{token}")

@@ -91,6 +91,10 @@ input:has(+ .field-error) { border-color: var(--error); outline-color: var(--err
 }
 .button.neutral { background: var(--surface-variant); color: var(--on-surface-variant); }
 .button.danger { background: var(--error); color: var(--surface); }
+.stores { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 16px; }
+.stores .button { flex: 1; margin: 0; padding: 9px 4px; background: var(--on-surface); color: var(--surface); line-height: 1.25; white-space: nowrap; }
+.stores small { display: block; font-size: 12px; font-weight: 400; }
+.footnote { margin: 16px 0 0; color: var(--on-surface-variant); font-size: 14px; }
 .field-error { margin: 6px 0 0; color: var(--error); font-size: 14px; }
 .muted { color: var(--on-surface-variant); }
 .notice { padding: 12px 16px; border-radius: 10px; background: var(--primary-container); color: var(--on-primary-container); }

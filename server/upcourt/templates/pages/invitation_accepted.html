@@ -8,5 +8,6 @@
 {% else %}
 <p>We’ll email you before each event. Answer In or Out from that email, and we’ll send you your court and your result.</p>
 <p class="muted">Want the standings and the group chat too? Sign up in the Upcourt app with {{ invitation.email }} at any time, and your results come with you.</p>
+{% include "pages/store_links.html" %}
 {% endif %}
 {% endblock %}
