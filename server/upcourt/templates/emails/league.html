@@ -4,13 +4,13 @@
 {% block content %}
 <p style="margin:0">{{ text.body }}</p>
 {% if matchup_text %}
-<p style="margin:8px 0 0;color:#4a5565;font-size:14px">{{ matchup_text }} Your games come first.</p>
+<p class="muted" style="margin:8px 0 0;color:#4a5565;font-size:14px">{{ matchup_text }} Your games come first.</p>
 {% endif %}
 {% if event %}
-<div style="margin:16px 0 {{ '20px' if rsvp_url else '0' }};padding:14px 16px;border:1px solid #e5e7eb;border-left:4px solid #008236;border-radius:14px">
+<div class="event" style="margin:16px 0 {{ '20px' if rsvp_url else '0' }};padding:14px 16px;border:1px solid #e5e7eb;border-left:4px solid #008236;border-radius:14px">
   <div style="font-size:18px;font-weight:700">{{ start_label }}</div>
   <div>{{ event.series.name }}</div>
-  <div style="color:#4a5565;font-size:14px">{{ [event.venue.name, event.venue.address_text] | select | join(", ") }}</div>
+  <div class="muted" style="color:#4a5565;font-size:14px">{{ [event.venue.name, event.venue.address_text] | select | join(", ") }}</div>
 </div>
 {% endif %}
 {% if is_prompt %}
@@ -21,9 +21,9 @@
 {% endif %}
 {% endblock %}
 {% block footer %}
-You get this email as a member of {{ group.name }}.
-<a href="{{ unsubscribe_url }}" style="color:#4a5565">Unsubscribe</a>
+You get this email as a member of {{ group.name }}.<br>
+<a href="{{ unsubscribe_url }}" class="muted" style="color:#4a5565">Unsubscribe</a>
 {% if leave_url %}
-· <a href="{{ leave_url }}" style="color:#4a5565">Leave the group</a>
+· <a href="{{ leave_url }}" class="muted" style="color:#4a5565">Leave the group</a>
 {% endif %}
 {% endblock %}
