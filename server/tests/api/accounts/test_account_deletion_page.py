@@ -1,3 +1,4 @@
+import re
 from unittest.mock import Mock
 
 import pytest
@@ -78,6 +79,14 @@ async def test_confirmation_page_names_groups_that_would_be_deleted(api, club):
     response = await post_form(api, "/code", **await request_credentials(api, club.captain))
 
     assert "<li>Riverside Padel</li>" in response.text
+
+
+async def test_keep_link_says_that_nothing_was_deleted(api):
+    page = await post_form(api, "/code", **await request_credentials(api, await api.create_user()))
+
+    response = await api.client.get(re.search(r'href="([^"]+)">Keep my account', page.text)[1])
+
+    assert "<h1>Nothing was deleted</h1>" in response.text
 
 
 async def test_confirmation_deletes_account(api):

@@ -67,5 +67,12 @@ async def submit_confirmation_form(
     )
 
 
+@router.get("/cancelled")
+async def show_cancellation_page() -> HTMLResponse:
+    return render_page(
+        "message", heading="Nothing was deleted", message="Your account is just as you left it."
+    )
+
+
 def _render_code_error(email: str, error: InvalidFieldError | RateLimitError) -> HTMLResponse:
     return render_page("account_deletion/code", error.status, email=email, error=error.message)

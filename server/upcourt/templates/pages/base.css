@@ -50,13 +50,15 @@ body {
 }
 main {
   width: min(480px, 100% - 32px);
-  margin: -40px auto 40px;
+  margin: -40px auto 0;
   padding: 24px 20px;
   border: 1px solid var(--outline);
   border-radius: 18px;
   background: var(--surface);
 }
 main > :last-child { margin-bottom: 0; }
+footer { display: flex; flex-wrap: wrap; justify-content: center; padding: 8px 16px 24px; font-size: 14px; }
+footer a { padding: 14px 12px; color: var(--on-surface-variant); }
 h1 { margin: 0 0 8px; font-size: 24px; line-height: 1.25; }
 p { margin: 0 0 16px; }
 a { color: var(--primary); }
@@ -89,7 +91,8 @@ input:has(+ .field-error) { border-color: var(--error); outline-color: var(--err
   text-decoration: none;
   cursor: pointer;
 }
-.button.neutral { background: var(--surface-variant); color: var(--on-surface-variant); }
+.button:active { opacity: 0.8; }
+.button.neutral { background: var(--surface-variant); box-shadow: inset 0 0 0 1px var(--outline); color: var(--on-surface); }
 .button.danger { background: var(--error); color: var(--surface); }
 .stores { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 16px; }
 .stores .button { flex: 1; margin: 0; padding: 9px 4px; background: var(--on-surface); color: var(--surface); line-height: 1.25; white-space: nowrap; }

@@ -3,6 +3,7 @@
 <head>
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
+  <meta name="theme-color" content="#016630">
   <title>{% block title %}{% endblock %} · Upcourt</title>
   <style>{% include "pages/base.css" %}{% block style %}{% endblock %}</style>
 </head>
@@ -15,5 +16,10 @@
     Upcourt
   </header>
   <main>{% block content %}{% endblock %}</main>
+  <footer>
+    <a href="/terms">Terms</a>
+    <a href="/privacy">Privacy</a>
+    <a href="/support">Support</a>
+  </footer>
 </body>
 </html>

@@ -9,4 +9,5 @@
   {% if error %}<p class="field-error" role="alert">{{ error }}</p>{% endif %}
   <button class="button">Accept invitation</button>
 </form>
+<p class="footnote">By accepting, you agree to the <a href="/terms">terms of use</a> and the <a href="/privacy">privacy policy</a>.</p>
 {% endblock %}

@@ -1,7 +1,7 @@
 {% extends "pages/base.html" %}
 {% block title %}You’re invited{% endblock %}
 {% block style %}
-.code { margin-bottom: 0; padding-block: 12px; font-size: 30px; font-weight: 700; letter-spacing: 8px; text-align: center; text-indent: 8px; user-select: all; }
+.code { margin-bottom: 0; padding: 12px 0; font-size: 30px; font-weight: 700; letter-spacing: 8px; text-align: center; text-indent: 8px; user-select: all; }
 h2 { margin: 24px 0 12px; padding-top: 20px; border-top: 1px solid var(--outline); font-size: 18px; }
 ol { margin: 0; padding: 0; list-style: none; counter-reset: step; }
 li { position: relative; margin-bottom: 10px; padding-left: 36px; counter-increment: step; }

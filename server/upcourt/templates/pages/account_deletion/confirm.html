@@ -20,6 +20,6 @@
   <input type="hidden" name="code" value="{{ code }}">
   <label class="checkbox"><input type="checkbox" name="erase_messages">Also erase my messages</label>
   <button class="button danger">Delete my account</button>
-  <a class="button neutral" href="/delete-account">Keep my account</a>
+  <a class="button neutral" href="/delete-account/cancelled">Keep my account</a>
 </form>
 {% endblock %}

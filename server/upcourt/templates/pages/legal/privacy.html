@@ -17,7 +17,7 @@
 <h2>Who sees it</h2>
 <ul>
   <li>Members of a group see your name, RSVPs, results and group messages in that group. Only its captains see your email address.</li>
-  <li>A direct message is shown to the two of you. If it’s reported, the group’s captains see that one message.</li>
+  <li>A direct message is shown to the two of you. If it’s reported, the group’s captains see that one message. A message that captains remove stays in their list of reports.</li>
   <li>Courts, results and standings can be shared or exported from the app. A captain can also turn on a public link to a series, which shows first names and initials, with the time and venue of the matches.</li>
 </ul>
 

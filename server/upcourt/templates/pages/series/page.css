@@ -36,13 +36,20 @@ td.muted { padding-inline: 0.6em; font-size: 0.8em; }
   .columns { flex-direction: column; }
 }
 @media screen and (max-width: 480px) {
+  h1 { font-size: 24px; }
+  .overline { margin-bottom: 4px; font-size: 12px; }
+  .columns { font-size: 16px; }
+  .columns p, td.muted { font-size: 14px; }
+  thead th { font-size: 12px; }
+  .court ul { padding-block: 0.6em; }
+  th, td { padding-block: 0.65em; }
   .detail { display: none; }
 }
 
 @page { margin: 12mm; }
 @media print {
   body { background: none; }
-  .brand { display: none; }
+  .brand, footer { display: none; }
   main { width: auto; margin: 0; padding: 0; border: 0; }
   h1 { font-size: 26pt; }
   .columns {
