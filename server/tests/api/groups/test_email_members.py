@@ -11,7 +11,7 @@ from tests.support.guests import (
     receive_invitation_url,
 )
 from tests.support.notifications import find_link
-from tests.support.roster import remove_member
+from tests.support.roster import get_roster, insert_members, remove_member
 from tests.support.rsvps import get_event
 
 
@@ -74,6 +74,16 @@ async def test_invitation_link_works_once(api, club):
     response = await accept_on_web(api, display_name="Someone Else")
 
     assert response.status_code == 404
+
+
+async def test_invitation_stays_open_if_the_group_is_full(api, club):
+    await add_entry(club, "Mia", EMAIL)
+    await insert_members(club, 499)
+
+    response = await accept_on_web(api)
+
+    assert response.status_code == 409
+    assert [item["email"] for item in (await get_roster(club))["invitations"]] == [EMAIL]
 
 
 async def test_altered_invitation_link_is_refused(api, club):

@@ -14,7 +14,7 @@ from upcourt.services.notifications.link_tokens import InvalidLinkError
 
 
 class EmailActionRoute(APIRoute):
-    """Replies to an error with a page instead of JSON."""
+    """Replies to an error with a page instead of JSON. The request's transaction still commits."""
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         handle_request = super().get_route_handler()

@@ -44,7 +44,9 @@ async def submit_invitation_page(
             display_name=display_name,
             error=describe_validation_error(error.errors()[0]),
         )
-    member = await email_members.accept_invitation_link(context, token, display_name)
+    # The savepoint restores the invitation if the group turns out to be full.
+    async with context.db.begin_nested():
+        member = await email_members.accept_invitation_link(context, token, display_name)
     return render_page(
         "invitation_accepted",
         invitation=invitation,
