@@ -140,6 +140,15 @@ async def test_correction_rejects_email_of_confirmed_account(api, user):
     assert "email" in error["fields"]
 
 
+async def test_account_is_limited_to_ten_corrections_an_hour(user):
+    for index in range(10):
+        await user.put("/auth/email", {"email": f"ana{index}@example.com"})
+
+    error = await user.put("/auth/email", {"email": "anna@example.com"}, expected_status=429)
+
+    assert "10 times an hour" in error["message"]
+
+
 async def test_confirmed_account_cannot_correct_its_email(api):
     user = await api.create_user()
 

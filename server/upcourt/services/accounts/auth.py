@@ -28,6 +28,13 @@ FAILED_SIGN_INS_LIMIT = RateLimit(
     window=timedelta(minutes=15),
     message="That’s 10 failed sign-ins. Please wait 15 minutes and try again.",
 )
+# Each correction emails another address, which the limit per recipient does not cover.
+EMAIL_CORRECTIONS_LIMIT = RateLimit(
+    name="email_corrections",
+    max_attempts=10,
+    window=timedelta(hours=1),
+    message="You can change your email 10 times an hour. Please try again later.",
+)
 
 
 async def sign_up(context: Context, request: SignUpRequest, ip_address: str) -> SessionResponse:
@@ -57,6 +64,7 @@ async def resend_confirmation(context: Context, user_id: int) -> None:
 
 
 async def correct_email(context: Context, user_id: int, email: str) -> UserResponse:
+    await consume_attempts(context, EMAIL_CORRECTIONS_LIMIT, str(user_id))
     user = await _lock_unconfirmed_user(context, user_id)
     if email != user.email:
         # A code that went to the previous address proves nothing about the new one.
