@@ -146,6 +146,15 @@ async def test_deletion_of_last_captain_promotes_longest_standing_active_member(
     assert await list_roles(earlier, later) == ["captain", "player"]
 
 
+async def test_deleted_captain_is_no_longer_shown_as_captain(club):
+    player = await club.add_player()
+
+    await club.captain.delete("/me")
+
+    record = await player.get(f"/members/{club.captain.member_id}/record")
+    assert record["member"]["role"] == "player"
+
+
 async def test_deletion_promotes_nobody_while_a_captain_remains(club):
     player = await club.add_player()
     await club.add_player(role="captain")

@@ -2,7 +2,7 @@
 
 from sqlalchemy import delete, select
 
-from upcourt.domain.enums import EventState, RsvpAnswer
+from upcourt.domain.enums import EventState, Role, RsvpAnswer
 from upcourt.models.courts import CourtAssignment, DraftSlot
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership
@@ -20,6 +20,7 @@ async def end_membership(context: Context, member: Membership) -> None:
     await _delete_future_draft_slots(context, member)
     await context.db.execute(delete(Invitation).where(Invitation.guest_id == member.id))
     member.removed_at = context.get_current_time()
+    member.role = Role.PLAYER
     await rebuild_group_standings(context, member.group_id)
     if member.user_id is not None:
         context.mark_access_changed(member.user_id)

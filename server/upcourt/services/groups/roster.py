@@ -69,7 +69,6 @@ async def remove_member(context: Context, member: Membership, caller: Membership
         require_captain(caller)
     await _check_not_last_captain(context, member)
     await end_membership(context, member)
-    member.role = Role.PLAYER
     member.has_left = is_leaving
     member.has_removal_notice = not is_leaving and member.kind is MemberKind.ACCOUNT
     if member.email is not None:
