@@ -75,6 +75,14 @@ async def test_encoded_word_in_subject_stays_text(handler, pem_file):
     assert message["Subject"] == email.subject
 
 
+async def test_international_domain_needs_no_smtputf8(handler, pem_file):
+    async with run_smtp_server(handler, "starttls", pem_file) as port:
+        await send_email(port, replace(EMAIL, recipient="jonas@müller.example.com"))
+
+    message = message_from_bytes(handler.messages[0], policy=policy.default)
+    assert message["To"] == "jonas@xn--mller-kva.example.com"
+
+
 async def test_correct_login_is_accepted(handler, pem_file):
     async with run_smtp_server(handler, "starttls", pem_file) as port:
         await send_email(port, smtp_username=USERNAME, smtp_password=PASSWORD)

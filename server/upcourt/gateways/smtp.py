@@ -9,6 +9,7 @@ from email.message import EmailMessage
 from email.utils import formatdate, make_msgid, parseaddr
 from typing import Literal
 
+from email_validator import validate_email
 from pydantic import SecretStr
 from pydantic_settings import BaseSettings
 
@@ -77,7 +78,7 @@ def _build_message(email: Email, sender: str) -> EmailMessage:
     message.set_content(email.text, cte="quoted-printable")
     message.add_alternative(email.html, subtype="html", cte="quoted-printable")
     message["From"] = sender
-    message["To"] = email.recipient
+    message["To"] = _encode_address(email.recipient)
     # An assignment would decode any encoded word in users' text, line breaks included.
     message.set_raw("Subject", Header(email.subject, "utf-8", header_name="Subject").encode())
     message["Date"] = formatdate(usegmt=True)
@@ -87,6 +88,11 @@ def _build_message(email: Email, sender: str) -> EmailMessage:
         message.set_raw("List-Unsubscribe", f"<{email.unsubscribe_url}>")
         message["List-Unsubscribe-Post"] = "List-Unsubscribe=One-Click"
     return message
+
+
+def _encode_address(address: str) -> str:
+    """Convert an international domain to Punycode, because many servers lack SMTPUTF8."""
+    return validate_email(address, check_deliverability=False).ascii_email or address
 
 
 def _classify_refusal(reply_code: int) -> Exception:
