@@ -1,5 +1,6 @@
 """The base class and the field types that several schemas share."""
 
+import re
 import unicodedata
 from contextlib import suppress
 from typing import Annotated
@@ -10,6 +11,9 @@ from pydantic.alias_generators import to_camel
 
 MAX_DISPLAY_NAME_LENGTH = 40
 MAX_EMAIL_LENGTH = 254
+MAX_DOMAIN_LABEL_COUNT = 7
+# The four dots of IDNA.
+LABEL_SEPARATOR_PATTERN = re.compile("[.\u3002\uff0e\uff61]")
 
 
 class Schema(BaseModel):
@@ -32,8 +36,9 @@ def normalize_single_line(value: object) -> object:
 
 def normalize_email(value: str) -> str:
     address = value.strip().lower()
-    # validate_email checks the length last, and takes up to cubic time before that.
-    if len(address.encode()) <= MAX_EMAIL_LENGTH:
+    labels = LABEL_SEPARATOR_PATTERN.split(address.partition("@")[2])
+    # validate_email is slow per domain label, and takes cubic time before it checks the length.
+    if len(address.encode()) <= MAX_EMAIL_LENGTH and len(labels) <= MAX_DOMAIN_LABEL_COUNT:
         with suppress(EmailNotValidError):
             return validate_email(address, check_deliverability=False).normalized
     raise ValueError("Enter a valid email address.")

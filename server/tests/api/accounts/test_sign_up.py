@@ -32,6 +32,7 @@ async def test_sign_up_trims_and_lowercases_email(api):
     ("field_name", "value", "expected_message"),
     [
         ("email", "ana@", "Enter a valid email address."),
+        ("email", "ana@a.b.c.d.e.f.example.com", "Enter a valid email address."),
         ("password", "x" * 7, "Use at least 8 characters."),
         ("password", "x" * 129, "Use at most 128 characters."),
         ("displayName", "  ", "Fill this in."),
