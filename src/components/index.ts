@@ -42,6 +42,7 @@ export * from './fields/ChipGroup';
 export * from './fields/CodeField';
 export * from './fields/DateField';
 export * from './fields/Field';
+export * from './fields/FormSkeleton';
 export * from './fields/PasswordField';
 export * from './fields/SearchField';
 export * from './fields/SelectField';

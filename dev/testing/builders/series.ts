@@ -1,4 +1,6 @@
-import type { SeriesListItem } from '@/api';
+import type { SeriesDetail, SeriesEditor, SeriesListItem } from '@/api';
+
+import { buildVenue } from './venues';
 
 export function buildSeries(overrides: Partial<SeriesListItem> = {}): SeriesListItem {
   return {
@@ -26,5 +28,12 @@ export function buildSeries(overrides: Partial<SeriesListItem> = {}): SeriesList
     pointsLoss: 0,
     nextEvent: { weekNumber: 5, startsAt: '2027-01-12T19:00:00+01:00' },
     ...overrides,
+  };
+}
+
+export function buildSeriesEditor(overrides: Partial<SeriesDetail> = {}): SeriesEditor {
+  return {
+    series: { ...buildSeries(), hasPublishedCourts: false, ...overrides },
+    venues: [buildVenue()],
   };
 }

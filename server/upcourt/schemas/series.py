@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, PlainSerializer, ValidationInfo, fie
 from upcourt.domain.enums import AssignRule, PlayType, SeriesFormat, SeriesStatus, WaitlistPolicy
 from upcourt.domain.recurrence import get_weekday
 from upcourt.schemas.base import CourtCount, Name, RowId, Schema
+from upcourt.schemas.venues import VenueResponse
 
 KNOWN_TIME_ZONES = frozenset(available_timezones())
 SUPPORTED_YEARS = range(2000, 2100)
@@ -118,6 +119,20 @@ class SeriesResponse(Schema):
 
 class SeriesDetail(SeriesResponse):
     has_published_courts: bool = Field(description="When true, playType cannot change.")
+
+
+class SeriesEditor(Schema):
+    """The data of the form that edits `series`, or copies it for the next season."""
+
+    series: SeriesDetail
+    venues: list[VenueResponse]
+
+
+class NewSeriesEditor(Schema):
+    """The data of the form that creates a series."""
+
+    venues: list[VenueResponse]
+    last_finished_series: SeriesResponse | None
 
 
 class NextSeriesEvent(Schema):

@@ -6,9 +6,9 @@ import { z } from 'zod';
 
 import {
   type ChangeEventRequest,
-  type EventDetail,
+  type EditableEvent,
+  type EventEditor,
   useChangeEventMutation,
-  type VenueResponse,
 } from '@/api';
 import { Banner, Card, DateField, FormScreen, ListRow, TimeField, useToast } from '@/components';
 import { useApiForm } from '@/hooks/useApiForm';
@@ -33,15 +33,13 @@ const schema = z.object({
 });
 
 /** `startsAt` is written in the series' time zone, which the request uses too. */
-function buildFormValues({ startsAt, venue, courtCount }: EventDetail): ChangeEventRequest {
+function buildFormValues({ startsAt, venue, courtCount }: EditableEvent): ChangeEventRequest {
   const [date = '', time = ''] = startsAt.split('T');
   return { date, startTime: time.slice(0, 'HH:mm'.length), venueId: venue.id, courtCount };
 }
 
-interface ChangeEventFormProps {
+interface ChangeEventFormProps extends EventEditor {
   title: string;
-  event: EventDetail;
-  venues: VenueResponse[];
 }
 
 export function ChangeEventForm({ title, event, venues }: ChangeEventFormProps): ReactNode {
@@ -63,7 +61,6 @@ export function ChangeEventForm({ title, event, venues }: ChangeEventFormProps):
     name: ['venueId', 'courtCount'],
   });
   const venue = venues.find(({ id }) => id === venueId);
-  const hasScore = event.courts.some(({ result }) => result && result.state !== 'rejected');
   const waitlistText = isFuture(event.startsAt) && describeCourtCountChange(event, courtCount);
 
   return (
@@ -84,13 +81,15 @@ export function ChangeEventForm({ title, event, venues }: ChangeEventFormProps):
             {...field}
             label="Date"
             minimumDate={formatPickerValue(startOfToday(), 'date')}
-            disabled={hasScore}
-            helperText={hasScore ? 'This event has a score, so it can’t be moved.' : undefined}
+            disabled={event.hasResult}
+            helperText={
+              event.hasResult ? 'This event has a score, so it can’t be moved.' : undefined
+            }
           />
         )}
       </FormField>
       <FormField form={form} name="startTime">
-        {(field) => <TimeField {...field} label="Start time" disabled={hasScore} />}
+        {(field) => <TimeField {...field} label="Start time" disabled={event.hasResult} />}
       </FormField>
       <FormField form={form} name="venueId">
         {(field) => (

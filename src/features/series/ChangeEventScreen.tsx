@@ -1,18 +1,24 @@
 import type { ReactNode } from 'react';
 
-import { useGetEventQuery } from '@/api';
+import { useGetEventEditorQuery } from '@/api';
+import { FormSkeleton } from '@/components';
 import { useIdParam } from '@/hooks/useIdParam';
+import { AppHeader } from '@/widgets/AppHeader';
+import { QueryScreen } from '@/widgets/QueryScreen';
 
 import { ChangeEventForm } from './ChangeEventForm';
-import { EditorLoader } from './EditorLoader';
 
 const title = 'Change event';
 
 export function ChangeEventScreen(): ReactNode {
-  const query = useGetEventQuery({ eventId: useIdParam('eventId') });
+  const query = useGetEventEditorQuery({ eventId: useIdParam('eventId') });
   return (
-    <EditorLoader title={title} query={query}>
-      {(event, venues) => <ChangeEventForm title={title} event={event} venues={venues} />}
-    </EditorLoader>
+    <QueryScreen
+      query={query}
+      header={<AppHeader title={title} />}
+      skeleton={<FormSkeleton fieldCount={4} />}
+    >
+      {(editor) => <ChangeEventForm title={title} {...editor} />}
+    </QueryScreen>
   );
 }

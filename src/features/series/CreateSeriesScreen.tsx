@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useListVenuesQuery } from '@/api';
-import { CardSkeleton, EmptyState, ScrollScreen } from '@/components';
+import { useGetNewSeriesEditorQuery } from '@/api';
+import { EmptyState, FormSkeleton, ScrollScreen } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
@@ -32,23 +32,25 @@ function MissingVenueScreen({ groupId }: { groupId: number }): ReactNode {
 
 export function CreateSeriesScreen(): ReactNode {
   const { id: groupId } = useGroup();
-  const venuesQuery = useListVenuesQuery({ groupId });
+  const query = useGetNewSeriesEditorQuery({ groupId });
   const createSeries = useCreateSeries();
 
   return (
     <QueryScreen
-      query={venuesQuery}
+      query={query}
       header={<AppHeader title={title} />}
-      skeleton={<CardSkeleton bodyHeight={240} />}
+      skeleton={<FormSkeleton fieldCount={6} />}
     >
-      {({ items: venues }) =>
+      {({ venues, lastFinishedSeries }) =>
         venues[0] ? (
           <SeriesForm
             title={title}
             submitLabel="Create series"
             venues={venues}
             defaultValues={buildDefaultValues(venues[0])}
-            renderSeeding={() => <LastSeasonLink />}
+            renderSeeding={() =>
+              lastFinishedSeries && <LastSeasonLink series={lastFinishedSeries} />
+            }
             onSubmit={createSeries}
           />
         ) : (

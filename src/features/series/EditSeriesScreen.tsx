@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 
-import { type SeriesRequest, useGetSeriesQuery, useUpdateSeriesMutation } from '@/api';
-import { useToast } from '@/components';
+import { type SeriesRequest, useGetSeriesEditorQuery, useUpdateSeriesMutation } from '@/api';
+import { FormSkeleton, useToast } from '@/components';
 import { useIdParam } from '@/hooks/useIdParam';
 import { navigateBack } from '@/utils/navigation';
+import { AppHeader } from '@/widgets/AppHeader';
+import { QueryScreen } from '@/widgets/QueryScreen';
 
-import { EditorLoader } from './EditorLoader';
 import { SeriesForm } from './SeriesForm';
 import { describeSeriesUpdate } from './seriesText';
 
@@ -13,7 +14,7 @@ const title = 'Edit series';
 
 export function EditSeriesScreen(): ReactNode {
   const seriesId = useIdParam('seriesId');
-  const query = useGetSeriesQuery({ seriesId });
+  const query = useGetSeriesEditorQuery({ seriesId });
   const [updateSeries] = useUpdateSeriesMutation();
   const showToast = useToast();
 
@@ -24,8 +25,12 @@ export function EditSeriesScreen(): ReactNode {
   }
 
   return (
-    <EditorLoader title={title} query={query}>
-      {(series, venues) => (
+    <QueryScreen
+      query={query}
+      header={<AppHeader title={title} />}
+      skeleton={<FormSkeleton fieldCount={6} />}
+    >
+      {({ series, venues }) => (
         <SeriesForm
           title={title}
           submitLabel="Save changes"
@@ -35,6 +40,6 @@ export function EditSeriesScreen(): ReactNode {
           onSubmit={saveSeries}
         />
       )}
-    </EditorLoader>
+    </QueryScreen>
   );
 }

@@ -1,11 +1,13 @@
 import { type ReactNode, useState } from 'react';
 
-import { useGetSeriesQuery } from '@/api';
-import { Banner, ListCard, SwitchRow } from '@/components';
+import { useGetSeriesEditorQuery } from '@/api';
+import { FormSkeleton } from '@/components';
 import { useIdParam } from '@/hooks/useIdParam';
+import { AppHeader } from '@/widgets/AppHeader';
+import { QueryScreen } from '@/widgets/QueryScreen';
 
-import { EditorLoader } from './EditorLoader';
 import { buildNextSeasonValues, isSeedable } from './nextSeason';
+import { SeedingOption } from './SeedingOption';
 import { SeriesForm } from './SeriesForm';
 import { useCreateSeries } from './useCreateSeries';
 
@@ -13,34 +15,30 @@ const title = 'Next season';
 
 export function NextSeasonScreen(): ReactNode {
   const seriesId = useIdParam('seriesId');
-  const query = useGetSeriesQuery({ seriesId });
+  const query = useGetSeriesEditorQuery({ seriesId });
   const createSeries = useCreateSeries();
   const [isSeeded, setIsSeeded] = useState(true);
 
   return (
-    <EditorLoader title={title} query={query}>
-      {(previous, venues) => (
+    <QueryScreen
+      query={query}
+      header={<AppHeader title={title} />}
+      skeleton={<FormSkeleton fieldCount={6} />}
+    >
+      {({ series, venues }) => (
         <SeriesForm
           title={title}
           submitLabel="Create series"
           venues={venues}
-          defaultValues={buildNextSeasonValues(previous)}
-          renderSeeding={(values) =>
-            isSeedable(values) ? (
-              <ListCard>
-                <SwitchRow
-                  title="Seed from last season"
-                  subtitle={`The final standings of ${previous.name} set the first courts. New players follow.`}
-                  value={isSeeded}
-                  onChange={setIsSeeded}
-                />
-              </ListCard>
-            ) : (
-              <Banner
-                message={`To seed the courts from the final standings of ${previous.name}, choose the Ranking rule under Courts.`}
-              />
-            )
-          }
+          defaultValues={buildNextSeasonValues(series)}
+          renderSeeding={(values) => (
+            <SeedingOption
+              seedSeriesName={series.name}
+              isAvailable={isSeedable(values)}
+              value={isSeeded}
+              onChange={setIsSeeded}
+            />
+          )}
           onSubmit={(request) =>
             createSeries({
               ...request,
@@ -49,6 +47,6 @@ export function NextSeasonScreen(): ReactNode {
           }
         />
       )}
-    </EditorLoader>
+    </QueryScreen>
   );
 }

@@ -1,4 +1,4 @@
-import type { EventDetail, SeriesUpdateResponse } from '@/api';
+import type { EditableEvent, SeriesUpdateResponse } from '@/api';
 import { countSpots } from '@/utils/matchSides';
 import { formatCount } from '@/utils/numbers';
 
@@ -14,10 +14,9 @@ export function describeSeriesUpdate({
 }
 
 /** Says what giving a future `event` `courtCount` courts means for its players, if anything. */
-export function describeCourtCountChange(event: EventDetail, courtCount: number): string | null {
-  const queue = event.attendees.filter(({ rsvp }) => rsvp.answer === 'in' && !rsvp.isStandby);
-  const playingCount = queue.filter(({ rsvp }) => rsvp.waitlistPosition === null).length;
-  const difference = Math.min(queue.length, countSpots(courtCount, event.playType)) - playingCount;
+export function describeCourtCountChange(event: EditableEvent, courtCount: number): string | null {
+  const { playType, playingCount, waitlistedCount } = event;
+  const difference = Math.min(waitlistedCount, countSpots(courtCount, playType) - playingCount);
   if (difference === 0) return null;
   const players = formatCount(Math.abs(difference), 'player');
   return difference > 0

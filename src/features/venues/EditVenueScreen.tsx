@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useListVenuesQuery, useUpdateVenueMutation, type VenueList } from '@/api';
-import { CardSkeleton, EmptyState, ScrollScreen } from '@/components';
+import { EmptyState, FormSkeleton, ScrollScreen } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
 import { navigateBack } from '@/utils/navigation';
@@ -48,7 +48,7 @@ export function EditVenueScreen(): ReactNode {
     <QueryScreen
       query={query}
       header={<AppHeader title={title} />}
-      skeleton={<CardSkeleton bodyHeight={240} />}
+      skeleton={<FormSkeleton fieldCount={4} />}
     >
       {renderForm}
     </QueryScreen>

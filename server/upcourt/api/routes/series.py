@@ -11,7 +11,9 @@ from upcourt.api.authorization import (
 from upcourt.api.dependencies import RequestContext
 from upcourt.schemas.series import (
     CreateSeriesRequest,
+    NewSeriesEditor,
     SeriesDetail,
+    SeriesEditor,
     SeriesList,
     SeriesRequest,
     SeriesResponse,
@@ -27,6 +29,13 @@ async def list_series(access: GroupForMember, context: RequestContext) -> Series
     return await series.list_series(context, access.resource.id)
 
 
+@router.get("/groups/{group_id}/series-editor")
+async def get_new_series_editor(
+    access: GroupForCaptain, context: RequestContext
+) -> NewSeriesEditor:
+    return await series.get_new_series_editor(context, access.resource.id)
+
+
 @router.post("/groups/{group_id}/series", status_code=HTTPStatus.CREATED)
 async def create_series(
     body: CreateSeriesRequest, access: GroupForCaptain, context: RequestContext
@@ -37,6 +46,11 @@ async def create_series(
 @router.get("/series/{series_id}")
 async def get_series(access: SeriesForMember, context: RequestContext) -> SeriesDetail:
     return await series.get_series_detail(context, access.resource)
+
+
+@router.get("/series/{series_id}/editor")
+async def get_series_editor(access: SeriesForCaptain, context: RequestContext) -> SeriesEditor:
+    return await series.get_series_editor(context, access.resource)
 
 
 @router.put("/series/{series_id}")

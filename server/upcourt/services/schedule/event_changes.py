@@ -8,18 +8,34 @@ from upcourt.domain.recurrence import convert_to_utc
 from upcourt.errors import InvalidFieldError
 from upcourt.models.events import Event
 from upcourt.models.notifications import NotificationKind
-from upcourt.schemas.event_changes import ChangeEventRequest
+from upcourt.schemas.event_changes import ChangeEventRequest, EditableEvent, EventEditor
+from upcourt.schemas.venues import VenueResponse
 from upcourt.services.context import Context
 from upcourt.services.courts.assignments import load_result_states, update_event_state
 from upcourt.services.courts.spots import fill_open_slots
-from upcourt.services.groups.venues import check_venue_has_courts
+from upcourt.services.groups.venues import check_venue_has_courts, list_venues
 from upcourt.services.locks import lock_series_and_event
 from upcourt.services.results.standings_cache import rebuild_standings
 from upcourt.services.schedule.change_notifications import notify_respondents, notify_spot_changes
 from upcourt.services.schedule.court_count import resize_event
 from upcourt.services.schedule.event_checks import check_not_cancelled
+from upcourt.services.schedule.event_summaries import build_event_header
 from upcourt.services.schedule.lineups import get_subs_open_time, load_lineup
 from upcourt.services.schedule.series_status import update_series_status
+
+
+async def get_event_editor(context: Context, event: Event) -> EventEditor:
+    venues = await list_venues(context, event.group_id)
+    lineup = await load_lineup(context, event)
+    editable_event = EditableEvent(
+        **dict(build_event_header(event)),
+        venue=VenueResponse.model_validate(event.venue),
+        court_count=event.court_count,
+        has_result=bool(await load_result_states(context, event)),
+        playing_count=len(lineup.playing),
+        waitlisted_count=len(lineup.waitlisted),
+    )
+    return EventEditor(event=editable_event, venues=venues.items)
 
 
 async def change_event(context: Context, event: Event, request: ChangeEventRequest) -> None:

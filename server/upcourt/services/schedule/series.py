@@ -11,14 +11,16 @@ from upcourt.models.groups import Venue
 from upcourt.models.series import Series
 from upcourt.schemas.series import (
     CreateSeriesRequest,
+    NewSeriesEditor,
     NextSeriesEvent,
     SeriesDetail,
+    SeriesEditor,
     SeriesList,
     SeriesListItem,
     SeriesResponse,
 )
 from upcourt.services.context import Context
-from upcourt.services.groups.venues import check_venue_has_courts
+from upcourt.services.groups.venues import check_venue_has_courts, list_venues
 from upcourt.services.locks import lock_group
 from upcourt.services.results.standings_cache import rebuild_standings
 from upcourt.services.schedule.series_seeding import check_seed_series
@@ -49,6 +51,25 @@ async def get_series_detail(context: Context, series: Series) -> SeriesDetail:
     return SeriesDetail(
         **dict(SeriesResponse.model_validate(series)),
         has_published_courts=await has_published_courts(context, series),
+    )
+
+
+async def get_series_editor(context: Context, series: Series) -> SeriesEditor:
+    venues = await list_venues(context, series.group_id)
+    return SeriesEditor(series=await get_series_detail(context, series), venues=venues.items)
+
+
+async def get_new_series_editor(context: Context, group_id: int) -> NewSeriesEditor:
+    venues = await list_venues(context, group_id)
+    series = await context.db.scalar(
+        select(Series)
+        .where(Series.group_id == group_id, Series.status == SeriesStatus.FINISHED)
+        .order_by(Series.id.desc())
+        .limit(1)
+    )
+    return NewSeriesEditor(
+        venues=venues.items,
+        last_finished_series=SeriesResponse.model_validate(series) if series else None,
     )
 
 
