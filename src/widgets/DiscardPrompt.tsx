@@ -1,7 +1,7 @@
 import { usePreventRemove } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { Button, ConfirmSheet } from '@/components';
+import { BottomSheet, Button, ConfirmSheet, Text } from '@/components';
 
 interface DiscardPromptProps {
   hasUnsavedChanges: boolean;
@@ -26,20 +26,29 @@ export function DiscardPrompt({ hasUnsavedChanges, onSaveDraft }: DiscardPromptP
     if (await onSaveDraft?.()) resumeNavigation();
   }
 
+  const sheetProps = {
+    visible: blockedNavigation !== null,
+    onClose: () => setBlockedNavigation(null),
+  };
+  if (onSaveDraft) {
+    return (
+      <BottomSheet {...sheetProps} title="Save your changes?">
+        <Text color="onSurfaceVariant">Only captains can see a draft.</Text>
+        <Button label="Save draft" onPress={saveDraft} />
+        <Button label="Discard" variant="dangerTonal" onPress={resumeNavigation} />
+        <Button label="Keep editing" variant="neutral" onPress={sheetProps.onClose} />
+      </BottomSheet>
+    );
+  }
   return (
     <ConfirmSheet
-      visible={blockedNavigation !== null}
-      title={onSaveDraft ? 'Save your changes?' : 'Discard your changes?'}
-      message={
-        onSaveDraft ? 'Only captains can see a draft.' : 'What you entered here hasn’t been saved.'
-      }
+      {...sheetProps}
+      title="Discard your changes?"
+      message="What you entered here hasn’t been saved."
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       destructive
       onConfirm={resumeNavigation}
-      onClose={() => setBlockedNavigation(null)}
-    >
-      {onSaveDraft && <Button label="Save draft" onPress={saveDraft} />}
-    </ConfirmSheet>
+    />
   );
 }

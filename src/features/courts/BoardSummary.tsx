@@ -1,67 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Row, Text, TextLink } from '@/components';
-import { useEventMessages } from '@/hooks/useEventMessages';
+import { Row, Text, TextLink } from '@/components';
 import { createStyles, spacing } from '@/theme';
 import { formatEventDateTime } from '@/utils/eventTimes';
 
-import { describePartialCourts, describeWithdrawals } from './boardLabels';
+import { BoardNotices } from './BoardNotices';
 import { useEditor } from './EditorContext';
-import {
-  countAutoFilledSlots,
-  getPublishedBoard,
-  isBoardPublished,
-  listPartialCourts,
-  listWithdrawnPlayers,
-} from './editorSelectors';
-
-function PublicationBanner(): ReactNode {
-  const { state, dispatch } = useEditor();
-  const board = getPublishedBoard(state);
-  if (!board) return null;
-  if (isBoardPublished(state))
-    return <Banner tone="success" message="Players can see these courts" />;
-  return (
-    <Banner
-      icon="eye-off-outline"
-      message="Changes not published"
-      action={{ label: 'Revert', onPress: () => dispatch({ type: 'boardReplaced', board }) }}
-    />
-  );
-}
-
-function WithdrawalBanner(): ReactNode {
-  const players = listWithdrawnPlayers(useEditor().state);
-  if (players.length === 0) return null;
-  return (
-    <Banner
-      tone="error"
-      message={`${describeWithdrawals(players)}. Swap them or take them off court.`}
-    />
-  );
-}
-
-function PartialCourtBanner(): ReactNode {
-  const { state } = useEditor();
-  const { event, hasStarted } = state.draft;
-  const { callSubs, isCallingSubs } = useEventMessages(event.id);
-  const partialCourts = listPartialCourts(state);
-  // While the tray still has players for the open spots, the captain is not done placing them.
-  if (partialCourts.length === 0 || countAutoFilledSlots(state) > 0) return null;
-  return (
-    <Banner
-      tone="warning"
-      message={describePartialCourts(partialCourts)}
-      action={hasStarted || isCallingSubs ? undefined : { label: 'Call subs', onPress: callSubs }}
-    />
-  );
-}
 
 /** The event and the notices above the courts. */
 export function BoardSummary({ onPropose }: { onPropose: () => void }): ReactNode {
   const styles = useStyles();
-  const { event, assignRule, hasStarted, publishedCourts } = useEditor().state.draft;
+  const { event, assignRule } = useEditor().state.draft;
   return (
     <View style={styles.summary}>
       <Row wrap justify="space-between">
@@ -79,12 +29,7 @@ export function BoardSummary({ onPropose }: { onPropose: () => void }): ReactNod
           onPress={onPropose}
         />
       </Row>
-      {hasStarted && !publishedCourts && (
-        <Banner message="This event has started, so you can put anyone who played on a court." />
-      )}
-      <PublicationBanner />
-      <WithdrawalBanner />
-      <PartialCourtBanner />
+      <BoardNotices />
     </View>
   );
 }

@@ -13,7 +13,7 @@ export function ConflictBanner(): ReactNode {
     <View style={{ paddingHorizontal: gutter, paddingTop: spacing.sm }}>
       <Banner
         tone="error"
-        message="Another captain saved first. This is their version."
+        message="The courts changed while you were editing. These are the latest."
         action={{ label: 'Use mine', onPress: () => dispatch({ type: 'editUndone' }) }}
       />
     </View>

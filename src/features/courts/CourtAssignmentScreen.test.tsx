@@ -5,12 +5,14 @@ import {
   buildDraftPlayer,
 } from '@dev/testing/builders/courtDrafts';
 import { buildEventHeader } from '@dev/testing/builders/events';
+import type { FakeServer } from '@dev/testing/FakeServer';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { CourtDraft } from '@/api';
 
 const url = '/groups/1/events/1/courts';
+const outdatedMessage = 'These courts have changed since you opened them.';
 const swappedCourts = [buildDraftCourt(1, [1], [3]), buildDraftCourt(2, [2], [4])];
 
 async function renderDraft(overrides: Partial<CourtDraft> = {}) {
@@ -27,7 +29,8 @@ async function swapBenAndCleo() {
   await pressButton(/Cleo,/);
 }
 
-test('saves the edited courts and publishes the saved version', async () => {
+/** The save returns version 1. */
+async function publishSwap() {
   const { server } = await renderDraft();
   server
     .setReply('PUT /events/1/courts', buildCourtDraft({ version: 1, courts: swappedCourts }))
@@ -36,28 +39,60 @@ test('saves the edited courts and publishes the saved version', async () => {
       buildCourtDraft({ version: 2, courts: swappedCourts, publishedCourts: swappedCourts }),
     );
   await swapBenAndCleo();
-
   await pressButton('Publish to 4 players');
-
   await screen.findByText('Players can see these courts');
+  return server;
+}
+
+async function publishOutdatedDraft(server: FakeServer) {
+  server
+    .setError('PUT /events/1/courts', 409, { code: 'courts_outdated', message: outdatedMessage })
+    .setReply('GET /events/1/courts', buildCourtDraft({ version: 1 }));
+  await pressButton('Publish to 4 players');
+}
+
+test('saves the edited courts before publishing', async () => {
+  const server = await publishSwap();
+
   expect(server.listRequests('PUT /events/1/courts')[0]?.body.courts).toEqual([
     { courtNumber: 1, sideA: [1], sideB: [3] },
     { courtNumber: 2, sideA: [2], sideB: [4] },
   ]);
+});
+
+test('publishes the version that the save returned', async () => {
+  const server = await publishSwap();
+
   expect(server.listRequests('POST /events/1/publish')[0]?.body).toEqual({ version: 1 });
 });
 
 test('lets the captain restore their edits after a conflict', async () => {
   const { server } = await renderDraft();
   await swapBenAndCleo();
-  server
-    .setError('PUT /events/1/courts', 409, { code: 'courts_outdated' })
-    .setReply('GET /events/1/courts', buildCourtDraft({ version: 1 }));
-  await pressButton('Publish to 4 players');
+  await publishOutdatedDraft(server);
 
   await pressButton('Use mine');
 
   expect(screen.getByRole('button', { name: /Ben, court 2/ })).toBeOnTheScreen();
+});
+
+test('shows no toast beside the conflict banner', async () => {
+  const { server } = await renderDraft();
+  await swapBenAndCleo();
+
+  await publishOutdatedDraft(server);
+
+  await screen.findByText('Use mine');
+  expect(screen.queryByText(outdatedMessage)).toBeNull();
+});
+
+test('reports an outdated draft without edits in a toast', async () => {
+  const { server } = await renderDraft();
+  await screen.findByText('Court 1');
+
+  await publishOutdatedDraft(server);
+
+  expect(await screen.findByText(outdatedMessage)).toBeOnTheScreen();
 });
 
 test('asks before publishing fills an open spot from the tray', async () => {
@@ -142,8 +177,10 @@ test('offers no swap on a locked court', async () => {
   expect(screen.queryByRole('button', { name: /Ben,/ })).toBeNull();
 });
 
-test('shows an empty state when nobody is In', async () => {
-  await renderDraft({ courts: [buildDraftCourt(1, [], [])] });
+test('leads to the answers when nobody is In', async () => {
+  const { getPathname } = await renderDraft({ courts: [buildDraftCourt(1, [], [])] });
 
-  expect(await screen.findByText('Nobody’s in yet')).toBeOnTheScreen();
+  await pressButton('Open the answers');
+
+  expect(getPathname()).toBe('/groups/1/events/1/players');
 });

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 
 import { useGetCourtDraftQuery } from '@/api';
-import { CardSkeleton, CourtIllustration, EmptyState, ScrollScreen } from '@/components';
-import { useEventMessages } from '@/hooks/useEventMessages';
-import { useGroup } from '@/hooks/useGroup';
+import { CardSkeleton, EmptyState, ScrollScreen } from '@/components';
 import { useIdParam } from '@/hooks/useIdParam';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 
 import { CourtEditor } from './CourtEditor';
+import { NobodyInState } from './NobodyInState';
 
 const title = 'Assign courts';
 
@@ -27,20 +26,6 @@ const cancelledState = (
     message="There are no courts to assign."
   />
 );
-
-function NobodyInState({ eventId }: { eventId: number }): ReactNode {
-  const { sport } = useGroup();
-  const { remindMembers, isReminding, callSubs } = useEventMessages(eventId);
-  return (
-    <EmptyState
-      illustration={<CourtIllustration sport={sport} />}
-      title="Nobody’s in yet"
-      message="You can assign the courts as soon as players answer."
-      action={{ label: 'Remind players', onPress: remindMembers, loading: isReminding }}
-      secondaryAction={{ label: 'Call subs', onPress: callSubs }}
-    />
-  );
-}
 
 export function CourtAssignmentScreen(): ReactNode {
   const eventId = useIdParam('eventId');

@@ -13,12 +13,12 @@ import { DragArea } from './drag/DragArea';
 import { EditorContext } from './EditorContext';
 import { createEditorState, hasUnsavedEdits, reduceEditorState } from './editorState';
 import { PlayerTray } from './PlayerTray';
-import { useDraftRequests } from './useDraftRequests';
+import { type RefetchDraft, useDraftRequests } from './useDraftRequests';
 
 interface CourtEditorProps {
   title: string;
   draft: CourtDraft;
-  onRefresh: () => unknown;
+  onRefresh: RefetchDraft;
 }
 
 export function CourtEditor({ title, draft, onRefresh }: CourtEditorProps): ReactNode {

@@ -43,9 +43,11 @@ export function describeWithdrawals(players: DraftPlayer[]): string {
 }
 
 export function describeAutoFill(slotCount: number): string {
-  return slotCount === 1
-    ? 'Someone is still waiting for a court. When you publish, the next in line gets an open spot.'
-    : `Players are still waiting for a court. When you publish, the next ${slotCount} in line get an open spot each.`;
+  const outcome =
+    slotCount === 1
+      ? 'the next player in line gets an open spot'
+      : `the next ${slotCount} players in line get an open spot each`;
+  return `When you publish, ${outcome}. To leave someone off, first mark them Out in the event’s answers.`;
 }
 
 /** "court 1, side A", for screen readers. */

@@ -19,7 +19,7 @@ export interface EditorState {
   playersById: Record<number, DraftPlayer>;
   undoStack: Board[];
   selection: BoardLocation | null;
-  /** Another captain's save replaced unsaved edits, which are now on top of `undoStack`. */
+  /** A newer `draft` replaced unsaved edits, which are now on top of `undoStack`. */
   hasConflict: boolean;
 }
 
@@ -97,7 +97,7 @@ function adoptDraft(state: EditorState, draft: CourtDraft): EditorState {
   return hasUnsavedEdits(rebased) ? pushBoard(rebased, buildDraftBoard(draft)) : rebased;
 }
 
-function mergeFetchedDraft(state: EditorState, draft: CourtDraft): EditorState {
+export function mergeFetchedDraft(state: EditorState, draft: CourtDraft): EditorState {
   // A read can be overtaken by a save that started after it.
   if (draft === state.draft || draft.version < state.draft.version) return state;
 

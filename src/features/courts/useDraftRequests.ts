@@ -9,11 +9,15 @@ import {
 } from '@/api';
 import { useToast } from '@/components';
 import { useErrorToast } from '@/hooks/useErrorToast';
+import { playErrorHaptic } from '@/utils/haptics';
 
 import { convertToCourtRequest } from './board';
 import type { Editor } from './EditorContext';
+import { mergeFetchedDraft } from './editorState';
 
-/** Each function reports its outcome in a toast, and resolves to whether it succeeded. */
+export type RefetchDraft = () => Promise<{ data?: CourtDraft }>;
+
+/** Each function reports its outcome to the user, and resolves to whether it succeeded. */
 interface DraftRequests {
   saveDraft: () => Promise<boolean>;
   proposeDraft: () => Promise<boolean>;
@@ -23,7 +27,7 @@ interface DraftRequests {
 
 export function useDraftRequests(
   { state, dispatch }: Editor,
-  refetchDraft: () => unknown,
+  refetchDraft: RefetchDraft,
 ): DraftRequests {
   const showToast = useToast();
   const showError = useErrorToast();
@@ -33,6 +37,14 @@ export function useDraftRequests(
   const [publishCourts] = usePublishCourtsMutation();
   const { version, assignRule } = state.draft;
   const eventId = state.draft.event.id;
+
+  async function reportFailure(error: unknown): Promise<void> {
+    // A refusal means that the courts or the answers changed, and the board must show how.
+    const latestDraft = isRefusal(error) ? (await refetchDraft()).data : undefined;
+    // `ConflictBanner` explains a conflict.
+    if (latestDraft && mergeFetchedDraft(state, latestDraft).hasConflict) playErrorHaptic();
+    else showError(error);
+  }
 
   async function runRequest(
     sendRequest: () => Promise<CourtDraft>,
@@ -44,9 +56,7 @@ export function useDraftRequests(
       showToast(successMessage);
       return true;
     } catch (error) {
-      // A refusal means that the courts or the answers changed, and the board must show how.
-      if (isRefusal(error)) await refetchDraft();
-      showError(error);
+      await reportFailure(error);
       return false;
     } finally {
       setIsBusy(false);

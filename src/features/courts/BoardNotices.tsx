@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components';
+import { useEventMessages } from '@/hooks/useEventMessages';
+
+import { describePartialCourts, describeWithdrawals } from './boardLabels';
+import { useEditor } from './EditorContext';
+import {
+  countAutoFilledSlots,
+  getPublishedBoard,
+  isBoardPublished,
+  listPartialCourts,
+  listWithdrawnPlayers,
+} from './editorSelectors';
+
+function PublicationBanner(): ReactNode {
+  const { state, dispatch } = useEditor();
+  const board = getPublishedBoard(state);
+  if (!board) return null;
+  if (isBoardPublished(state))
+    return <Banner tone="success" message="Players can see these courts" />;
+  return (
+    <Banner
+      icon="eye-off-outline"
+      message="Changes not published"
+      action={{ label: 'Revert', onPress: () => dispatch({ type: 'boardReplaced', board }) }}
+    />
+  );
+}
+
+function WithdrawalBanner(): ReactNode {
+  const players = listWithdrawnPlayers(useEditor().state);
+  if (players.length === 0) return null;
+  return (
+    <Banner
+      tone="error"
+      message={`${describeWithdrawals(players)}. Swap them or take them off court.`}
+    />
+  );
+}
+
+function PartialCourtBanner(): ReactNode {
+  const { state } = useEditor();
+  const { event, hasStarted } = state.draft;
+  const { callSubs, isCallingSubs } = useEventMessages(event.id);
+  const partialCourts = listPartialCourts(state);
+  // While the tray still has players for the open spots, the captain is not done placing them.
+  if (partialCourts.length === 0 || countAutoFilledSlots(state) > 0) return null;
+  return (
+    <Banner
+      tone="warning"
+      message={describePartialCourts(partialCourts)}
+      action={hasStarted || isCallingSubs ? undefined : { label: 'Call subs', onPress: callSubs }}
+    />
+  );
+}
+
+export function BoardNotices(): ReactNode {
+  const { hasStarted, publishedCourts } = useEditor().state.draft;
+  return (
+    <>
+      {hasStarted && !publishedCourts && (
+        <Banner message="This event has started, so you can put anyone who played on a court." />
+      )}
+      <PublicationBanner />
+      <WithdrawalBanner />
+      <PartialCourtBanner />
+    </>
+  );
+}
