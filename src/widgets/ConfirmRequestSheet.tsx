@@ -1,12 +1,12 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
-import { getErrorMessage } from '@/api';
+import { getErrorMessage, isRefusal } from '@/api';
 import { ConfirmSheet } from '@/components';
 import { playErrorHaptic } from '@/utils/haptics';
 
 interface ConfirmRequestSheetProps extends Omit<
   ComponentProps<typeof ConfirmSheet>,
-  'loading' | 'error'
+  'loading' | 'error' | 'isRefused'
 > {
   /** Sends the request, and rejects with its ApiError. */
   onConfirm: () => Promise<void>;
@@ -19,10 +19,10 @@ export function ConfirmRequestSheet({
   ...sheetProps
 }: ConfirmRequestSheetProps): ReactNode {
   const [isSending, setIsSending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const [requestError, setRequestError] = useState<unknown>();
 
   function closeSheet(): void {
-    setErrorMessage(undefined);
+    setRequestError(undefined);
     onClose();
   }
 
@@ -33,7 +33,7 @@ export function ConfirmRequestSheet({
       closeSheet();
     } catch (error) {
       playErrorHaptic();
-      setErrorMessage(getErrorMessage(error));
+      setRequestError(error);
     }
     setIsSending(false);
   }
@@ -42,7 +42,8 @@ export function ConfirmRequestSheet({
     <ConfirmSheet
       {...sheetProps}
       loading={isSending}
-      error={errorMessage}
+      error={requestError ? getErrorMessage(requestError) : undefined}
+      isRefused={isRefusal(requestError)}
       onConfirm={sendRequest}
       onClose={closeSheet}
     />

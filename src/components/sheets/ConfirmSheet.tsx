@@ -15,6 +15,8 @@ interface ConfirmSheetProps {
   loading?: boolean;
   /** Why the last attempt failed. */
   error?: string;
+  /** Another attempt cannot succeed, so the sheet shows only `error` and a button that closes it. */
+  isRefused?: boolean;
   onConfirm: () => void;
   onClose: () => void;
   children?: ReactNode;
@@ -29,11 +31,14 @@ export function ConfirmSheet({
   destructive = false,
   loading,
   error,
+  isRefused = false,
   onConfirm,
   onClose,
   children,
 }: ConfirmSheetProps): ReactNode {
-  const actions = (
+  const actions = isRefused ? (
+    <Button label="Got it" onPress={onClose} />
+  ) : (
     <>
       <Button
         label={confirmLabel}
@@ -47,8 +52,8 @@ export function ConfirmSheet({
 
   return (
     <BottomSheet visible={visible} title={title} onClose={onClose} footer={actions}>
-      <Text color="onSurfaceVariant">{message}</Text>
-      {children}
+      {!isRefused && <Text color="onSurfaceVariant">{message}</Text>}
+      {!isRefused && children}
       {error ? <Banner tone="error" message={error} /> : null}
     </BottomSheet>
   );

@@ -1,12 +1,13 @@
+import { fillField, pressButton } from '@dev/testing/actions';
 import { buildVenue } from '@dev/testing/builders/venues';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
 import { screen, userEvent } from '@testing-library/react-native';
 
 async function submitVenue(coordinatesText: string) {
-  await userEvent.paste(await screen.findByLabelText('Venue name'), 'North Park');
-  await userEvent.paste(screen.getByLabelText('Address'), '2 Park Road');
-  await userEvent.paste(screen.getByLabelText('Coordinates (optional)'), coordinatesText);
-  await userEvent.press(screen.getByRole('button', { name: 'Save venue' }));
+  await fillField('Venue name', 'North Park');
+  await fillField('Address', '2 Park Road');
+  await fillField('Coordinates (optional)', coordinatesText);
+  await pressButton('Save venue');
 }
 
 test('sends a pasted pair as latitude and longitude', async () => {
@@ -35,7 +36,7 @@ test('removes the coordinates when their field is cleared', async () => {
   await renderApp('/groups/1/venues/1', server);
 
   await userEvent.clear(await screen.findByDisplayValue('51.5, -0.3'));
-  await userEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+  await pressButton('Save changes');
 
   expect(server.listRequests('PUT /venues/1')[0]?.body).toEqual({
     name: 'Riverside Club',
@@ -44,14 +45,26 @@ test('removes the coordinates when their field is cleared', async () => {
   });
 });
 
-test('says why a venue in use cannot be deleted', async () => {
-  const server = createServerWithGroup()
-    .setReply('GET /groups/1/venues', { items: [buildVenue()] })
-    .setError('DELETE /venues/1', 409, { message: 'Riverside Club is in use.' });
-  await renderApp('/groups/1/venues', server);
+describe('a failed deletion', () => {
+  async function failDeletion(status: number, message: string) {
+    const server = createServerWithGroup()
+      .setReply('GET /groups/1/venues', { items: [buildVenue()] })
+      .setError('DELETE /venues/1', status, { message });
+    await renderApp('/groups/1/venues', server);
+    await pressButton('Delete Riverside Club');
+    await pressButton('Delete venue');
+    await screen.findByText(message);
+  }
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete Riverside Club' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Delete venue' }));
+  test('cannot be repeated after a refusal', async () => {
+    await failDeletion(409, 'Riverside Club is in use.');
 
-  expect(await screen.findByText('Riverside Club is in use.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete venue' })).toBeNull();
+  });
+
+  test('can be repeated after a server error', async () => {
+    await failDeletion(503, 'Upcourt is busy.');
+
+    expect(screen.getByRole('button', { name: 'Delete venue' })).toBeEnabled();
+  });
 });
