@@ -14,7 +14,7 @@ async function startTapCounter(page: Page) {
   return () => counter.evaluate(({ tapCount }) => tapCount);
 }
 
-/** Unlike `fillField`, spends a tap on focusing the field. */
+/** Unlike `fillField`, focuses the field with a pointer event. */
 async function tapAndType(page: Page, label: string, text: string) {
   await page.getByRole('textbox', { name: label, exact: true }).click();
   await page.keyboard.press('ControlOrMeta+A');
@@ -53,7 +53,7 @@ test('an empty group gets 16 players and a season in at most 15 taps', async ({
   expect(tapCount).toBeLessThanOrEqual(15);
 });
 
-test('a Windows-1252 file is imported without its unticked row', async ({ club, openApp }) => {
+test('a Windows-1252 file is imported without its deselected row', async ({ club, openApp }) => {
   const csv = 'Name;Email\r\nAna Muñoz;\r\nBen Cole;\r\nCy Park;cy@example.com\r\n';
   const page = await openApp(`${club.path}/roster`, club.captain);
   await pressButton(page, 'Add players');

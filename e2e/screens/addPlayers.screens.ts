@@ -1,4 +1,4 @@
-import { findText, pressButton } from '../support/actions';
+import { findText, pressButton, setOffline } from '../support/actions';
 import { previewFile, previewText } from '../support/addPlayers';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, longName } from '../support/screenshots';
@@ -26,6 +26,12 @@ test('add players', async ({ club, openApp }) => {
 
   await pressButton(page, 'Back');
   await captureScreen(page, 'add-players-filled');
+
+  await setOffline(page, true);
+  await pressButton(page, 'Check the list');
+  await expect(findText(page, /We can’t reach Upcourt/)).toBeVisible();
+  await captureScreen(page, 'add-players-offline');
+  await setOffline(page, false);
 
   await previewText(page, 'Zoe Quinn');
   await expect(findText(page, 'Nobody new in this list')).toBeVisible();

@@ -34,6 +34,7 @@ test('ladder proposal', async ({ club, openApp }) => {
   await captureScreen(page, 'courts-fill-prompt');
   await pressButton(page, 'Fill and publish');
   await expect(findText(page, 'Players can see these courts')).toBeVisible();
+  await expect(findText(page, 'Courts published')).toBeHidden();
   await captureDataStates(page, 'courts', `/events/${event.id}/courts`);
 });
 
@@ -94,4 +95,8 @@ test('nobody In', async ({ club, openApp }) => {
   const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
   await expect(findText(page, 'Nobody’s in yet')).toBeVisible();
   await captureScreen(page, 'courts-empty');
+
+  await club.captain.post(`/events/${event.id}/cancel`, {});
+  await expect(findText(page, 'This event was cancelled')).toBeVisible();
+  await captureScreen(page, 'courts-cancelled');
 });

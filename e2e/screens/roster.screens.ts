@@ -1,4 +1,4 @@
-import { findText, pressButton } from '../support/actions';
+import { fillField, findText, pressButton, setOffline } from '../support/actions';
 import { previewText } from '../support/addPlayers';
 import { expect, test } from '../support/fixtures';
 import { captureDataStates, captureScreen, longName } from '../support/screenshots';
@@ -37,11 +37,36 @@ test('member sheets', async ({ club, openApp }) => {
   await captureScreen(page, 'roster-demote');
 });
 
+test('only captain', async ({ club, openApp }) => {
+  const page = await openApp(`${club.path}/roster`, club.captain);
+  await expect(findText(page, '1 member')).toBeVisible();
+  await captureScreen(page, 'roster-new-group');
+
+  await pressButton(page, /\(you\)/);
+  await pressButton(page, 'Remove captain role');
+  await setOffline(page, true);
+  await pressButton(page, 'Step down');
+  await expect(findText(page, /We can’t reach Upcourt/)).toBeVisible();
+  await captureScreen(page, 'roster-step-down-offline');
+
+  await setOffline(page, false);
+  await pressButton(page, 'Step down');
+  await expect(findText(page, 'Got it')).toBeVisible();
+  await captureScreen(page, 'roster-step-down-refused');
+});
+
 test('invitations', async ({ club, openApp }) => {
   await club.addPlayers([longName]);
   const page = await openApp(`${club.path}/roster`, club.captain);
   await page.getByRole('radio', { name: 'Invited' }).click();
   await captureScreen(page, 'roster-empty');
+
+  await page.getByRole('radio', { name: 'Subs' }).click();
+  await captureScreen(page, 'roster-no-subs');
+
+  await fillField(page, 'Search the roster', 'Rafa');
+  await captureScreen(page, 'roster-no-match');
+  await pressButton(page, 'Clear');
 
   await page.getByRole('radio', { name: 'All' }).click();
   await pressButton(page, 'Add players');

@@ -27,7 +27,10 @@ test('series list', async ({ club, openApp }) => {
   await pressButton(page, 'Edit Winter Ladder');
   await expect(findText(page, /Answers are kept/)).toBeVisible();
   await captureScreen(page, 'series-edit');
-  await pressButton(page, 'Back');
+  await pressButton(page, 'Save changes');
+  await expect(findText(page, /^Series saved/)).toBeVisible();
+  await captureScreen(page, 'series-saved');
+  await expect(findText(page, /^Series saved/)).toBeHidden();
   await captureDataStates(page, 'series', `${club.path}/series`);
 });
 
@@ -40,7 +43,7 @@ test('first series', async ({ club, openApp }) => {
   await pressButton(page, 'Create series');
   await expect(findText(page, 'Give your series a name.')).toBeVisible();
   await captureScreen(page, 'series-new-invalid');
-  for (const section of ['When', 'Where', 'Messages']) {
+  for (const section of ['When', 'Where', 'Messages', 'Points']) {
     await scrollToSection(page, section);
     await captureScreen(page, `series-new-${section.toLowerCase()}`);
   }
@@ -65,16 +68,30 @@ test('change and cancel an event', async ({ club, openApp }) => {
 
   await pressButton(page, 'Change event');
   await pressButton(page, 'Decrease Number of courts');
-  await captureScreen(page, 'event-change');
+  await captureScreen(page, 'event-change-waitlist');
+
+  await pressButton(page, 'Increase Number of courts');
+  await captureDataStates(page, 'event-change', `/events/${event.id}/editor`);
 });
 
 test('next season', async ({ club, openApp }) => {
-  await club.createEvents({ name: 'Autumn Ladder', format: 'ladder', startsInDays: -90 });
+  const [{ seriesId }] = await club.createEvents({
+    name: 'Autumn Ladder',
+    format: 'ladder',
+    startsInDays: -90,
+  });
   const page = await openApp(`${club.path}/series`, club.captain);
   await expect(findText(page, 'Next season')).toBeVisible();
   await captureScreen(page, 'series-finished');
 
   await pressButton(page, 'Next season after Autumn Ladder');
   await expect(findText(page, 'Seed from last season')).toBeVisible();
-  await captureScreen(page, 'series-next');
+  await captureDataStates(page, 'series-next', `/series/${seriesId}/editor`);
+});
+
+test('new series after a finished one', async ({ club, openApp }) => {
+  await club.createEvents({ name: 'Autumn Ladder', startsInDays: -90 });
+  const page = await openApp(`${club.path}/series/new`, club.captain);
+  await expect(findText(page, 'Start from last season')).toBeVisible();
+  await captureDataStates(page, 'series-new', `${club.path}/series-editor`);
 });

@@ -13,10 +13,11 @@ test('venues', async ({ club, openApp }) => {
   });
   const page = await openApp(`${club.path}/venues`, club.captain);
   await pressButton(page, 'Delete Riverside Club');
+  await captureScreen(page, 'venue-delete');
   await pressButton(page, 'Delete venue');
   await expect(findText(page, /can’t be deleted/)).toBeVisible();
   await captureScreen(page, 'venue-delete-refused');
-  await pressButton(page, 'Keep venue');
+  await pressButton(page, 'Got it');
 
   await pressButton(page, /^Old Deer Park/);
   await expect(findText(page, 'Edit venue')).toBeVisible();
@@ -31,6 +32,10 @@ test('first venue', async ({ club, openApp }) => {
   await pressButton(page, 'Delete venue');
   await expect(findText(page, 'No venues yet')).toBeVisible();
   await captureScreen(page, 'venues-empty');
+
+  await page.goto(`${club.path}/venues/${club.venueId}`);
+  await expect(findText(page, 'We couldn’t find this venue')).toBeVisible();
+  await captureScreen(page, 'venue-deleted');
 
   await page.goto(`${club.path}/series/new`);
   await expect(findText(page, 'First, where do you play?')).toBeVisible();

@@ -1,17 +1,18 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '@dev/testing/actions';
+import { render } from '@testing-library/react-native';
 
 import { Button } from './Button';
 
 test('calls onPress without the press event', async () => {
   const onPress = jest.fn();
   await render(<Button label="Save" onPress={onPress} />);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(onPress).toHaveBeenCalledWith();
 });
 
 test('ignores presses while loading', async () => {
   const onPress = jest.fn();
   await render(<Button label="Save" loading onPress={onPress} />);
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await pressButton('Save');
   expect(onPress).not.toHaveBeenCalled();
 });

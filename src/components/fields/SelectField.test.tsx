@@ -1,4 +1,5 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { pressRadio } from '@dev/testing/actions';
+import { render } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
 import { SelectField } from './SelectField';
@@ -14,7 +15,7 @@ test('offers each option as a radio button under VoiceOver', async () => {
   const onChange = jest.fn();
   await render(<SelectField label="Sport" options={options} value={null} onChange={onChange} />);
 
-  await userEvent.press(await screen.findByRole('radio', { name: 'Sport, Padel' }));
+  await pressRadio('Sport, Padel');
 
   expect(onChange).toHaveBeenCalledWith('padel');
 });

@@ -1,6 +1,6 @@
-import { pressText } from '@dev/testing/actions';
+import { fillField, pressButton, pressText } from '@dev/testing/actions';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ImportPreviewItem } from '@/api';
 
@@ -23,7 +23,7 @@ function createServer() {
 
 async function openPreview(server = createServer()) {
   const app = await renderApp('/groups/1/invite', server);
-  await userEvent.paste(await screen.findByLabelText('Names or emails'), 'Ana, Ben');
+  await fillField('Names or emails', 'Ana, Ben');
   await pressText('Check the list');
   return app;
 }
@@ -34,7 +34,7 @@ async function chooseFile(server, file) {
   await pressText('Choose a CSV file');
 }
 
-test('imports only the ticked rows', async () => {
+test('imports only the selected rows', async () => {
   const server = createServer();
   await openPreview(server);
 
@@ -46,13 +46,20 @@ test('imports only the ticked rows', async () => {
   ]);
 });
 
-test('reports the outcome and closes', async () => {
-  const { getPathname } = await openPreview();
+test('reports the outcome of the import', async () => {
+  await openPreview();
 
   await pressText('Add 2 players');
 
   expect(await screen.findByText('1 guest added, 1 invitation sent')).toBeOnTheScreen();
-  expect(getPathname()).toBe('/groups/1');
+});
+
+test('closes after the import', async () => {
+  const { getPathname } = await openPreview();
+
+  await pressText('Add 2 players');
+
+  await waitFor(() => expect(getPathname()).toBe('/groups/1'));
 });
 
 test('shows why a row is unreadable', async () => {
@@ -64,7 +71,7 @@ test('shows why a row is unreadable', async () => {
 test('going back from the preview keeps the text', async () => {
   await openPreview();
 
-  await userEvent.press(screen.getByLabelText('Back'));
+  await pressButton('Back');
 
   expect(await screen.findByDisplayValue('Ana, Ben')).toBeOnTheScreen();
 });

@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/actions';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
 import { screen, userEvent } from '@testing-library/react-native';
 
@@ -5,7 +6,7 @@ test('keeps the typed name when the server is unreachable', async () => {
   await renderApp('/groups/1/edit', createServerWithGroup({ name: 'Riverside' }));
   await userEvent.type(await screen.findByLabelText('Group name'), ' Aces');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save changes' }));
+  await pressButton('Save changes');
 
   await screen.findByText(/We can’t reach Upcourt/);
   expect(screen.getByLabelText('Group name')).toHaveDisplayValue('Riverside Aces');
@@ -17,7 +18,7 @@ test('shows the message of the server at the field that it names', async () => {
   });
   await renderApp('/groups/1/edit', server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Save changes' }));
+  await pressButton('Save changes');
 
   expect(await screen.findByText('Choose another name.')).toBeOnTheScreen();
 });
@@ -26,7 +27,7 @@ test('asks before discarding edits', async () => {
   await renderApp('/groups/1/edit', createServerWithGroup());
   await userEvent.type(await screen.findByLabelText('Group name'), '!');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

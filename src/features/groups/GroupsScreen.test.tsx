@@ -1,7 +1,8 @@
+import { pressButton } from '@dev/testing/actions';
 import { buildGroupList } from '@dev/testing/builders/groups';
 import { FakeServer } from '@dev/testing/FakeServer';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 function createServerWithInvitation() {
   const invitations = [{ id: 5, groupName: 'Oak Hill', sport: 'tennis', inviterName: 'Zoe' }];
@@ -20,7 +21,7 @@ test('shows the empty state after the only invitation is declined', async () => 
   });
   await renderApp('/groups', server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Decline' }));
+  await pressButton('Decline');
 
   expect(await screen.findByText('Let’s get you on court')).toBeOnTheScreen();
 });
@@ -32,7 +33,7 @@ test('shows why an invitation could not be accepted', async () => {
   });
   await renderApp('/groups', server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Accept' }));
+  await pressButton('Accept');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });

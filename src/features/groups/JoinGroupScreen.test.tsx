@@ -1,11 +1,12 @@
+import { fillField, pressButton } from '@dev/testing/actions';
 import { buildGroup } from '@dev/testing/builders/groups';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 async function submitCode(code) {
-  await userEvent.paste(screen.getByLabelText('Invite code'), code);
-  await userEvent.press(screen.getByRole('button', { name: 'Join group' }));
+  await fillField('Invite code', code);
+  await pressButton('Join group');
 }
 
 test('sends a pasted code in upper case, without spaces', async () => {
@@ -39,7 +40,7 @@ test('joining through a link while the app is open leaves only the group in the 
   await screen.findByLabelText('Group name');
   await act(() => router.navigate('/join/K7M4QX'));
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Join group' }));
+  await pressButton('Join group');
 
   expect(await screen.findByLabelText('Riverside Padel, switch group')).toBeOnTheScreen();
   expect(router.canGoBack()).toBe(false);
@@ -48,7 +49,7 @@ test('joining through a link while the app is open leaves only the group in the 
 test('going back from an invite link leads to Groups', async () => {
   await renderApp('/join/K7M4QX', createServerWithGroup());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Back' }));
+  await pressButton('Back');
 
   expect(await screen.findByText('Your groups')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
+import { pressButton } from '@dev/testing/actions';
 import { buildGroup, buildGroupList } from '@dev/testing/builders/groups';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 function createServer() {
   return createServerWithGroup().setReply('GET /groups/1/overview', {
@@ -28,7 +29,7 @@ test('describes the state of the league in each row', async () => {
 test('shares the code and the link', async () => {
   const { services } = await renderApp('/groups/1/manage', createServer());
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  await pressButton('Share');
 
   expect(services.shareText).toHaveBeenCalledWith(
     'Join Riverside Padel on Upcourt with the code K7M4QX: https://upcourt.example/join/K7M4QX',
@@ -42,9 +43,9 @@ test('shows the new code after a confirmed regeneration', async () => {
     return group;
   });
   await renderApp('/groups/1/manage', server);
-  await userEvent.press(await screen.findByRole('button', { name: 'Get a new code' }));
+  await pressButton('Get a new code');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Replace code' }));
+  await pressButton('Replace code');
 
   expect(await screen.findByText('N3WC2D')).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
+import { pressButton } from '@dev/testing/actions';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const marco = { id: 2, displayName: 'Marco Bianchi' };
 
@@ -24,7 +25,7 @@ test('moves a dismissed report out of the open list', async () => {
   });
   await renderApp('/groups/1/reports', server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Dismiss' }));
+  await pressButton('Dismiss');
 
   expect(await screen.findByText('Nothing to review')).toBeOnTheScreen();
 });
@@ -48,7 +49,7 @@ test('removes an unblocked user from the list', async () => {
   });
   await renderApp('/settings/blocked', server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Unblock Marco Bianchi' }));
+  await pressButton('Unblock Marco Bianchi');
 
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
 });

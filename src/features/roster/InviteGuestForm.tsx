@@ -36,7 +36,15 @@ export function InviteGuestForm({ guest, onSent }: InviteGuestFormProps): ReactN
         result so far.
       </Text>
       <FormField form={form} name="email">
-        {(field) => <EmailField {...field} autoComplete="off" onSubmitEditing={form.submit} />}
+        {(field) => (
+          <EmailField
+            {...field}
+            autoComplete="off"
+            autoFocus
+            returnKeyType="send"
+            onSubmitEditing={form.submit}
+          />
+        )}
       </FormField>
       <SubmitButton form={form} label="Send invitation" />
     </>

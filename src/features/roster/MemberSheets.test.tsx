@@ -1,6 +1,7 @@
+import { fillField, pressText } from '@dev/testing/actions';
 import { buildRosterMember } from '@dev/testing/builders/roster';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 const guest = buildRosterMember({ id: 2, displayName: 'Mia', kind: 'guest' });
 
@@ -11,7 +12,7 @@ function createServer(member = guest) {
 
 async function openMember(server) {
   await renderApp('/groups/1/roster', server);
-  await userEvent.press(await screen.findByText('Mia'));
+  await pressText('Mia');
 }
 
 test.each(['guest', 'email'])(
@@ -27,10 +28,10 @@ test.each(['guest', 'email'])(
 test('renames a guest', async () => {
   const server = createServer().setReply('PATCH /members/2', guest);
   await openMember(server);
-  await userEvent.press(await screen.findByText('Rename'));
-  await userEvent.paste(await screen.findByLabelText('Name'), 'Mia Holm');
+  await pressText('Rename');
+  await fillField('Name', 'Mia Holm');
 
-  await userEvent.press(screen.getByText('Save name'));
+  await pressText('Save name');
 
   expect(server.listRequests('PATCH /members/2')[0].body).toEqual({ displayName: 'Mia Holm' });
 });
@@ -43,19 +44,19 @@ test('shows why a guest cannot be invited at an address', async () => {
       fields: { email: message },
     }),
   );
-  await userEvent.press(await screen.findByText('Invite by email'));
-  await userEvent.paste(await screen.findByLabelText('Email'), 'ana@example.com');
+  await pressText('Invite by email');
+  await fillField('Email', 'ana@example.com');
 
-  await userEvent.press(screen.getByText('Send invitation'));
+  await pressText('Send invitation');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('requires a member to merge a guest with', async () => {
   await openMember(createServer());
-  await userEvent.press(await screen.findByText('Merge with a member'));
+  await pressText('Merge with a member');
 
-  await userEvent.press(await screen.findByText('Merge'));
+  await pressText('Merge');
 
   expect(await screen.findByText('Choose a member.')).toBeOnTheScreen();
 });

@@ -46,6 +46,8 @@ export function RankingPointsForm({ member, onSaved }: RankingPointsFormProps): 
             label={`Points for ${member.displayName}`}
             helperText="Until a player has a result in a series, more points mean a higher court."
             inputMode="numeric"
+            returnKeyType="done"
+            autoFocus
             selectTextOnFocus
             onSubmitEditing={form.submit}
           />

@@ -38,6 +38,8 @@ export function RenameMemberForm({ member, onSaved }: RenameMemberFormProps): Re
             {...field}
             helperText="Shown on the courts and in the standings."
             autoComplete="off"
+            autoFocus
+            returnKeyType="done"
             onSubmitEditing={form.submit}
           />
         )}

@@ -1,6 +1,7 @@
+import { fillField, pressText } from '@dev/testing/actions';
 import { buildRosterMember } from '@dev/testing/builders/roster';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 const ana = buildRosterMember({ id: 1, displayName: 'Ana Ruiz', role: 'captain' });
@@ -20,10 +21,10 @@ function createServer(group) {
 }
 
 async function pressTexts(...texts) {
-  for (const text of texts) await userEvent.press(await screen.findByText(text));
+  for (const text of texts) await pressText(text);
 }
 
-test('offers a player only the record of another member', async () => {
+test('offers a player only the profile of another member', async () => {
   await renderApp('/groups/1/roster', createServer({ myRole: 'player', myMemberId: 2 }));
 
   await pressTexts('Ana Ruiz');
@@ -36,7 +37,7 @@ test('saves ranking points as a number', async () => {
   const server = createServer();
   await renderApp('/groups/1/roster', server);
   await pressTexts('Ben Carter', 'Ranking points');
-  await userEvent.paste(await screen.findByLabelText('Points for Ben Carter'), '120');
+  await fillField('Points for Ben Carter', '120');
 
   await pressTexts('Save points');
 
@@ -46,7 +47,7 @@ test('saves ranking points as a number', async () => {
 test('reports fractional ranking points at the field', async () => {
   await renderApp('/groups/1/roster', createServer());
   await pressTexts('Ben Carter', 'Ranking points');
-  await userEvent.paste(await screen.findByLabelText('Points for Ben Carter'), '4.5');
+  await fillField('Points for Ben Carter', '4.5');
 
   await pressTexts('Save points');
 
