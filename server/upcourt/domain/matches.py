@@ -38,8 +38,8 @@ def list_scored_events(events: Iterable[PublishedEvent]) -> list[PublishedEvent]
 
 def iterate_counted_scores(match: Match) -> Iterator[tuple[MemberId, SideScore | None]]:
     """Yield each member whose slot counts, with their side's approved score or None."""
-    for side in CourtSide:
+    for side, member_ids in (CourtSide.A, match.court.side_a), (CourtSide.B, match.court.side_b):
         score = compute_side_score(match.approved_sets, side) if match.approved_sets else None
-        for member_id in match.court.get_side(side):
+        for member_id in member_ids:
             if member_id not in match.uncounted_member_ids:
                 yield member_id, score

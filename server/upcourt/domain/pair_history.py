@@ -3,7 +3,8 @@
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from itertools import combinations, product
+from functools import cached_property
+from itertools import chain, combinations, product
 
 from upcourt.domain.courts import Court, MemberId
 from upcourt.domain.enums import PlayType
@@ -17,10 +18,16 @@ class PairHistory:
     """The full courts of each earlier event in date order, and the pairs that they formed."""
 
     events: Sequence[Sequence[Court]]
-    partner_counts: Counter[Pair]
-    opponent_counts: Counter[Pair]
     previous_partners: frozenset[Pair]
     previous_opponents: frozenset[Pair]
+
+    @cached_property
+    def partner_counts(self) -> Counter[Pair]:
+        return Counter(list_partner_pairs(chain(*self.events)))
+
+    @cached_property
+    def opponent_counts(self) -> Counter[Pair]:
+        return Counter(list_opponent_pairs(chain(*self.events)))
 
     def get_previous_pairs(self, play_type: PlayType) -> frozenset[Pair]:
         """Return the pairs not to repeat: partners in doubles and opponents in singles."""
@@ -47,17 +54,14 @@ def list_opponent_pairs(courts: Iterable[Court]) -> list[Pair]:
 def build_pair_history(
     earlier_events: Iterable[Iterable[Court]], play_type: PlayType
 ) -> PairHistory:
-    """Count the pairs of `earlier_events`: published, not cancelled, and in date order.
+    """Return the history of `earlier_events`: published, not cancelled, and in date order.
 
     Partial courts are ignored, because their members did not play.
     """
     events = [[court for court in courts if court.is_full(play_type)] for courts in earlier_events]
-    all_courts = [court for courts in events for court in courts]
     previous_courts = events[-1] if events else []
     return PairHistory(
         events=events,
-        partner_counts=Counter(list_partner_pairs(all_courts)),
-        opponent_counts=Counter(list_opponent_pairs(all_courts)),
         previous_partners=frozenset(list_partner_pairs(previous_courts)),
         previous_opponents=frozenset(list_opponent_pairs(previous_courts)),
     )

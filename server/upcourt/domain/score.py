@@ -1,7 +1,7 @@
 """Validation and totals of a match score."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from typing import NamedTuple
 
 from upcourt.domain.enums import CourtSide
 
@@ -10,16 +10,14 @@ MAX_GAMES_PER_SET = 7
 MAX_TIEBREAK_POINTS = 99
 
 
-@dataclass(frozen=True, slots=True)
-class SetScore:
+class SetScore(NamedTuple):
     """Games won by side A and side B. A match tiebreak is a set of 1–0."""
 
     a: int
     b: int
 
 
-@dataclass(frozen=True, slots=True)
-class SideScore:
+class SideScore(NamedTuple):
     """The totals of one match for one of its sides."""
 
     sets_won: int
@@ -117,10 +115,12 @@ def format_score(
 
 def compute_side_score(sets: Sequence[SetScore], side: CourtSide) -> SideScore:
     """Return the sets and games that `side` won and lost."""
-    sets_a = sum(set_score.a > set_score.b for set_score in sets)
-    sets_b = sum(set_score.b > set_score.a for set_score in sets)
-    games_a = sum(set_score.a for set_score in sets)
-    games_b = sum(set_score.b for set_score in sets)
+    sets_a = sets_b = games_a = games_b = 0
+    for a, b in sets:
+        sets_a += a > b
+        sets_b += b > a
+        games_a += a
+        games_b += b
     if side is CourtSide.A:
         return SideScore(sets_won=sets_a, sets_lost=sets_b, games_won=games_a, games_lost=games_b)
     return SideScore(sets_won=sets_b, sets_lost=sets_a, games_won=games_b, games_lost=games_a)

@@ -2,12 +2,12 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.domain.courts import Court
 from upcourt.domain.enums import CourtSide, EventState, ResultState
-from upcourt.models.courts import CourtAssignment, Slot
+from upcourt.models.courts import CourtAssignment, CourtSlot, Slot
 from upcourt.models.events import Event
 from upcourt.models.results import Result
 from upcourt.services.context import Context
@@ -23,6 +23,23 @@ RESULT_STATES_QUERY = (
     select(CourtAssignment.court_number, Result.state)
     .join(Result)
     .where(CourtAssignment.event_id == bindparam("event_id"), Result.state != ResultState.REJECTED)
+)
+
+PLAYER_COUNT = (
+    select(func.count()).where(CourtSlot.assignment_id == CourtAssignment.id).scalar_subquery()
+)
+
+# The state is null for a court without a pending or approved result.
+FULL_COURT_STATES_QUERY = (
+    select(Result.state)
+    .outerjoin_from(
+        CourtAssignment,
+        Result,
+        and_(Result.assignment_id == CourtAssignment.id, Result.state != ResultState.REJECTED),
+    )
+    .where(
+        CourtAssignment.event_id == bindparam("event_id"), bindparam("court_size") == PLAYER_COUNT
+    )
 )
 
 
@@ -43,13 +60,11 @@ async def load_result_states(context: Context, event: Event) -> dict[int, Result
 
 async def update_event_state(context: Context, event: Event) -> None:
     """A published event is `played` when every full court has an approved result."""
-    result_states = await load_result_states(context, event)
-    full_court_states = {
-        result_states.get(assignment.court_number)
-        for assignment in await load_assignments(context, event)
-        if build_court(assignment.slots).is_full(event.series.play_type)
-    }
-    is_played = full_court_states == {ResultState.APPROVED}
+    result_states = await context.db.scalars(
+        FULL_COURT_STATES_QUERY,
+        {"event_id": event.id, "court_size": event.series.play_type.court_size},
+    )
+    is_played = set(result_states) == {ResultState.APPROVED}
     event.state = EventState.PLAYED if is_played else EventState.ASSIGNED
 
 

@@ -25,16 +25,22 @@ STANDINGS_QUERY = (
     .order_by(Standing.rank)
 )
 
+# MySQL would turn EXISTS into a join that reads every result of the group.
+FIRST_APPROVED_RESULT_ID = (
+    select(Result.id)
+    .join(Result.assignment)
+    .where(CourtAssignment.event_id == Event.id, Result.state == ResultState.APPROVED)
+    .limit(1)
+    .scalar_subquery()
+)
+
 PROGRESS = (
     select(
         Event.series_id,
         func.max(Event.week_number).label("latest_week_number"),
         func.max(Event.starts_at).label("latest_starts_at"),
     )
-    .select_from(Result)
-    .join(Result.assignment)
-    .join(CourtAssignment.event)
-    .where(Result.group_id == bindparam("group_id"), Result.state == ResultState.APPROVED)
+    .where(Event.group_id == bindparam("group_id"), FIRST_APPROVED_RESULT_ID.is_not(None))
     .group_by(Event.series_id)
     .subquery()
 )

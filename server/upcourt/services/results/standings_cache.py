@@ -1,6 +1,7 @@
 """Rebuilds the `standing` rows from approved results."""
 
-from sqlalchemy import bindparam, delete, insert, select
+from sqlalchemy import and_, bindparam, delete, select
+from sqlalchemy.dialects.mysql import insert
 
 from upcourt.domain.enums import SeriesStatus
 from upcourt.domain.standings import PointsRule, RosterMember, StandingRow, compute_standings
@@ -12,37 +13,42 @@ from upcourt.services.results.season import load_published_events
 
 IS_REGULAR = Membership.removed_at.is_(None) & ~Membership.is_sub
 
-ROSTER_QUERY = select(Membership.id, Membership.display_name, IS_REGULAR).where(
-    Membership.group_id == bindparam("group_id")
+# Every current and former member, followed by the columns of their stored standing or nulls.
+ROSTER_QUERY = (
+    select(Membership.id, Membership.display_name, IS_REGULAR, Standing.__table__)
+    .outerjoin(
+        Standing,
+        and_(Standing.member_id == Membership.id, Standing.series_id == bindparam("series_id")),
+    )
+    .where(Membership.group_id == bindparam("group_id"))
 )
 
-# Members who joined after a series finished stay out of its final table.
-FINAL_ROSTER_QUERY = ROSTER_QUERY.with_only_columns(
-    Membership.id,
-    Membership.display_name,
-    IS_REGULAR
-    & Membership.id.in_(select(Standing.member_id).filter_by(series_id=bindparam("series_id"))),
-)
+COLUMN_NAMES = Standing.__table__.columns.keys()
+STANDING_INSERT = insert(Standing)
+STANDING_UPSERT = STANDING_INSERT.on_duplicate_key_update(dict(STANDING_INSERT.inserted))
 
-STANDINGS_DELETE = delete(Standing).where(Standing.series_id == bindparam("series_id"))
+ColumnValues = dict[str, int | None]
 
 
 async def rebuild_standings(context: Context, series: Series) -> None:
     """The caller holds the lock of `series`."""
-    query = FINAL_ROSTER_QUERY if series.status is SeriesStatus.FINISHED else ROSTER_QUERY
-    members = await context.db.execute(query, {"group_id": series.group_id, "series_id": series.id})
-    rows = compute_standings(
-        [RosterMember(*member) for member in members],
+    roster, stored_rows = await _load_roster(context, series)
+    standings = compute_standings(
+        roster,
         await load_published_events(context, series.id),
         PointsRule(series.points_win, series.points_loss),
         series.format,
     )
+    rows = {row.member_id: _build_column_values(series.id, row) for row in standings}
     connection = await context.db.connection()
-    await connection.execute(STANDINGS_DELETE, {"series_id": series.id})
-    if rows:
+    if unlisted_ids := stored_rows.keys() - rows.keys():
         await connection.execute(
-            insert(Standing), [_build_column_values(series.id, row) for row in rows]
+            delete(Standing).where(
+                Standing.series_id == series.id, Standing.member_id.in_(unlisted_ids)
+            )
         )
+    if changed_rows := [row for key, row in rows.items() if row != stored_rows.get(key)]:
+        await connection.execute(STANDING_UPSERT, changed_rows)
 
 
 async def rebuild_group_standings(context: Context, group_id: int) -> None:
@@ -54,7 +60,27 @@ async def rebuild_group_standings(context: Context, group_id: int) -> None:
         await rebuild_standings(context, series)
 
 
-def _build_column_values(series_id: int, row: StandingRow) -> dict[str, int | None]:
+async def _load_roster(
+    context: Context, series: Series
+) -> tuple[list[RosterMember], dict[int, ColumnValues]]:
+    """Return the members of the group of `series`, and its stored rows by member id."""
+    rows = await context.db.execute(
+        ROSTER_QUERY, {"group_id": series.group_id, "series_id": series.id}
+    )
+    is_active = series.status is SeriesStatus.ACTIVE
+    roster, stored_rows = [], {}
+    for member_id, display_name, is_regular, *values in rows:
+        is_listed = any(values)
+        if is_listed:
+            stored_rows[member_id] = dict(zip(COLUMN_NAMES, values, strict=True))
+        # Members who joined after a series finished stay out of its final table.
+        roster.append(
+            RosterMember(member_id, display_name, is_regular and (is_active or is_listed))
+        )
+    return roster, stored_rows
+
+
+def _build_column_values(series_id: int, row: StandingRow) -> ColumnValues:
     return {
         "series_id": series_id,
         "member_id": row.member_id,
