@@ -1,5 +1,6 @@
 """The production configuration of uvicorn."""
 
+import gc
 from ipaddress import ip_network
 from typing import Annotated
 
@@ -42,3 +43,10 @@ def build_server_config(app: ASGIApp, settings: HttpServerSettings) -> uvicorn.C
         log_config=None,
         access_log=False,
     )
+
+
+def run_http_server(config: uvicorn.Config) -> None:
+    # A full collection would otherwise traverse every imported module, and stall all requests.
+    gc.collect()
+    gc.freeze()
+    uvicorn.Server(config).run()
