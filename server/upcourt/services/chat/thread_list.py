@@ -1,67 +1,75 @@
 """The Chat tab: a member's threads, and the members with whom they can start one."""
 
-from collections.abc import Sequence
-
-from sqlalchemy import bindparam, func, or_, select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import and_, bindparam, select
+from sqlalchemy.orm import aliased, joinedload, load_only
 
 from upcourt.domain.names import normalize_name
-from upcourt.models.chat import Message, ThreadType
+from upcourt.models.chat import Message, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
 from upcourt.schemas.base import MemberSummary
 from upcourt.schemas.chat import ContactList, ThreadList, ThreadResponse
 from upcourt.services.chat.blocks import has_blocked, load_blocked_member_ids
-from upcourt.services.chat.threads import get_or_create_thread, load_other_members
+from upcourt.services.chat.threads import get_or_create_thread
 from upcourt.services.chat.unread import (
     ReadState,
     count_unread_by_thread,
-    is_recent_message,
-    load_read_states,
+    select_read_states,
 )
 from upcourt.services.chat.visibility import IS_MESSAGE_VISIBLE
 from upcourt.services.context import Context
 from upcourt.services.groups.members import is_active_member_of
 
-LAST_MESSAGE_IDS_QUERY = (
-    select(func.max(Message.id)).where(IS_MESSAGE_VISIBLE).group_by(Message.thread_id)
+READ_STATES = select_read_states(Membership.id == bindparam("member_id")).subquery()
+OtherMember = aliased(Membership)
+
+# With any other index or order, MySQL sorts the whole thread.
+LAST_VISIBLE_SEQUENCE = (
+    select(Message.sequence)
+    .with_hint(Message, "FORCE INDEX (uq_message_thread_id_sequence)")
+    .where(Message.thread_id == READ_STATES.c.thread_id, IS_MESSAGE_VISIBLE)
+    .order_by(Message.thread_id.desc(), Message.sequence.desc())
+    .limit(1)
+    .correlate(READ_STATES)
+    .scalar_subquery()
 )
 
-MESSAGES_QUERY = (
-    select(Message)
-    .where(Message.id.in_(bindparam("message_ids")))
-    .options(joinedload(Message.sender))
+IS_LAST_MESSAGE = and_(
+    Message.thread_id == READ_STATES.c.thread_id, Message.sequence == LAST_VISIBLE_SEQUENCE
+)
+IS_OTHER_PARTICIPANT = and_(
+    READ_STATES.c.type == ThreadType.DIRECT,
+    ThreadMember.thread_id == READ_STATES.c.thread_id,
+    ThreadMember.member_id != bindparam("member_id"),
+)
+
+THREADS_QUERY = (
+    select(OtherMember, Message, READ_STATES)
+    .outerjoin_from(READ_STATES, ThreadMember, IS_OTHER_PARTICIPANT)
+    .outerjoin(OtherMember, OtherMember.id == ThreadMember.member_id)
+    .outerjoin(Message, IS_LAST_MESSAGE)
+    .order_by(READ_STATES.c.type == ThreadType.DIRECT, READ_STATES.c.thread_id)
+    .options(
+        load_only(OtherMember.display_name),
+        joinedload(Message.sender).load_only(Membership.display_name),
+    )
 )
 
 
 async def list_threads(context: Context, member: Membership) -> ThreadList:
     """Return the group thread, which the first call creates, and then the direct threads."""
-    states = await load_read_states(context, member.id)
-    if not any(state.thread_type is ThreadType.GROUP for state in states):
+    threads = await _load_threads(context, member)
+    if not any(thread.type is ThreadType.GROUP for thread in threads):
         await get_or_create_thread(context, member.group_id)
-        states = await load_read_states(context, member.id)
-
-    direct_ids = [state.thread_id for state in states if state.thread_type is ThreadType.DIRECT]
-    other_members = await load_other_members(context, member, direct_ids)
-    last_messages = await _load_last_messages(context, member, states)
-    unread_counts = await count_unread_by_thread(context, member.user_id, states)
+        threads = await _load_threads(context, member)
     blocked_ids = await load_blocked_member_ids(context, member)
-    hidden_thread_ids = {
-        thread_id for thread_id, other in other_members.items() if other.id in blocked_ids
-    }
-    threads = [
-        ThreadResponse(
-            id=state.thread_id,
-            type=state.thread_type,
-            other_member=other_members.get(state.thread_id),
-            last_message=last_messages.get(state.thread_id),
-            last_sequence=state.last_sequence,
-            unread_count=unread_counts[state.thread_id],
-            is_muted=state.is_muted,
-        )
-        for state in sorted(states, key=lambda state: state.thread_type is ThreadType.DIRECT)
-        if state.thread_id not in hidden_thread_ids
-    ]
-    return ThreadList(items=threads, blocked_member_ids=blocked_ids)
+    return ThreadList(
+        items=[
+            thread
+            for thread in threads
+            if thread.other_member is None or thread.other_member.id not in blocked_ids
+        ],
+        blocked_member_ids=blocked_ids,
+    )
 
 
 async def list_contacts(context: Context, member: Membership) -> ContactList:
@@ -80,12 +88,21 @@ async def list_contacts(context: Context, member: Membership) -> ContactList:
     )
 
 
-async def _load_last_messages(
-    context: Context, member: Membership, states: Sequence[ReadState]
-) -> dict[int, Message]:
-    is_recent = or_(False, *map(is_recent_message, states))
-    last_ids = await context.db.scalars(
-        LAST_MESSAGE_IDS_QUERY.where(is_recent), {"user_id": member.user_id}
+async def _load_threads(context: Context, member: Membership) -> list[ThreadResponse]:
+    rows = await context.db.execute(
+        THREADS_QUERY, {"member_id": member.id, "user_id": member.user_id}
     )
-    messages = await context.db.scalars(MESSAGES_QUERY, {"message_ids": last_ids.all()})
-    return {message.thread_id: message for message in messages}
+    previews = {ReadState(*state): (other, message) for other, message, *state in rows}
+    unread_counts = await count_unread_by_thread(context, member.user_id, list(previews))
+    return [
+        ThreadResponse(
+            id=state.thread_id,
+            type=state.thread_type,
+            other_member=other_member,
+            last_message=last_message,
+            last_sequence=state.last_sequence,
+            unread_count=unread_counts[state.thread_id],
+            is_muted=state.is_muted,
+        )
+        for state, (other_member, last_message) in previews.items()
+    ]

@@ -4,16 +4,29 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import lru_cache
+from typing import Any
 
-from sqlalchemy import ColumnElement, Executable, and_, bindparam, func, or_, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    CompoundSelect,
+    Integer,
+    Select,
+    and_,
+    bindparam,
+    func,
+    or_,
+    select,
+    union_all,
+)
 
 from upcourt.models.chat import Message, Thread, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
 from upcourt.services.chat.visibility import IS_MESSAGE_VISIBLE, THREAD_MEMBER_JOIN
 from upcourt.services.context import Context
 
-# Counts and previews read only this many of a thread's latest messages. A badge ends at "99+".
-RECENT_MESSAGE_COUNT = 200
+# A count reads only this many of a thread's latest messages. A badge ends at "99+".
+MAX_UNREAD_COUNT = 200
 
 
 @dataclass(frozen=True)
@@ -28,19 +41,11 @@ class ReadState:
     is_muted: bool
 
 
-def is_recent_message(state: ReadState) -> ColumnElement[bool]:
-    return and_(
-        Message.thread_id == state.thread_id,
-        Message.sequence > state.last_sequence - RECENT_MESSAGE_COUNT,
-        Message.sequence <= state.last_sequence,
-    )
-
-
-def select_read_states(is_reader: ColumnElement[bool]) -> Executable:
+def select_read_states(is_reader: ColumnElement[bool]) -> CompoundSelect[*tuple[Any, ...]]:
     """Select a ReadState for each thread of each active membership that matches `is_reader`."""
     states = (
         select(
-            Thread.id,
+            Thread.id.label("thread_id"),
             Thread.type,
             Thread.group_id,
             Thread.last_sequence,
@@ -59,36 +64,22 @@ def select_read_states(is_reader: ColumnElement[bool]) -> Executable:
     )
 
 
-MEMBER_STATES_QUERY = select_read_states(Membership.id == bindparam("member_id"))
 USER_STATES_QUERY = select_read_states(Membership.user_id == bindparam("user_id"))
-
-MESSAGE_COUNTS_QUERY = (
-    select(Message.thread_id, func.count()).where(IS_MESSAGE_VISIBLE).group_by(Message.thread_id)
-)
-
-
-async def load_read_states(context: Context, member_id: int) -> list[ReadState]:
-    rows = await context.db.execute(MEMBER_STATES_QUERY, {"member_id": member_id})
-    return [ReadState(*row) for row in rows]
 
 
 async def count_unread_by_thread(
     context: Context, user_id: int | None, states: Sequence[ReadState]
 ) -> Counter[int]:
-    unread_ranges = [
-        and_(
-            is_recent_message(state),
-            Message.sequence > state.read_sequence,
-            Message.sender_id != state.member_id,
-            Message.sent_at >= state.joined_at,
-        )
-        for state in states
-        if state.read_sequence < state.last_sequence
-    ]
-    if not unread_ranges:
+    unread_states = [state for state in states if state.read_sequence < state.last_sequence]
+    if not unread_states:
         return Counter()
+    parameters = {
+        f"{name}_{index}": value
+        for index, state in enumerate(unread_states)
+        for name, value in vars(state).items()
+    }
     rows = await context.db.execute(
-        MESSAGE_COUNTS_QUERY.where(or_(*unread_ranges)), {"user_id": user_id}
+        _build_unread_counts_query(len(unread_states)), {"user_id": user_id, **parameters}
     )
     return Counter(dict(rows.all()))
 
@@ -103,3 +94,26 @@ async def count_unread_by_group(context: Context, user_id: int) -> Counter[int]:
     for state in states:
         group_counts[state.group_id] += thread_counts[state.thread_id]
     return group_counts
+
+
+@lru_cache(maxsize=16)
+def _build_unread_counts_query(thread_count: int) -> Select[int, int]:
+    """MySQL reads only a range of a thread if its bounds are parameters, and not joined columns."""
+    return (
+        select(Message.thread_id, func.count())
+        .where(IS_MESSAGE_VISIBLE, or_(*map(_is_unread, range(thread_count))))
+        .group_by(Message.thread_id)
+    )
+
+
+def _is_unread(index: int) -> ColumnElement[bool]:
+    """The parameters are the fields of a ReadState, each with the suffix `index`."""
+    last_sequence = bindparam(f"last_sequence_{index}", type_=Integer)
+    return and_(
+        Message.thread_id == bindparam(f"thread_id_{index}"),
+        Message.sequence > bindparam(f"read_sequence_{index}"),
+        Message.sequence > last_sequence - MAX_UNREAD_COUNT,
+        Message.sequence <= last_sequence,
+        Message.sender_id != bindparam(f"member_id_{index}"),
+        Message.sent_at >= bindparam(f"joined_at_{index}"),
+    )
