@@ -4,7 +4,6 @@ from itertools import groupby
 from operator import attrgetter
 
 from sqlalchemy import and_, bindparam, or_, select
-from sqlalchemy.orm import joinedload
 
 from upcourt.domain.enums import CourtSide, ResultState
 from upcourt.models.courts import CourtAssignment, CourtSlot
@@ -14,6 +13,7 @@ from upcourt.models.results import Result
 from upcourt.schemas.events import CourtPlayer, PublishedCourt
 from upcourt.schemas.results import ResultResponse
 from upcourt.services.context import Context
+from upcourt.services.results.matches import RESULT_BUNDLE, Submitter
 
 # A result that was rejected before the court last changed belongs to other players.
 RESULT_OF_CURRENT_PLAYERS = and_(
@@ -31,14 +31,14 @@ SLOTS_QUERY = (
         CourtSlot.is_sub,
         CourtSlot.counts_in_standings,
         Membership.display_name,
-        Result,
+        RESULT_BUNDLE,
     )
     .join(CourtAssignment.slots)
     .join(CourtSlot.member)
     .outerjoin(Result, RESULT_OF_CURRENT_PLAYERS)
+    .outerjoin(Submitter, Result.submitted_by)
     .where(CourtAssignment.event_id == bindparam("event_id"))
     .order_by(CourtAssignment.court_number, Result.id, CourtSlot.id)
-    .options(joinedload(Result.submitted_by).load_only(Membership.display_name))
 )
 
 
@@ -49,7 +49,7 @@ async def list_published_courts(context: Context, event: Event) -> list[Publishe
     rows = await context.db.execute(SLOTS_QUERY, {"event_id": event.id})
     courts = {}
     for (court_id, court_number, result), slot_rows in groupby(
-        rows, attrgetter("id", "court_number", "Result")
+        rows, attrgetter("id", "court_number", "result")
     ):
         slots = list(slot_rows)
         courts[court_id] = PublishedCourt(
@@ -66,6 +66,6 @@ async def list_published_courts(context: Context, event: Event) -> list[Publishe
                 )
                 for slot in slots
             ],
-            result=ResultResponse.model_validate(result) if result else None,
+            result=ResultResponse.model_validate(result) if result.id else None,
         )
     return list(courts.values())

@@ -12,7 +12,7 @@ from upcourt.schemas.home import GroupSetup, HomeResponse, HomeStanding, NextEve
 from upcourt.services.context import Context
 from upcourt.services.courts.published_courts import list_published_courts
 from upcourt.services.home.tasks import list_tasks
-from upcourt.services.results.match_history import load_latest_matches
+from upcourt.services.results.match_history import find_last_match
 from upcourt.services.schedule.event_summaries import (
     EVENT_ROWS_QUERY,
     build_event_summary,
@@ -55,12 +55,11 @@ SETUP_QUERY = select(
 
 async def get_home(context: Context, member: Membership) -> HomeResponse:
     next_event = await _find_next_event(context, member)
-    latest_matches = await load_latest_matches(context, [member.id], 1)
     return HomeResponse(
         next_event=next_event,
         tasks=await list_tasks(context, member, next_event.id if next_event else None),
         standing=await _find_standing(context, member, next_event),
-        last_match=latest_matches[0] if latest_matches else None,
+        last_match=await find_last_match(context, member),
         setup=await _load_setup(context, member, next_event),
     )
 

@@ -3,7 +3,7 @@
 from datetime import timedelta
 
 from sqlalchemy import bindparam, exists, func, or_, select
-from sqlalchemy.orm import contains_eager, joinedload
+from sqlalchemy.orm import joinedload
 
 from upcourt.domain.enums import EventState, ResultState, RsvpAnswer
 from upcourt.models.courts import CourtAssignment, CourtSlot
@@ -15,7 +15,7 @@ from upcourt.schemas.event_header import EventHeader
 from upcourt.schemas.home import AnswerTask, ApprovalTask, HomeTasks, ScoreTask
 from upcourt.services.context import Context
 from upcourt.services.courts.published_courts import RESULT_OF_CURRENT_PLAYERS
-from upcourt.services.schedule.event_summaries import build_event_header
+from upcourt.services.schedule.event_summaries import EVENT_HEADER_BUNDLE, build_event_header
 from upcourt.services.schedule.lineups import is_slot_on_full_court
 
 ASSIGNMENT_LEAD_TIME = timedelta(weeks=1)
@@ -30,10 +30,10 @@ PENDING_COUNTS = (
 )
 
 APPROVAL_TASKS_QUERY = (
-    select(Event, PENDING_COUNTS.c.result_count)
+    select(EVENT_HEADER_BUNDLE, PENDING_COUNTS.c.result_count)
+    .join_from(Event, Series)
     .join(PENDING_COUNTS, PENDING_COUNTS.c.event_id == Event.id)
     .order_by(Event.starts_at)
-    .options(joinedload(Event.series))
 )
 
 IN_COUNT = (
@@ -63,7 +63,7 @@ REJECT_REASON = (
 )
 
 SCORE_TASKS_QUERY = (
-    select(Event, CourtAssignment.id, REJECT_REASON)
+    select(EVENT_HEADER_BUNDLE, CourtAssignment.id, REJECT_REASON)
     .select_from(CourtSlot)
     .join(CourtAssignment)
     .join(CourtAssignment.event)
@@ -77,7 +77,6 @@ SCORE_TASKS_QUERY = (
         ~exists().where(RESULT_OF_CURRENT_PLAYERS, Result.state != ResultState.REJECTED),
     )
     .order_by(Event.starts_at)
-    .options(contains_eager(Event.series))
 )
 
 UNANSWERED_SERIES_QUERY = (

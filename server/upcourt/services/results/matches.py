@@ -1,71 +1,98 @@
 """Results together with their event, court and players."""
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import contains_eager, joinedload, load_only
+from collections.abc import Iterable, Sequence
+from itertools import groupby
+from typing import Any
+
+from sqlalchemy import Row, bindparam, select
+from sqlalchemy.orm import Bundle, aliased
 
 from upcourt.domain.enums import CourtSide, ResultState
 from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event
 from upcourt.models.groups import Membership
 from upcourt.models.results import Result
-from upcourt.models.series import Series
 from upcourt.schemas.base import MemberSummary
 from upcourt.schemas.results import MatchResponse, PendingResultList, ResultResponse
 from upcourt.services.context import Context
-from upcourt.services.schedule.event_summaries import build_event_header
+from upcourt.services.schedule.event_summaries import EVENT_HEADER_BUNDLE, build_event_header
 
-# Results, joined to their court and event, with only the columns that `build_match` reads.
-MATCHES_QUERY = (
-    select(Result)
-    .join(Result.assignment)
-    .join(CourtAssignment.event)
-    .options(
-        joinedload(Result.submitted_by).load_only(Membership.display_name),
-        contains_eager(Result.assignment).options(
-            load_only(CourtAssignment.court_number),
-            joinedload(CourtAssignment.slots)
-            .joinedload(CourtSlot.member)
-            .load_only(Membership.display_name),
-            contains_eager(CourtAssignment.event)
-            .load_only(
-                Event.group_id,
-                Event.series_id,
-                Event.week_number,
-                Event.court_count,
-                Event.starts_at,
-                Event.ends_at,
-                Event.state,
-            )
-            .joinedload(Event.series)
-            .load_only(
-                Series.name, Series.format, Series.play_type, Series.weeks, Series.time_zone
-            ),
-        ),
-    )
+Submitter = aliased(Membership)
+
+# The fields of a ResultResponse. Requires a join to Submitter.
+RESULT_BUNDLE: Bundle[Any] = Bundle(
+    "result",
+    Result.id,
+    Result.assignment_id,
+    Result.sets,
+    Result.tiebreak,
+    Result.outcome,
+    Result.state,
+    Result.reject_reason,
+    Bundle("submitted_by", Submitter.id, Submitter.display_name),
 )
 
-PENDING_MATCHES_QUERY = MATCHES_QUERY.where(
+# A row of PLAYER_ROWS_QUERY: one player of one result.
+PlayerRow = Row[*tuple[Any, ...]]
+
+PLAYER_ROWS_QUERY = (
+    select(
+        EVENT_HEADER_BUNDLE,
+        RESULT_BUNDLE,
+        CourtAssignment.court_number,
+        CourtSlot.side,
+        CourtSlot.member_id,
+        Membership.display_name.label("player_name"),
+    )
+    .join_from(Result, Submitter, Result.submitted_by)
+    .join(Result.assignment)
+    .join(CourtAssignment.event)
+    .join(Event.series)
+    .join(CourtAssignment.slots)
+    .join(CourtSlot.member)
+)
+
+MATCHES_BY_DATE_QUERY = PLAYER_ROWS_QUERY.order_by(
+    Event.starts_at, Event.id, CourtAssignment.court_number, CourtSlot.id
+)
+
+PENDING_MATCHES_QUERY = MATCHES_BY_DATE_QUERY.where(
     Result.group_id == bindparam("group_id"), Result.state == ResultState.PENDING
-).order_by(Event.starts_at, Event.id, CourtAssignment.court_number)
+)
 
 
 async def list_pending_results(context: Context, group_id: int) -> PendingResultList:
-    results = await context.db.scalars(PENDING_MATCHES_QUERY, {"group_id": group_id})
-    return PendingResultList(items=[build_match(result) for result in results.unique()])
+    rows = await context.db.execute(PENDING_MATCHES_QUERY, {"group_id": group_id})
+    return PendingResultList(items=[build_match(players) for players in group_by_result(rows)])
 
 
-def build_match(result: Result) -> MatchResponse:
-    assignment = result.assignment
+async def list_approved_matches(context: Context, series_id: int) -> list[MatchResponse]:
+    rows = await context.db.execute(
+        MATCHES_BY_DATE_QUERY.where(
+            Event.series_id == series_id, Result.state == ResultState.APPROVED
+        )
+    )
+    return [build_match(players) for players in group_by_result(rows)]
+
+
+def group_by_result(rows: Iterable[PlayerRow]) -> list[list[PlayerRow]]:
+    """The `rows` of one result must be consecutive."""
+    return [list(players) for _, players in groupby(rows, lambda row: row.result.id)]
+
+
+def build_match(players: Sequence[PlayerRow]) -> MatchResponse:
     return MatchResponse(
-        event=build_event_header(assignment.event),
-        court_number=assignment.court_number,
-        side_a=_list_side_members(assignment, CourtSide.A),
-        side_b=_list_side_members(assignment, CourtSide.B),
-        result=ResultResponse.model_validate(result),
+        event=build_event_header(players[0].event),
+        court_number=players[0].court_number,
+        side_a=_list_side_members(players, CourtSide.A),
+        side_b=_list_side_members(players, CourtSide.B),
+        result=ResultResponse.model_validate(players[0].result),
     )
 
 
-def _list_side_members(assignment: CourtAssignment, side: CourtSide) -> list[MemberSummary]:
+def _list_side_members(players: Sequence[PlayerRow], side: CourtSide) -> list[MemberSummary]:
     return [
-        MemberSummary.model_validate(slot.member) for slot in assignment.slots if slot.side is side
+        MemberSummary(id=player.member_id, display_name=player.player_name)
+        for player in players
+        if player.side is side
     ]

@@ -3,8 +3,8 @@
 from collections.abc import Iterable, Sequence
 from typing import NamedTuple
 
-from sqlalchemy import bindparam, select
-from sqlalchemy.orm import aliased, load_only
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
 
 from upcourt.domain.enums import CourtSide, ResultState
 from upcourt.domain.records import RecordedMatch, compute_record
@@ -17,10 +17,22 @@ from upcourt.models.results import Result
 from upcourt.schemas.records import PairRecord, PlayerRecord, RecordMember
 from upcourt.schemas.standings import TotalsResponse
 from upcourt.services.context import Context
-from upcourt.services.results.match_history import load_match_page, load_visible_member_ids
+from upcourt.services.results.match_history import (
+    SCOPE_MEMBER_IDS,
+    RecordScope,
+    get_visible_scope,
+    list_member_matches,
+)
 from upcourt.services.results.series_ranks import list_series_ranks
 
 OtherSlot = aliased(CourtSlot)
+
+
+class OtherMember(NamedTuple):
+    id: int
+    group_id: int
+    user_id: int | None
+    display_name: str
 
 
 class MatchRow(NamedTuple):
@@ -30,29 +42,29 @@ class MatchRow(NamedTuple):
     sets: list[dict[str, int]]
     own_side: CourtSide
     other_side: CourtSide
-    other_member: Membership
+    other_member: OtherMember
 
 
 MATCH_ROWS_QUERY = (
-    select(Result.id, Result.sets, CourtSlot.side, OtherSlot.side, Membership)
+    select(Result.id, Result.sets, CourtSlot.side, OtherSlot.side)
+    .add_columns(Membership.id, Membership.group_id, Membership.user_id, Membership.display_name)
     .select_from(CourtSlot)
     .join(Result, Result.assignment_id == CourtSlot.assignment_id)
     .join(Event, Event.id == CourtSlot.event_id)
     .join(OtherSlot, OtherSlot.assignment_id == CourtSlot.assignment_id)
     .join(Membership, Membership.id == OtherSlot.member_id)
     .where(
-        CourtSlot.member_id.in_(bindparam("member_ids")),
+        CourtSlot.member_id.in_(SCOPE_MEMBER_IDS),
         OtherSlot.id != CourtSlot.id,
         Result.state == ResultState.APPROVED,
     )
     .order_by(Event.starts_at, Event.id, OtherSlot.id)
-    .options(load_only(Membership.group_id, Membership.user_id, Membership.display_name))
 )
 
 
 async def get_record(context: Context, member: Membership, viewer: Membership) -> PlayerRecord:
-    member_ids = await load_visible_member_ids(context, member, viewer)
-    rows = await _load_match_rows(context, member_ids)
+    scope = get_visible_scope(member, viewer)
+    rows = await _load_match_rows(context, scope)
     members = _map_canonical_members({row.other_member for row in rows}, member.group_id)
     record = compute_record(_build_matches(rows, members))
     return PlayerRecord(
@@ -67,22 +79,25 @@ async def get_record(context: Context, member: Membership, viewer: Membership) -
         totals=TotalsResponse.model_validate(record.totals),
         recent_form=record.recent_form,
         streak_length=record.streak_length,
-        ranks=await list_series_ranks(context, member_ids, member.group_id),
+        ranks=await list_series_ranks(context, scope, member.group_id),
         best_partners=_build_pair_records(record.best_partners, members),
         opponents=_build_pair_records(record.opponents, members),
-        matches=await load_match_page(context, member_ids),
+        matches=await list_member_matches(context, member, viewer),
     )
 
 
-async def _load_match_rows(context: Context, member_ids: list[int]) -> list[MatchRow]:
-    rows = await context.db.execute(MATCH_ROWS_QUERY, {"member_ids": member_ids})
-    return [MatchRow(*row) for row in rows]
+async def _load_match_rows(context: Context, scope: RecordScope) -> list[MatchRow]:
+    rows = await context.db.execute(MATCH_ROWS_QUERY, scope)
+    return [
+        MatchRow(result_id, sets, own_side, other_side, OtherMember(*member))
+        for result_id, sets, own_side, other_side, *member in rows
+    ]
 
 
-def _map_canonical_members(members: Iterable[Membership], group_id: int) -> dict[int, Membership]:
+def _map_canonical_members(members: Iterable[OtherMember], group_id: int) -> dict[int, OtherMember]:
     """Map each member id to one membership per account, preferably the one in `group_id`."""
-    members_by_user_id: dict[int, Membership] = {}
-    canonical_members: dict[int, Membership] = {}
+    members_by_user_id: dict[int, OtherMember] = {}
+    canonical_members: dict[int, OtherMember] = {}
     for member in sorted(members, key=lambda member: (member.group_id != group_id, member.id)):
         if member.user_id is None:
             canonical_members[member.id] = member
@@ -91,7 +106,9 @@ def _map_canonical_members(members: Iterable[Membership], group_id: int) -> dict
     return canonical_members
 
 
-def _build_matches(rows: Sequence[MatchRow], members: dict[int, Membership]) -> list[RecordedMatch]:
+def _build_matches(
+    rows: Sequence[MatchRow], members: dict[int, OtherMember]
+) -> list[RecordedMatch]:
     matches: dict[int, RecordedMatch] = {}
     for row in rows:
         if row.result_id not in matches:
@@ -104,7 +121,7 @@ def _build_matches(rows: Sequence[MatchRow], members: dict[int, Membership]) -> 
 
 
 def _build_pair_records(
-    pair_totals: Iterable[tuple[int, Totals]], members: dict[int, Membership]
+    pair_totals: Iterable[tuple[int, Totals]], members: dict[int, OtherMember]
 ) -> list[PairRecord]:
     return [
         PairRecord(

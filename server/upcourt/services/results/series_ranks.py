@@ -1,8 +1,6 @@
 """A member's rank in each series, with the courts that they played on in a ladder."""
 
-from collections import defaultdict
-
-from sqlalchemy import bindparam, select
+from sqlalchemy import and_, bindparam, select
 
 from upcourt.domain.enums import EventState, SeriesStatus
 from upcourt.domain.ladder import FORMATS_WITH_MOVEMENT
@@ -12,59 +10,62 @@ from upcourt.models.results import Standing
 from upcourt.models.series import Series
 from upcourt.schemas.records import LadderWeek, SeriesRank
 from upcourt.services.context import Context
+from upcourt.services.results.match_history import SCOPE_MEMBER_IDS, RecordScope
 
+IS_LADDER_EVENT = and_(
+    Event.series_id == Series.id,
+    Event.state != EventState.CANCELLED,
+    Series.format.in_(FORMATS_WITH_MOVEMENT),
+)
+IS_COUNTED_SLOT = and_(
+    CourtSlot.event_id == Event.id,
+    CourtSlot.member_id == Standing.member_id,
+    CourtSlot.counts_in_standings,
+)
+
+# A row per series and, in a ladder, per event. The court number is null for a missed event.
 RANKS_QUERY = (
-    select(Series.group_id, Series.id, Series.name, Standing.rank, Standing.movement)
-    .join(Standing, Standing.series_id == Series.id)
-    .where(Standing.member_id.in_(bindparam("member_ids")), Standing.played > 0)
+    select(
+        Series.group_id,
+        Series.id,
+        Series.name,
+        Standing.rank,
+        Standing.movement,
+        Event.week_number,
+        CourtAssignment.court_number,
+    )
+    .join_from(Standing, Series)
+    .outerjoin(Event, IS_LADDER_EVENT)
+    .outerjoin(CourtSlot, IS_COUNTED_SLOT)
+    .outerjoin(CourtAssignment, CourtAssignment.id == CourtSlot.assignment_id)
+    .where(Standing.member_id.in_(SCOPE_MEMBER_IDS), Standing.played > 0)
     .order_by(
         Series.group_id != bindparam("group_id"),
         Series.status != SeriesStatus.ACTIVE,
         Series.id.desc(),
+        Event.starts_at,
+        Event.id,
     )
-)
-
-LADDER_WEEKS_QUERY = (
-    select(Event.series_id, Event.week_number, CourtAssignment.court_number)
-    .select_from(CourtAssignment)
-    .join(CourtAssignment.slots)
-    .join(CourtAssignment.event)
-    .join(Event.series)
-    .where(
-        CourtSlot.member_id.in_(bindparam("member_ids")),
-        CourtSlot.counts_in_standings,
-        Event.state != EventState.CANCELLED,
-        Series.format.in_(FORMATS_WITH_MOVEMENT),
-    )
-    .order_by(Event.starts_at, Event.id)
 )
 
 
 async def list_series_ranks(
-    context: Context, member_ids: list[int], group_id: int
+    context: Context, scope: RecordScope, group_id: int
 ) -> list[SeriesRank]:
-    """Return the series with a counted match of `member_ids`, those of `group_id` first."""
-    rows = await context.db.execute(RANKS_QUERY, {"member_ids": member_ids, "group_id": group_id})
-    ladder_weeks = await _load_ladder_weeks(context, member_ids)
-    return [
-        SeriesRank(
-            group_id=series_group_id,
-            series_id=series_id,
-            series_name=series_name,
-            rank=rank,
-            movement=movement,
-            ladder_weeks=ladder_weeks[series_id],
-        )
-        for series_group_id, series_id, series_name, rank, movement in rows
-    ]
-
-
-async def _load_ladder_weeks(
-    context: Context, member_ids: list[int]
-) -> defaultdict[int, list[LadderWeek]]:
-    rows = await context.db.execute(LADDER_WEEKS_QUERY, {"member_ids": member_ids})
-    weeks_by_series_id: defaultdict[int, list[LadderWeek]] = defaultdict(list)
-    for series_id, week_number, court_number in rows:
-        week = LadderWeek(week_number=week_number, court_number=court_number)
-        weeks_by_series_id[series_id].append(week)
-    return weeks_by_series_id
+    """Return the series with a counted match within `scope`, those of `group_id` first."""
+    rows = await context.db.execute(RANKS_QUERY, {**scope, "group_id": group_id})
+    ranks: dict[int, SeriesRank] = {}
+    for series_group_id, series_id, series_name, rank, movement, week_number, court_number in rows:
+        if series_id not in ranks:
+            ranks[series_id] = SeriesRank(
+                group_id=series_group_id,
+                series_id=series_id,
+                series_name=series_name,
+                rank=rank,
+                movement=movement,
+                ladder_weeks=[],
+            )
+        if court_number is not None:
+            week = LadderWeek(week_number=week_number, court_number=court_number)
+            ranks[series_id].ladder_weeks.append(week)
+    return list(ranks.values())

@@ -1,16 +1,18 @@
 """Events as lists show them, each with the caller's RSVP."""
 
 from collections.abc import Sequence
+from typing import Any
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import and_, bindparam, select, tuple_
-from sqlalchemy.orm import aliased, joinedload
+from sqlalchemy.orm import Bundle, aliased, joinedload
 
 from upcourt.domain.enums import RsvpAnswer
 from upcourt.domain.waitlist import Lineup
 from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership
+from upcourt.models.series import Series
 from upcourt.schemas.event_header import EventHeader
 from upcourt.schemas.events import EventList, EventPage, EventPeriod, EventSummary
 from upcourt.schemas.rsvps import RsvpStatus
@@ -20,6 +22,19 @@ from upcourt.services.schedule.lineups import load_lineups
 
 PAGE_SIZE = 60
 CursorEvent = aliased(Event)
+
+# Stands in for an Event in `build_event_header`, and loads faster. Requires a join to Series.
+EVENT_HEADER_BUNDLE: Bundle[Any] = Bundle(
+    "event",
+    Event.id,
+    Event.group_id,
+    Event.series_id,
+    Event.week_number,
+    Event.starts_at,
+    Event.ends_at,
+    Event.state,
+    Bundle("series", Series.name, Series.play_type, Series.weeks, Series.time_zone),
+)
 
 # An event, with a member's answer and court number.
 EventRow = tuple[Event, RsvpAnswer | None, int | None]

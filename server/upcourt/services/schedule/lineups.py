@@ -1,7 +1,7 @@
 """Loads the inputs of the waitlist rules, with a fixed number of queries for any event count."""
 
 from collections import Counter, defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import datetime, timedelta
 
 from sqlalchemy import ColumnElement, and_, bindparam, case, func, select
@@ -18,8 +18,17 @@ from upcourt.services.context import Context
 SLOT_OF_RSVP = and_(CourtSlot.event_id == Rsvp.event_id, CourtSlot.member_id == Rsvp.member_id)
 SameCourtSlot = aliased(CourtSlot)
 
+# Event id, member id, time of the answer, sub flag, and whether the member has a slot.
+InAnswerRow = tuple[int, int, datetime, bool, bool]
+
 IN_ANSWERS_QUERY = (
-    select(Rsvp.event_id, Rsvp.member_id, Rsvp.answered_at, Membership.is_sub, CourtSlot.id)
+    select(
+        Rsvp.event_id,
+        Rsvp.member_id,
+        Rsvp.answered_at,
+        Membership.is_sub,
+        CourtSlot.id.is_not(None),
+    )
     .join(Membership, Membership.id == Rsvp.member_id)
     .outerjoin(CourtSlot, SLOT_OF_RSVP)
     .where(
@@ -45,13 +54,23 @@ async def load_lineups(
     if not events:
         return {}
     rows = await context.db.execute(IN_ANSWERS_QUERY, {"event_ids": [event.id for event in events]})
+    return await compute_lineups(context, events, rows, include_subs=include_subs)
+
+
+async def compute_lineups(
+    context: Context,
+    events: Sequence[Event],
+    rows: Iterable[InAnswerRow],
+    *,
+    include_subs: bool = False,
+) -> dict[int, Lineup]:
     bye_counts = await _count_byes(context, events)
     answers: defaultdict[int, list[InAnswer]] = defaultdict(list)
     slot_holder_ids: defaultdict[int, set[int]] = defaultdict(set)
-    for event_id, member_id, answered_at, is_sub, slot_id in rows:
+    for event_id, member_id, answered_at, is_sub, has_slot in rows:
         bye_count = bye_counts[event_id, member_id]
         answers[event_id].append(InAnswer(member_id, answered_at, is_sub, bye_count))
-        if slot_id is not None:
+        if has_slot:
             slot_holder_ids[event_id].add(member_id)
 
     current_time = context.get_current_time()
