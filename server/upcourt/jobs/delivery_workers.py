@@ -9,10 +9,10 @@ import structlog
 
 from upcourt.logs import describe_error
 from upcourt.models.notifications import DeliveryQueue
-from upcourt.services.notifications.deliveries import attempt_next_delivery
+from upcourt.services.notifications.deliveries import attempt_next_batch
 from upcourt.services.runtime import Runtime
 
-WORKER_COUNTS = {DeliveryQueue.CODE_EMAIL: 3, DeliveryQueue.EMAIL: 4, DeliveryQueue.PUSH: 4}
+WORKER_COUNTS = {DeliveryQueue.CODE_EMAIL: 3, DeliveryQueue.EMAIL: 4, DeliveryQueue.PUSH: 2}
 # A random interval spreads the polls of one queue's workers over time.
 POLL_INTERVAL_RANGE_SECONDS = (0.5, 1.0)
 SHUTDOWN_TIMEOUT_SECONDS = 10
@@ -42,7 +42,7 @@ async def run_delivery_workers(runtime: Runtime) -> AsyncIterator[None]:
 async def _poll_queue(runtime: Runtime, queue: DeliveryQueue, stop_event: asyncio.Event) -> None:
     while not stop_event.is_set():
         try:
-            if await attempt_next_delivery(runtime, queue):
+            if await attempt_next_batch(runtime, queue):
                 continue
         except Exception as error:
             # The worker must outlive a database outage.

@@ -6,7 +6,7 @@ from dev.fakes import FIXED_CODE
 from upcourt.gateways.errors import PermanentSendError, TemporarySendError
 from upcourt.jobs.delivery_workers import run_delivery_workers
 from upcourt.models.notifications import DeliveryQueue
-from upcourt.services.notifications.attempts import LEASE_DURATION, lease_next_delivery
+from upcourt.services.notifications.attempts import LEASE_DURATION, lease_deliveries
 from upcourt.services.notifications.deliveries import send_due_deliveries
 
 OUTAGE = TemporarySendError("connection refused")
@@ -86,7 +86,7 @@ async def test_code_is_sent_while_bulk_mail_stalls(api, club, runtime, jobs, eve
 
 async def test_delivery_of_crashed_worker_is_sent_after_lease(api, runtime, fakes, jobs):
     user = await api.sign_up()
-    await lease_next_delivery(runtime, DeliveryQueue.CODE_EMAIL)
+    await lease_deliveries(runtime, DeliveryQueue.CODE_EMAIL, limit=1)
     assert await jobs.collect_emails(user) == []
 
     fakes.clock.advance_time(LEASE_DURATION)

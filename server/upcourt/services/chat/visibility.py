@@ -1,6 +1,6 @@
 """SQL conditions for the threads and the messages that a member may see."""
 
-from sqlalchemy import and_, bindparam, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, or_, select
 
 from upcourt.models.chat import HiddenSender, Message, Thread, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
@@ -15,8 +15,11 @@ IS_PARTICIPANT = and_(
     or_(Thread.type == ThreadType.GROUP, ThreadMember.member_id.is_not(None)),
 )
 
-HIDDEN_SENDER_IDS = select(HiddenSender.member_id).filter_by(blocker_id=bindparam("user_id"))
+
+def is_message_visible_to(user_id: SQLColumnExpression[int | None]) -> ColumnElement[bool]:
+    hidden_sender_ids = select(HiddenSender.member_id).where(HiddenSender.blocker_id == user_id)
+    return and_(Message.removed_sequence.is_(None), Message.sender_id.not_in(hidden_sender_ids))
+
+
 # Requires the parameter `user_id`, which names the reader.
-IS_MESSAGE_VISIBLE = and_(
-    Message.removed_sequence.is_(None), Message.sender_id.not_in(HIDDEN_SENDER_IDS)
-)
+IS_MESSAGE_VISIBLE = is_message_visible_to(bindparam("user_id"))

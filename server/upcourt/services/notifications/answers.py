@@ -23,10 +23,3 @@ async def load_answers(
     for event_id, member_id, answer in rows:
         answers[event_id][member_id] = answer or RsvpAnswer.NONE
     return answers
-
-
-async def load_answer(context: Context, event_id: int, member_id: int) -> RsvpAnswer:
-    answer = await context.db.scalar(
-        select(Rsvp.answer).where(Rsvp.event_id == event_id, Rsvp.member_id == member_id)
-    )
-    return answer or RsvpAnswer.NONE

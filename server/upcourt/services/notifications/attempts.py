@@ -1,17 +1,18 @@
-"""Starts and ends the attempts of a delivery, each in a transaction of its own.
+"""Starts and ends the attempts of deliveries.
 
 A worker holds a lease and not a row lock, so a stalled mail server occupies no database connection.
 If the worker dies, the lease expires and the delivery is attempted again.
 """
 
 import random
+from collections.abc import Sequence
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 
 from upcourt.models.notifications import Delivery, DeliveryQueue
-from upcourt.services.context import open_transaction
+from upcourt.services.context import Context, open_transaction
 from upcourt.services.runtime import Runtime
 
 LEASE_DURATION = timedelta(minutes=5)
@@ -25,52 +26,60 @@ MAX_EMAIL_ATTEMPTS = 1000
 
 logger = structlog.get_logger()
 
-NEXT_DELIVERY_QUERY = (
+DUE_DELIVERIES_QUERY = (
     select(Delivery)
     .where(
         Delivery.queue == bindparam("queue"), Delivery.next_attempt_at <= bindparam("current_time")
     )
     .order_by(Delivery.next_attempt_at)
-    .limit(1)
+    .limit(bindparam("limit"))
     .with_for_update(skip_locked=True)
 )
 
 
-async def lease_next_delivery(runtime: Runtime, queue: DeliveryQueue) -> Delivery | None:
+async def lease_deliveries(
+    runtime: Runtime, queue: DeliveryQueue, limit: int
+) -> Sequence[Delivery]:
     async with open_transaction(runtime) as context:
-        current_time = context.get_current_time()
-        delivery = await context.db.scalar(
-            NEXT_DELIVERY_QUERY, {"queue": queue, "current_time": current_time}
+        rows = await context.db.scalars(
+            DUE_DELIVERIES_QUERY,
+            {"queue": queue, "current_time": context.get_current_time(), "limit": limit},
         )
-        if delivery:
-            delivery.attempt_count += 1
-            delivery.next_attempt_at = current_time + LEASE_DURATION
-        return delivery
+        deliveries = rows.all()
+        await _reschedule_deliveries(
+            context, deliveries, LEASE_DURATION, attempt_count=Delivery.attempt_count + 1
+        )
+        return deliveries
 
 
-async def delete_delivery(runtime: Runtime, delivery: Delivery) -> None:
-    async with open_transaction(runtime) as context:
-        await context.db.execute(delete(Delivery).where(Delivery.id == delivery.id))
+async def delete_deliveries(context: Context, deliveries: Sequence[Delivery]) -> None:
+    if deliveries:
+        await context.db.execute(delete(Delivery).where(_is_among(deliveries)))
 
 
-async def schedule_retry(runtime: Runtime, delivery: Delivery, min_delay: timedelta) -> None:
+async def schedule_retry(context: Context, delivery: Delivery, min_delay: timedelta) -> None:
     is_push = delivery.queue is DeliveryQueue.PUSH
     if delivery.attempt_count >= (MAX_PUSH_ATTEMPTS if is_push else MAX_EMAIL_ATTEMPTS):
         logger.error("delivery_attempts_exhausted", delivery_id=delivery.id)
-        await fall_back_or_delete(runtime, delivery)
+        await fall_back_or_delete(context, [delivery])
         return
     delay = max(min_delay, _compute_backoff(delivery.attempt_count))
-    await _reschedule_delivery(runtime, delivery, delay)
+    await _reschedule_deliveries(context, [delivery], delay)
 
 
-async def fall_back_or_delete(runtime: Runtime, delivery: Delivery) -> None:
+async def fall_back_or_delete(context: Context, deliveries: Sequence[Delivery]) -> None:
     """End the attempts on the current queue. Only a league push continues, as an email."""
-    if delivery.queue is DeliveryQueue.PUSH and delivery.message_id is None:
-        await _reschedule_delivery(
-            runtime, delivery, timedelta(), queue=DeliveryQueue.EMAIL, attempt_count=0
-        )
-    else:
-        await delete_delivery(runtime, delivery)
+    league_pushes = [
+        delivery
+        for delivery in deliveries
+        if delivery.queue is DeliveryQueue.PUSH and delivery.message_id is None
+    ]
+    await _reschedule_deliveries(
+        context, league_pushes, timedelta(), queue=DeliveryQueue.EMAIL, attempt_count=0
+    )
+    await delete_deliveries(
+        context, [delivery for delivery in deliveries if delivery not in league_pushes]
+    )
 
 
 def _compute_backoff(attempt_count: int) -> timedelta:
@@ -78,12 +87,16 @@ def _compute_backoff(attempt_count: int) -> timedelta:
     return timedelta(seconds=seconds * random.uniform(1, MAX_JITTER_FACTOR))
 
 
-async def _reschedule_delivery(
-    runtime: Runtime, delivery: Delivery, delay: timedelta, **column_values: object
+async def _reschedule_deliveries(
+    context: Context, deliveries: Sequence[Delivery], delay: timedelta, **column_values: object
 ) -> None:
-    async with open_transaction(runtime) as context:
+    if deliveries:
         await context.db.execute(
             update(Delivery)
-            .where(Delivery.id == delivery.id)
+            .where(_is_among(deliveries))
             .values(next_attempt_at=context.get_current_time() + delay, **column_values)
         )
+
+
+def _is_among(deliveries: Sequence[Delivery]) -> ColumnElement[bool]:
+    return Delivery.id.in_([delivery.id for delivery in deliveries])

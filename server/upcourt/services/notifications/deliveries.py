@@ -1,6 +1,7 @@
 """Sends queued deliveries. No transaction is open while a gateway is called."""
 
 import asyncio
+from collections.abc import Sequence
 from datetime import timedelta
 
 import structlog
@@ -8,18 +9,24 @@ import structlog
 from upcourt.gateways.errors import InvalidDeviceTokenError, PermanentSendError, TemporarySendError
 from upcourt.gateways.push import DeviceToken, Push
 from upcourt.models.notifications import Delivery, DeliveryQueue
-from upcourt.services.context import open_transaction
+from upcourt.services.context import Context, open_transaction
 from upcourt.services.notifications.attempts import (
-    delete_delivery,
+    delete_deliveries,
     fall_back_or_delete,
-    lease_next_delivery,
+    lease_deliveries,
     schedule_retry,
 )
 from upcourt.services.notifications.devices import delete_device_token, load_device_tokens
 from upcourt.services.notifications.emails import compose_email
-from upcourt.services.notifications.pushes import compose_push
-from upcourt.services.notifications.recipients import resolve_recipient
+from upcourt.services.notifications.pushes import compose_pushes
+from upcourt.services.notifications.recipients import resolve_recipients
 from upcourt.services.runtime import Runtime
+
+# The pushes of a batch share their queries, and are sent at the same time.
+PUSH_BATCH_SIZE = 50
+
+# None if the delivery was sent, or needs no sending.
+SendError = BaseException | None
 
 logger = structlog.get_logger()
 
@@ -29,36 +36,57 @@ class NoDeviceError(Exception):
 
 
 async def send_due_deliveries(runtime: Runtime) -> None:
-    """Attempt every due delivery, one at a time."""
+    """Attempt every due delivery, one batch at a time."""
     # Pushes precede emails, which they can fall back to.
     for queue in (DeliveryQueue.CODE_EMAIL, DeliveryQueue.PUSH, DeliveryQueue.EMAIL):
-        while await attempt_next_delivery(runtime, queue):
+        while await attempt_next_batch(runtime, queue):
             pass
 
 
-async def attempt_next_delivery(runtime: Runtime, queue: DeliveryQueue) -> bool:
+async def attempt_next_batch(runtime: Runtime, queue: DeliveryQueue) -> bool:
     """Return False if `queue` has no due delivery."""
-    delivery = await lease_next_delivery(runtime, queue)
-    if delivery is None:
+    is_push = queue is DeliveryQueue.PUSH
+    deliveries = await lease_deliveries(runtime, queue, PUSH_BATCH_SIZE if is_push else 1)
+    if not deliveries:
         return False
-    log = logger.bind(delivery_id=delivery.id, kind=delivery.kind.value, queue=queue.value)
-    send_delivery = _send_push if queue is DeliveryQueue.PUSH else _send_email
     try:
-        await send_delivery(runtime, delivery)
-    except NoDeviceError:
-        await fall_back_or_delete(runtime, delivery)
-    except PermanentSendError as error:
-        log.warning("delivery_refused", cause=str(error))
-        await fall_back_or_delete(runtime, delivery)
-    except TemporarySendError as error:
-        log.warning("delivery_deferred", cause=str(error))
-        await schedule_retry(runtime, delivery, error.retry_after)
-    except Exception:
-        log.exception("delivery_failed")
-        await schedule_retry(runtime, delivery, timedelta())
-    else:
-        await delete_delivery(runtime, delivery)
+        errors = await (_send_pushes if is_push else _send_emails)(runtime, deliveries)
+    except Exception as error:
+        errors = [error] * len(deliveries)
+    async with open_transaction(runtime) as context:
+        await _end_attempts(context, dict(zip(deliveries, errors, strict=True)))
     return True
+
+
+async def _end_attempts(context: Context, errors: dict[Delivery, SendError]) -> None:
+    sent_deliveries, undeliverable = [], []
+    for delivery, error in errors.items():
+        fields = {
+            "delivery_id": delivery.id,
+            "kind": delivery.kind.value,
+            "queue": delivery.queue.value,
+        }
+        match error:
+            case None:
+                sent_deliveries.append(delivery)
+            case NoDeviceError():
+                undeliverable.append(delivery)
+            case PermanentSendError():
+                logger.warning("delivery_refused", cause=str(error), **fields)
+                undeliverable.append(delivery)
+            case TemporarySendError():
+                logger.warning("delivery_deferred", cause=str(error), **fields)
+                await schedule_retry(context, delivery, error.retry_after)
+            case _:
+                logger.error("delivery_failed", exc_info=error, **fields)
+                await schedule_retry(context, delivery, timedelta())
+    await delete_deliveries(context, sent_deliveries)
+    await fall_back_or_delete(context, undeliverable)
+
+
+async def _send_emails(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[SendError]:
+    sends = (_send_email(runtime, delivery) for delivery in deliveries)
+    return await asyncio.gather(*sends, return_exceptions=True)
 
 
 async def _send_email(runtime: Runtime, delivery: Delivery) -> None:
@@ -69,19 +97,21 @@ async def _send_email(runtime: Runtime, delivery: Delivery) -> None:
         await runtime.gateways.mail.send(email)
 
 
-async def _send_push(runtime: Runtime, delivery: Delivery) -> None:
+async def _send_pushes(runtime: Runtime, deliveries: Sequence[Delivery]) -> list[SendError]:
     async with open_transaction(runtime) as context:
-        recipient = await resolve_recipient(context, delivery)
-        if recipient is None:
-            return
-        if recipient.user_id is None:
+        recipients = await resolve_recipients(context, [delivery.id for delivery in deliveries])
+        tokens = await load_device_tokens(context, list(recipients))
+        pushes = await compose_pushes(
+            context, [delivery for delivery in deliveries if tokens.get(delivery.id)]
+        )
+
+    async def send_push(delivery: Delivery) -> None:
+        if delivery.id in recipients and not tokens[delivery.id]:
             raise NoDeviceError
-        tokens = await load_device_tokens(context, recipient.user_id)
-        if not tokens:
-            raise NoDeviceError
-        push = await compose_push(context, delivery, recipient.user_id)
-    if push:
-        await _send_to_devices(runtime, tokens, push)
+        if delivery.id in pushes:
+            await _send_to_devices(runtime, tokens[delivery.id], pushes[delivery.id])
+
+    return await asyncio.gather(*map(send_push, deliveries), return_exceptions=True)
 
 
 async def _send_to_devices(runtime: Runtime, tokens: list[DeviceToken], push: Push) -> None:

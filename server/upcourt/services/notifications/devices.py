@@ -5,15 +5,18 @@ from sqlalchemy.dialects.mysql import insert
 
 from upcourt.gateways.push import DeviceToken
 from upcourt.models.accounts import AuthToken
-from upcourt.models.notifications import Device
+from upcourt.models.groups import Membership
+from upcourt.models.notifications import Delivery, Device
 from upcourt.schemas.notifications import DeviceRequest, DeviceResponse
 from upcourt.services.accounts.tokens import Caller
 from upcourt.services.context import Context
 
 DEVICE_TOKENS_QUERY = (
-    select(Device.platform, Device.token)
-    .join(AuthToken)
-    .where(AuthToken.user_id == bindparam("user_id"))
+    select(Delivery.id, Device.platform, Device.token)
+    .join_from(Delivery, Membership, Membership.id == Delivery.member_id)
+    .join(AuthToken, AuthToken.user_id == Membership.user_id)
+    .join(Device)
+    .where(Delivery.id.in_(bindparam("delivery_ids")))
 )
 
 
@@ -36,9 +39,15 @@ async def unregister_device(context: Context, caller: Caller) -> None:
     await context.db.execute(delete(Device).where(Device.auth_token_id == caller.token_id))
 
 
-async def load_device_tokens(context: Context, user_id: int) -> list[DeviceToken]:
-    rows = await context.db.execute(DEVICE_TOKENS_QUERY, {"user_id": user_id})
-    return [DeviceToken(platform, value) for platform, value in rows]
+async def load_device_tokens(
+    context: Context, delivery_ids: list[int]
+) -> dict[int, list[DeviceToken]]:
+    """Map each of `delivery_ids` to the devices of its recipient."""
+    rows = await context.db.execute(DEVICE_TOKENS_QUERY, {"delivery_ids": delivery_ids})
+    tokens: dict[int, list[DeviceToken]] = {delivery_id: [] for delivery_id in delivery_ids}
+    for delivery_id, platform, value in rows:
+        tokens[delivery_id].append(DeviceToken(platform, value))
+    return tokens
 
 
 async def delete_device_token(context: Context, token: DeviceToken) -> None:

@@ -11,7 +11,7 @@ from upcourt.services.groups.invitation_links import build_membership_url
 from upcourt.services.notifications.details import NotificationDetails
 from upcourt.services.notifications.event_labels import format_event_start
 from upcourt.services.notifications.kinds import PROMPT_KINDS
-from upcourt.services.notifications.recipients import Recipient, resolve_recipient
+from upcourt.services.notifications.recipients import Recipient, resolve_recipients
 from upcourt.services.notifications.relevance import load_relevant_details
 from upcourt.services.notifications.rsvp_links import build_rsvp_url
 from upcourt.services.notifications.subscriptions import (
@@ -48,10 +48,10 @@ async def compose_email(context: Context, delivery: Delivery) -> Email | None:
 
 
 async def _compose_league_email(context: Context, delivery: Delivery) -> Email | None:
-    recipient = await resolve_recipient(context, delivery)
+    recipient = (await resolve_recipients(context, [delivery.id])).get(delivery.id)
     if recipient is None:
         return None
-    details = await load_relevant_details(context, delivery)
+    details = (await load_relevant_details(context, [delivery.id])).get(delivery.id)
     return _render_league_email(context.settings, recipient, details) if details else None
 
 

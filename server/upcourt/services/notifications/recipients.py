@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import bindparam, case, exists, select
 
 from upcourt.models.accounts import User
 from upcourt.models.groups import Membership
@@ -16,15 +16,15 @@ class Recipient:
     email: str
 
 
-IS_MUTED = exists().where(
-    MutedCategory.user_id == User.id, MutedCategory.category == bindparam("category")
-)
+CATEGORY = case(CATEGORY_BY_KIND, value=Delivery.kind)
+IS_MUTED = exists().where(MutedCategory.user_id == User.id, MutedCategory.category == CATEGORY)
 
-RECIPIENT_QUERY = (
-    select(Membership.user_id, MEMBER_EMAIL)
-    .outerjoin_from(Membership, User)
+RECIPIENTS_QUERY = (
+    select(Delivery.id, Membership.user_id, MEMBER_EMAIL)
+    .join_from(Delivery, Membership, Membership.id == Delivery.member_id)
+    .outerjoin(User)
     .where(
-        Membership.id == bindparam("member_id"),
+        Delivery.id.in_(bindparam("delivery_ids")),
         Membership.removed_at.is_(None),
         ~IS_GUEST,
         ~IS_MUTED,
@@ -32,11 +32,7 @@ RECIPIENT_QUERY = (
 )
 
 
-async def resolve_recipient(context: Context, delivery: Delivery) -> Recipient | None:
-    """Return None if the member of `delivery` has left, is a guest or has muted its kind."""
-    rows = await context.db.execute(
-        RECIPIENT_QUERY,
-        {"member_id": delivery.member_id, "category": CATEGORY_BY_KIND[delivery.kind]},
-    )
-    row = rows.first()
-    return Recipient(*row) if row else None
+async def resolve_recipients(context: Context, delivery_ids: list[int]) -> dict[int, Recipient]:
+    """Map delivery ids to recipients, except for guests, former members and muted kinds."""
+    rows = await context.db.execute(RECIPIENTS_QUERY, {"delivery_ids": delivery_ids})
+    return {delivery_id: Recipient(user_id, email) for delivery_id, user_id, email in rows}
