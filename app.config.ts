@@ -69,7 +69,8 @@ const config: ExpoConfig = {
     },
   },
   plugins: [
-    'expo-router',
+    // Otherwise upcourt://_sitemap opens a developer's list of the routes.
+    ['expo-router', { sitemap: false }],
     'expo-font',
     // The text is English, and a mirrored layout would reverse scores and courts.
     ['expo-localization', { supportsRTL: false }],
