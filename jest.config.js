@@ -24,6 +24,8 @@ function createProject(platform, testMatch) {
     setupFilesAfterEnv: ['<rootDir>/jest.setup.ts'],
     transformIgnorePatterns: [
       `/node_modules/(?!${transformedPackages.join('|')})`,
+      // Paper, react-native-svg and others resolve to a build that needs no transform.
+      '/node_modules/[^/]+/lib/commonjs/.+\\.js$',
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
