@@ -11,6 +11,7 @@ from dev.databases import build_scratch_database_url, create_database
 from dev.fakes import Fakes
 from dev.settings import build_dev_settings
 from tests.support.api import Api
+from tests.support.chat import get_group_thread
 from tests.support.club import create_club
 from upcourt.app import create_app
 from upcourt.migrate import describe_connection_error, upgrade_database
@@ -72,3 +73,18 @@ async def api(app, runtime):
 @pytest.fixture
 async def club(api):
     return await create_club(api)
+
+
+@pytest.fixture
+async def thread(club):
+    return await get_group_thread(club)
+
+
+@pytest.fixture
+async def ana(club):
+    return await club.add_player("Ana")
+
+
+@pytest.fixture
+async def ben(club):
+    return await club.add_player("Ben")

@@ -4,8 +4,8 @@ from email import message_from_bytes, policy
 
 import pytest
 
+from tests.support.processes import HOST
 from tests.support.smtp_server import (
-    HOST,
     PASSWORD,
     USERNAME,
     RecordingHandler,

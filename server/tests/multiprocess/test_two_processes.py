@@ -4,20 +4,10 @@ from contextlib import asynccontextmanager, suppress
 import pytest
 from websockets import CloseCode, ConnectionClosed
 
-from tests.support.chat import get_group_thread, list_texts, send_message
+from tests.support.chat import list_texts, send_message
 from tests.support.mailbox import wait_for_deliveries
 from tests.support.processes import build_series_start, wait_until
 from tests.support.sockets import build_send_frame
-
-
-@pytest.fixture
-async def thread(club):
-    return await get_group_thread(club)
-
-
-@pytest.fixture
-async def ana(club):
-    return await club.add_player("Ana")
 
 
 async def connect_with_retries(server, user):

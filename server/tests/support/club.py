@@ -6,7 +6,7 @@ from uuid import uuid4
 from sqlalchemy import update
 
 from tests.support.api import Api, ApiUser
-from tests.support.courts import publish_draft
+from tests.support.courts import propose_draft, publish_draft
 from tests.support.rsvps import send_answer
 from upcourt.models.groups import Membership
 from upcourt.services.context import open_transaction
@@ -89,16 +89,21 @@ class Club:
     async def publish_courts(self, event, players=()):
         """Answer In for `players`, publish the proposal and return its courts."""
         await self.answer_event(event, players)
-        draft = await self.captain.post(f"/events/{event['id']}/assign")
+        draft = await propose_draft(self, event)
         return (await publish_draft(self, draft))["courts"]
 
     async def submit_result(self, court, score="6-3 6-4", submitter=None):
         return await (submitter or self.captain).post("/results", build_result_body(court, score))
 
+    async def approve_result(self, result):
+        return await self.captain.post(f"/results/{result['id']}/approve")
+
+    async def reject_result(self, result, reason):
+        return await self.captain.post(f"/results/{result['id']}/reject", {"reason": reason})
+
     async def record_result(self, court, score="6-3 6-4"):
         """Submit and approve `score`."""
-        result = await self.submit_result(court, score)
-        return await self.captain.post(f"/results/{result['id']}/approve")
+        return await self.approve_result(await self.submit_result(court, score))
 
     async def get_standings(self, event):
         return (await self.captain.get(f"/series/{event['seriesId']}/standings"))["items"]

@@ -5,6 +5,10 @@ async def get_draft(club, event):
     return await club.captain.get(f"/events/{event['id']}/courts")
 
 
+async def propose_draft(club, event):
+    return await club.captain.post(f"/events/{event['id']}/assign")
+
+
 def format_courts(draft):
     """Return each court as "AD-BC": side A, then side B."""
     names = {player["id"]: player["displayName"] for player in draft["players"]}

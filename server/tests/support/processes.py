@@ -30,8 +30,10 @@ async def wait_until(get_value):
     """Return the first true result of `get_value`, which may be a coroutine function."""
     async with asyncio.timeout(TIMEOUT_SECONDS):
         while True:
-            result = get_value()
-            if value := await result if inspect.isawaitable(result) else result:
+            value = get_value()
+            if inspect.isawaitable(value):
+                value = await value
+            if value:
                 return value
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
@@ -127,8 +129,7 @@ class ServerProcess(ListeningProcess):
     async def open_socket(self, user):
         client = SocketClient(await connect(f"ws://{HOST}:{self.port}/ws", proxy=None))
         self._sockets.append(client)
-        await client.send_frame({"type": "auth", "token": user.token})
-        await client.wait_for_frame("ready")
+        await client.authenticate_user(user)
         return client
 
     def read_log_entries(self, event):

@@ -13,9 +13,9 @@ from cryptography.hazmat.primitives import hashes
 from cryptography.hazmat.primitives.asymmetric import ec
 from cryptography.hazmat.primitives.serialization import Encoding
 
+from tests.support.processes import HOST
 from tests.support.push_services import encode_private_key
 
-HOST = "127.0.0.1"
 USERNAME = "upcourt"
 PASSWORD = "mail password"
 

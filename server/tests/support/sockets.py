@@ -38,6 +38,10 @@ def build_send_frame(thread, text="Hello", client_id="client-1"):
 class SocketClient:
     connection: ClientConnection
 
+    async def authenticate_user(self, user):
+        await self.send_frame({"type": "auth", "token": user.token})
+        assert await self.receive_frame() == {"type": "ready"}
+
     async def send_frame(self, frame):
         await self.connection.send(json.dumps(frame))
 

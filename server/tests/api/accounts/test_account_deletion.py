@@ -23,7 +23,7 @@ async def event_of_deleted_players(club, players):
     event = await club.create_event(playType="singles")
     [court] = await club.publish_courts(event, players)
     result = await club.submit_result(court, "6-2", submitter=players[0])
-    await club.captain.post(f"/results/{result['id']}/approve")
+    await club.approve_result(result)
     for player in players:
         await send_message(player, await get_group_thread(club), "Thanks")
         await player.delete("/me")

@@ -21,8 +21,7 @@ async def socket_url(runtime):
 async def client(socket_url, club):
     async with connect(socket_url, proxy=None) as connection:
         client = SocketClient(connection)
-        await client.send_frame({"type": "auth", "token": club.captain.token})
-        await client.wait_for_frame("ready")
+        await client.authenticate_user(club.captain)
         yield client
 
 

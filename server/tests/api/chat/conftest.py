@@ -3,23 +3,7 @@ from contextlib import AsyncExitStack
 import pytest
 from websockets.asyncio.client import connect
 
-from tests.support.chat import get_group_thread
 from tests.support.sockets import SocketClient, run_socket_server
-
-
-@pytest.fixture
-async def thread(club):
-    return await get_group_thread(club)
-
-
-@pytest.fixture
-async def ana(club):
-    return await club.add_player("Ana")
-
-
-@pytest.fixture
-async def ben(club):
-    return await club.add_player("Ben")
 
 
 @pytest.fixture
@@ -30,8 +14,7 @@ async def open_socket(runtime):
         async def open_socket(user=None):
             client = SocketClient(await connections.enter_async_context(connect(url, proxy=None)))
             if user:
-                await client.send_frame({"type": "auth", "token": user.token})
-                assert await client.receive_frame() == {"type": "ready"}
+                await client.authenticate_user(user)
             return client
 
         yield open_socket

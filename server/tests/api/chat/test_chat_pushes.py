@@ -1,21 +1,18 @@
+from functools import partial
+
 import pytest
 
 from tests.support.chat import block_user, open_direct_thread, report_message, send_message
+from tests.support.notifications import NotificationJobs, register_device
 from upcourt.services.chat.presence import PRESENCE_LIFETIME, create_presence, renew_presences
 from upcourt.services.context import open_transaction
-from upcourt.services.notifications.deliveries import send_due_deliveries
 
 
 @pytest.fixture
 async def collect_pushes(runtime, fakes, club):
-    """Register the captain's phone, and return a function that lists the pushes it received."""
-    await club.captain.put("/me/device", {"platform": "ios", "token": "ab" * 32})
-
-    async def collect_pushes():
-        await send_due_deliveries(runtime)
-        return [sent.push for sent in fakes.push.sent_pushes]
-
-    return collect_pushes
+    """Register the captain's device, and return a function that lists the pushes it received."""
+    await register_device(club.captain)
+    return partial(NotificationJobs(runtime, fakes).collect_pushes, club.captain)
 
 
 @pytest.fixture

@@ -8,6 +8,7 @@ from tests.support.chat import (
     remove_message,
     send_message,
 )
+from tests.support.roster import remove_member
 from tests.support.sockets import build_send_frame
 from upcourt.api.sockets.connection import MAX_QUEUED_FRAMES, Connection
 from upcourt.services.accounts.tokens import Caller
@@ -114,7 +115,7 @@ async def test_open_socket_follows_newly_joined_group(api, club, open_socket):
 
 async def test_removed_member_receives_nothing_more(club, thread, ana, open_socket):
     client = await open_socket(ana)
-    await club.captain.delete(f"/members/{ana.member_id}")
+    await remove_member(club, ana)
     # Consumes the `group:changed` that announces the removal.
     await client.send_request(build_send_frame(thread))
 

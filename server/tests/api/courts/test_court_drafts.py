@@ -7,10 +7,12 @@ from tests.support.courts import (
     build_save_body,
     format_courts,
     get_draft,
+    propose_draft,
     save_and_publish,
     save_draft,
 )
 from tests.support.rsvps import get_event
+from tests.support.schedule_changes import cancel_event
 
 
 @pytest.fixture
@@ -34,7 +36,7 @@ async def test_saved_draft_is_returned(club, event):
 async def test_proposing_replaces_saved_draft(club, event):
     await save_draft(club, event, ["D-", "B-A"])
 
-    await club.captain.post(f"/events/{event['id']}/assign")
+    await propose_draft(club, event)
 
     assert format_courts(await get_draft(club, event)) == ["A-B", "C-D"]
 
@@ -118,7 +120,7 @@ async def test_member_of_another_group_is_refused(api, club, event):
 
 
 async def test_cancelled_event_takes_no_draft(club, event):
-    await club.captain.post(f"/events/{event['id']}/cancel", {})
+    await cancel_event(club, event)
 
     error = await save_draft(club, event, ["A-B"], expected_status=409)
 
@@ -137,7 +139,7 @@ async def test_court_with_pending_result_is_locked(club, event):
 async def test_rejected_result_unlocks_court(club, event):
     draft = await save_and_publish(club, event, ["A-B", "C-D"])
     result = await club.submit_result(draft["courts"][0])
-    await club.captain.post(f"/results/{result['id']}/reject", {"reason": "Wrong players"})
+    await club.reject_result(result, "Wrong players")
 
     draft = await save_and_publish(club, event, ["A-C", "B-D"])
 
@@ -148,7 +150,7 @@ async def test_proposal_keeps_locked_court(club, event):
     draft = await save_and_publish(club, event, ["D-B", "C-A"])
     await club.submit_result(draft["courts"][0])
 
-    draft = await club.captain.post(f"/events/{event['id']}/assign")
+    draft = await propose_draft(club, event)
 
     assert format_courts(draft) == ["D-B", "A-C"]
 

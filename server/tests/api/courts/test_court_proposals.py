@@ -2,8 +2,9 @@ from itertools import product
 
 import pytest
 
-from tests.support.club import build_sets
 from tests.support.courts import format_courts, get_draft, save_and_publish
+from tests.support.results import build_correction_body
+from tests.support.schedule_changes import cancel_event, change_event
 
 
 def list_court_members(draft):
@@ -14,7 +15,7 @@ async def add_named_players(club, names):
     return dict(zip(names, await club.add_players(names), strict=True))
 
 
-async def propose_for(club, event, players, names):
+async def get_proposal(club, event, players, names):
     await club.answer_event(event, [players[name] for name in names])
     return await get_draft(club, event)
 
@@ -55,7 +56,7 @@ async def test_odd_count_with_absentees_and_newcomer_fills_from_court_one(
     await record_results(club, (await save_and_publish(club, first_event, first_courts))["courts"])
     players["N"] = await club.add_player("N")
 
-    draft = await propose_for(club, next_event, players, next_names)
+    draft = await get_proposal(club, next_event, players, next_names)
 
     courts = list_court_members(draft)
     assert [player["displayName"] for player in draft["players"]] == list(next_names)
@@ -70,7 +71,7 @@ async def test_ladder_moves_winners_up_and_losers_down(club):
     players, courts, next_event = await start_example_ladder(club)
     await record_results(club, courts)
 
-    draft = await propose_for(club, next_event, players, "ABCDEFGHIJKL")
+    draft = await get_proposal(club, next_event, players, "ABCDEFGHIJKL")
 
     assert list_court_members(draft) == [set("ADEH"), set("BCIL"), set("FGJK")]
 
@@ -80,7 +81,7 @@ async def test_ladder_puts_newcomer_and_sub_last(club):
     await record_results(club, courts)
     players |= {"M": await club.add_player("M"), "S": await club.add_player("S", is_sub=True)}
 
-    draft = await propose_for(club, next_event, players, "SMABCEFGHIJL")
+    draft = await get_proposal(club, next_event, players, "SMABCEFGHIJL")
 
     assert list_court_members(draft) == [set("AEHB"), set("CILF"), set("GJMS")]
 
@@ -90,7 +91,7 @@ async def test_ladder_promotes_winners_past_pending_court(club):
     await club.submit_result(courts[0])
     await record_results(club, courts[1:])
 
-    draft = await propose_for(club, next_event, players, "ABCDEFGHIJKL")
+    draft = await get_proposal(club, next_event, players, "ABCDEFGHIJKL")
 
     assert list_court_members(draft) == [set("ABEH"), set("CDIL"), set("FGJK")]
 
@@ -98,10 +99,10 @@ async def test_ladder_promotes_winners_past_pending_court(club):
 async def test_ladder_follows_corrected_result(club):
     players, courts, next_event = await start_example_ladder(club)
     results = await record_results(club, courts)
-    correction = {"sets": build_sets("3-6 4-6"), "clientId": "correction"}
+    correction = build_correction_body("3-6 4-6")
     await club.captain.post(f"/results/{results[1]['id']}/correct", correction)
 
-    draft = await propose_for(club, next_event, players, "ABCDEFGHIJKL")
+    draft = await get_proposal(club, next_event, players, "ABCDEFGHIJKL")
 
     assert list_court_members(draft) == [set("ADFG"), set("BCIL"), set("EHJK")]
 
@@ -109,10 +110,9 @@ async def test_ladder_follows_corrected_result(club):
 async def test_ladder_compacts_to_fewer_courts(club):
     players, courts, next_event = await start_example_ladder(club)
     await record_results(club, courts)
-    change = {"date": "2027-01-19", "startTime": "19:00", "venueId": club.venue_id, "courtCount": 2}
-    await club.captain.put(f"/events/{next_event['id']}", change)
+    await change_event(club, next_event, courtCount=2)
 
-    draft = await propose_for(club, next_event, players, "ABEFHIJL")
+    draft = await get_proposal(club, next_event, players, "ABEFHIJL")
 
     assert list_court_members(draft) == [set("AEHB"), set("ILFJ")]
 
@@ -127,7 +127,7 @@ async def test_manual_ladder_reports_previous_and_earned_courts(club):
         club, (await save_and_publish(club, first_event, ["A-B", "C-D"]))["courts"]
     )
 
-    draft = await propose_for(club, next_event, players, "ABCD")
+    draft = await get_proposal(club, next_event, players, "ABCD")
 
     hints = [
         (player["previousCourtNumber"], player["earnedCourtNumber"]) for player in draft["players"]
@@ -139,7 +139,7 @@ async def test_ranking_points_seed_new_players(club):
     players = await add_named_players(club, "ABC")
     players["D"] = await club.add_player("D", ranking_points=10)
 
-    draft = await propose_for(club, await club.create_event(), players, "ABCD")
+    draft = await get_proposal(club, await club.create_event(), players, "ABCD")
 
     assert format_courts(draft) == ["DC-AB"]
 
@@ -148,7 +148,7 @@ async def test_answer_order_decides_who_plays_regardless_of_rank(club):
     players = await add_named_players(club, "AB")
     players["C"] = await club.add_player("C", ranking_points=10)
 
-    draft = await propose_for(club, await club.create_event(playType="singles"), players, "ABC")
+    draft = await get_proposal(club, await club.create_event(playType="singles"), players, "ABC")
 
     assert format_courts(draft) == ["A-B"]
 
@@ -159,7 +159,7 @@ async def test_rotation_avoids_previous_partners(club):
     await club.answer_event(first_event, players.values())
     await save_and_publish(club, first_event, ["AB-CD"])
 
-    [court] = format_courts(await propose_for(club, next_event, players, "ABCD"))
+    [court] = format_courts(await get_proposal(club, next_event, players, "ABCD"))
 
     assert set("AB") not in [set(side) for side in court.split("-")]
 
@@ -169,7 +169,7 @@ async def test_previous_pairs_skip_cancelled_event(club):
     events = await club.create_events(playType="singles")
     await club.publish_courts(events[0], [first, second])
     await club.publish_courts(events[1], [first, third])
-    await club.captain.post(f"/events/{events[1]['id']}/cancel", {})
+    await cancel_event(club, events[1])
 
     draft = await get_draft(club, events[2])
 

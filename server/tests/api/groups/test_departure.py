@@ -1,3 +1,4 @@
+from tests.support.courts import get_draft, propose_draft
 from tests.support.roster import create_invitation, get_roster, remove_member
 from tests.support.rsvps import get_rsvp, parse_start_time
 
@@ -96,7 +97,7 @@ async def test_removal_gives_published_slot_to_first_on_waitlist(club):
 
     await remove_member(club, first)
 
-    [court] = (await club.captain.get(f"/events/{event['id']}/courts"))["courts"]
+    [court] = (await get_draft(club, event))["courts"]
     assert (court["sideA"], court["sideB"]) == ([waitlisted.member_id], [second.member_id])
 
 
@@ -108,7 +109,7 @@ async def test_removal_keeps_slot_of_started_event(club, fakes):
 
     await remove_member(club, players[0])
 
-    [court] = (await club.captain.get(f"/events/{event['id']}/courts"))["courts"]
+    [court] = (await get_draft(club, event))["courts"]
     assert court["sideA"] == [players[0].member_id]
 
 
@@ -119,7 +120,7 @@ async def test_removal_keeps_slot_with_pending_result(club):
 
     await remove_member(club, players[0])
 
-    [court] = (await club.captain.get(f"/events/{event['id']}/courts"))["courts"]
+    [court] = (await get_draft(club, event))["courts"]
     assert court["sideA"] == [players[0].member_id]
 
 
@@ -127,11 +128,11 @@ async def test_removal_opens_slot_in_draft(club):
     players = await club.add_players("AB")
     event = await club.create_event(playType="singles")
     await club.answer_event(event, players)
-    await club.captain.post(f"/events/{event['id']}/assign")
+    await propose_draft(club, event)
 
     await remove_member(club, players[0])
 
-    [court] = (await club.captain.get(f"/events/{event['id']}/courts"))["courts"]
+    [court] = (await get_draft(club, event))["courts"]
     assert (court["sideA"], court["sideB"]) == ([], [players[1].member_id])
 
 

@@ -1,6 +1,7 @@
 import asyncio
 
 from tests.support.club import create_club
+from tests.support.courts import get_draft, propose_draft
 from tests.support.guests import (
     add_guest,
     answer_for_member,
@@ -96,11 +97,11 @@ async def test_merge_leaves_member_once_in_draft(club):
     event = await club.create_event(playType="singles")
     for member in (guest, player):
         await answer_for_member(club, event, member)
-    await club.captain.post(f"/events/{event['id']}/assign")
+    await propose_draft(club, event)
 
     await merge_guest(club, guest, player)
 
-    [court] = (await club.captain.get(f"/events/{event['id']}/courts"))["courts"]
+    [court] = (await get_draft(club, event))["courts"]
     assert court["sideA"] + court["sideB"] == [player.member_id]
 
 

@@ -1,6 +1,7 @@
 from datetime import timedelta
 
 from tests.support.club import create_club
+from tests.support.guests import sign_up_and_confirm
 from tests.support.roster import create_invitation, get_roster, insert_members, invite_emails
 from upcourt.services.notifications.deliveries import send_due_deliveries
 
@@ -82,9 +83,8 @@ async def test_revoked_invitation_cannot_be_accepted(api, club):
 
 async def test_invited_person_finds_invitation_after_signing_up(api, club, runtime):
     await invite_emails(club, ["mia@example.com"])
-    user = await api.sign_up("mia@example.com")
     await send_due_deliveries(runtime)
-    await user.post("/auth/confirm", {"code": "123456"})
+    user = await sign_up_and_confirm(api)
 
     [invitation] = (await user.get("/groups"))["invitations"]
 
@@ -164,7 +164,7 @@ async def test_captain_can_send_500_invitation_emails_a_day(club):
 
 async def test_invitation_email_limit_resets_after_a_day(club, fakes):
     resend_path = await exhaust_email_limit(club)
-    fakes.clock.set_current_time(fakes.clock.get_current_time() + timedelta(days=1))
+    fakes.clock.advance_time(timedelta(days=1))
 
     response = await club.captain.send_request("POST", resend_path)
 

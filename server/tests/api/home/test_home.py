@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.roster import invite_emails
 from tests.support.rsvps import parse_start_time, send_answer
+from tests.support.schedule_changes import cancel_event
 
 
 async def get_home(club, user):
@@ -54,7 +55,7 @@ async def test_next_event_has_my_court_and_the_taken_spots(club, player, court):
 
 
 async def test_next_event_skips_a_cancelled_event(club, events):
-    await club.captain.post(f"/events/{events[0]['id']}/cancel", {})
+    await cancel_event(club, events[0])
 
     assert (await get_home(club, club.captain))["nextEvent"]["weekNumber"] == 2
 
@@ -119,7 +120,7 @@ async def test_no_score_is_requested_while_one_is_pending(club, fakes, events, p
 
 async def test_rejected_score_is_requested_again_with_the_reason(club, player, court):
     result = await club.submit_result(court)
-    await club.captain.post(f"/results/{result['id']}/reject", {"reason": "Sides swapped"})
+    await club.reject_result(result, "Sides swapped")
 
     [task] = (await get_tasks(club, player))["scoresToEnter"]
 

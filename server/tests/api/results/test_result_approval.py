@@ -5,6 +5,7 @@ import pytest
 from tests.support.club import build_result_body
 from tests.support.notifications import list_notified_member_ids
 from tests.support.results import build_correction_body
+from tests.support.schedule_changes import cancel_event
 from upcourt.models.notifications import NotificationKind
 
 REJECTION = {"reason": "It was 6–2"}
@@ -22,7 +23,7 @@ async def test_match_tiebreak_counts_as_one_set_and_one_game(club, match):
     body = build_result_body(match.court, "6-4 3-6 1-0", tiebreak={"a": 10, "b": 8})
     result = await club.captain.post("/results", body)
 
-    await club.captain.post(f"/results/{result['id']}/approve")
+    await club.approve_result(result)
 
     standing = await match.get_standing("A")
     assert [standing[name] for name in TOTAL_NAMES] == [1, 0, 2, 1, 10, 10, 100.0]
@@ -31,7 +32,7 @@ async def test_match_tiebreak_counts_as_one_set_and_one_game(club, match):
 async def test_repeated_approval_notifies_each_player_once(club, match):
     result = await club.submit_result(match.court)
 
-    await asyncio.gather(*(club.captain.post(f"/results/{result['id']}/approve") for _ in range(2)))
+    await asyncio.gather(*(club.approve_result(result) for _ in range(2)))
 
     notified_ids = await list_notified_member_ids(club, NotificationKind.RESULT_APPROVED)
     assert notified_ids == [player.member_id for player in match.players.values()]
@@ -63,7 +64,7 @@ async def test_replaced_result_cannot_be_decided(club, match, action, body):
 async def test_rejection_stores_reason(club, match):
     result = await club.submit_result(match.court)
 
-    await club.captain.post(f"/results/{result['id']}/reject", {"reason": "It was 6–2"})
+    await club.reject_result(result, "It was 6–2")
 
     stored = await match.get_stored_result()
     assert (stored["state"], stored["rejectReason"]) == ("rejected", "It was 6–2")
@@ -97,7 +98,7 @@ async def test_approved_result_cannot_be_rejected(club, match):
 
 async def test_result_of_cancelled_event_cannot_be_approved(club, match):
     result = await club.submit_result(match.court)
-    await club.captain.post(f"/events/{match.event['id']}/cancel", {"reason": "Rain"})
+    await cancel_event(club, match.event)
 
     error = await club.captain.post(f"/results/{result['id']}/approve", expected_status=409)
 

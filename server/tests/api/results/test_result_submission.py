@@ -1,8 +1,10 @@
 import asyncio
 
 from tests.support.club import build_result_body, build_sets
+from tests.support.courts import propose_draft
 from tests.support.notifications import list_notified_member_ids
 from tests.support.results import publish_sides
+from tests.support.schedule_changes import cancel_event
 from upcourt.models.notifications import NotificationKind
 
 
@@ -45,7 +47,7 @@ async def test_user_outside_group_gets_not_found(api, match):
 async def test_unpublished_court_takes_no_result(club):
     event = await club.create_event()
     await club.answer_event(event, await club.add_players("ABCD"))
-    [court] = (await club.captain.post(f"/events/{event['id']}/assign"))["courts"]
+    [court] = (await propose_draft(club, event))["courts"]
 
     error = await club.captain.post("/results", build_result_body(court), expected_status=409)
 
@@ -152,7 +154,7 @@ async def test_submission_does_not_replace_approved_result(club, match):
 
 async def test_another_player_resubmits_after_rejection(club, match):
     rejected = await club.submit_result(match.court, "6-3", match.players["A"])
-    await club.captain.post(f"/results/{rejected['id']}/reject", {"reason": "Wrong way round"})
+    await club.reject_result(rejected, "Wrong way round")
 
     await club.submit_result(match.court, "3-6", match.players["B"])
 
@@ -161,7 +163,7 @@ async def test_another_player_resubmits_after_rejection(club, match):
 
 
 async def test_cancelled_event_takes_no_result(club, match):
-    await club.captain.post(f"/events/{match.event['id']}/cancel", {"reason": "Rain"})
+    await cancel_event(club, match.event)
 
     error = await club.captain.post("/results", build_result_body(match.court), expected_status=409)
 

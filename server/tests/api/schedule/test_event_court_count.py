@@ -1,5 +1,6 @@
 import asyncio
 
+from tests.support.courts import get_draft, propose_draft, publish_draft
 from tests.support.notifications import list_notified_members_and_events
 from tests.support.rsvps import get_event
 from tests.support.schedule_changes import change_event
@@ -41,11 +42,11 @@ async def test_added_court_notifies_waitlist_of_unpublished_event(club):
 async def test_court_added_to_draft_is_filled_on_publication(club):
     event = await club.create_event(playType="singles", courts=1)
     await club.answer_event(event, await club.add_players("ABCD"))
-    await club.captain.post(f"/events/{event['id']}/assign")
+    await propose_draft(club, event)
     await change_event(club, event, courtCount=2)
-    draft = await club.captain.get(f"/events/{event['id']}/courts")
+    draft = await get_draft(club, event)
 
-    await club.captain.post(f"/events/{event['id']}/publish", {"version": draft["version"]})
+    await publish_draft(club, draft)
 
     assert await list_court_names(club, event) == [{"A", "B"}, {"C", "D"}]
 
@@ -53,12 +54,11 @@ async def test_court_added_to_draft_is_filled_on_publication(club):
 async def test_court_count_change_outdates_open_draft(club):
     event = await club.create_event(courts=2)
     await club.answer_event(event, [club.captain])
-    draft = await club.captain.post(f"/events/{event['id']}/assign")
+    draft = await propose_draft(club, event)
 
     await change_event(club, event, courtCount=1)
 
-    body = {"version": draft["version"]}
-    error = await club.captain.post(f"/events/{event['id']}/publish", body, expected_status=409)
+    error = await publish_draft(club, draft, expected_status=409)
     assert error["code"] == "courts_outdated"
 
 

@@ -4,6 +4,7 @@ import pytest
 
 from tests.support.club import create_club
 from tests.support.rsvps import get_rsvp, parse_start_time, send_answer
+from tests.support.schedule_changes import cancel_event
 
 HOUR_MS = 3_600_000
 
@@ -29,7 +30,7 @@ async def test_answer_is_refused_once_the_event_has_started(club, fakes):
 
 async def test_answer_is_refused_for_a_cancelled_event(club):
     event = await club.create_event()
-    await club.captain.post(f"/events/{event['id']}/cancel", {})
+    await cancel_event(club, event)
 
     error = await send_answer(club.captain, event, "in", expected_status=409)
 
@@ -102,7 +103,7 @@ async def test_single_answer_overwrites_an_advance_rsvp(club):
 async def test_advance_rsvp_reports_each_skipped_event_with_its_reason(club, fakes):
     started, cancelled, answered, open_event = events = await club.create_events(weeks=4)
     await send_answer(club.captain, started, "in")
-    await club.captain.post(f"/events/{cancelled['id']}/cancel", {})
+    await cancel_event(club, cancelled)
     fakes.clock.set_current_time(parse_start_time(started) + timedelta(minutes=1))
     await send_answer(club.captain, answered, "out")
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.courts import propose_draft
 from tests.support.rsvps import get_event, parse_start_time, send_answer
 
 
@@ -68,7 +69,7 @@ async def test_event_detail_omits_draft_courts(club):
     event = await club.create_event(playType="singles")
     players = await club.add_players("AB")
     await club.answer_event(event, players)
-    await club.captain.post(f"/events/{event['id']}/assign")
+    await propose_draft(club, event)
 
     assert (await get_event(players[0], event))["courts"] == []
 
@@ -78,7 +79,7 @@ async def test_event_detail_omits_the_rejected_result_of_previous_players(club):
     players = await club.add_players("ABC")
     [court] = await club.publish_courts(event, players)
     result = await club.submit_result(court)
-    await club.captain.post(f"/results/{result['id']}/reject", {"reason": "Not played yet"})
+    await club.reject_result(result, "Not played yet")
 
     await send_answer(players[0], event, "out")
 

@@ -108,7 +108,7 @@ async def test_series_stays_active_until_pending_result_is_approved(club, fakes,
     await finish_ended_series(runtime)
     assert await get_series_status(club, event) == "active"
 
-    await club.captain.post(f"/results/{result['id']}/approve")
+    await club.approve_result(result)
 
     assert await get_series_status(club, event) == "finished"
 

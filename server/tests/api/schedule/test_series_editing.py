@@ -1,5 +1,6 @@
 from datetime import UTC, datetime
 
+from tests.support.courts import get_draft, propose_draft
 from tests.support.notifications import list_notified_members_and_events
 from tests.support.rsvps import get_event, get_rsvp
 from tests.support.schedule_changes import (
@@ -182,11 +183,11 @@ async def test_play_type_change_is_refused_once_courts_are_published(club):
 async def test_play_type_change_discards_drafts(club):
     event = await club.create_event(playType="doubles")
     await club.answer_event(event, await club.add_players("ABCD"))
-    await club.captain.post(f"/events/{event['id']}/assign")
+    await propose_draft(club, event)
 
     await edit_series(club, event, playType="singles")
 
-    [court] = (await club.captain.get(f"/events/{event['id']}/courts"))["courts"]
+    [court] = (await get_draft(club, event))["courts"]
     assert (len(court["sideA"]), len(court["sideB"])) == (1, 1)
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from tests.support.club import create_club
-from tests.support.courts import format_courts
+from tests.support.courts import format_courts, propose_draft
 from tests.support.schedule_changes import finish_series
 
 SINGLES = {"playType": "singles", "courts": 2, "weeks": 1}
@@ -25,7 +25,7 @@ async def finished_series_id(club, players):
 
 async def propose_courts(club, event, players):
     await club.answer_event(event, players)
-    return format_courts(await club.captain.post(f"/events/{event['id']}/assign"))
+    return format_courts(await propose_draft(club, event))
 
 
 async def test_final_order_seeds_the_first_courts(club, players, finished_series_id):

@@ -44,7 +44,7 @@ async def test_results_export_has_one_number_per_column(club):
     match = await publish_match(club)
     body = build_result_body(match.court, "6-3 4-6 0-1", tiebreak={"a": 8, "b": 10})
     result = await club.captain.post("/results", body)
-    await club.captain.post(f"/results/{result['id']}/approve")
+    await club.approve_result(result)
 
     [row] = await export_rows(club, match.event, "results")
 

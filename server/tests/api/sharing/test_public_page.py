@@ -2,6 +2,7 @@ import re
 from datetime import timedelta
 from urllib.parse import urlsplit
 
+from tests.support.courts import propose_draft
 from tests.support.results import publish_match, publish_sides
 from tests.support.schedule_changes import cancel_event, finish_series
 
@@ -97,7 +98,7 @@ async def test_page_hides_a_surname_that_is_typed_first(club):
 async def test_page_omits_draft_courts(club):
     event = await club.create_event(playType="singles")
     await club.answer_event(event, await club.add_players(["Lucía Ferrer", "Tom Walsh"]))
-    await club.captain.post(f"/events/{event['id']}/assign")
+    await propose_draft(club, event)
 
     page = await fetch_page(club, event)
 
