@@ -5,7 +5,6 @@ from tests.domain.builders import (
     build_match,
     build_roster,
     format_courts,
-    parse_ids,
     propose_next_courts,
 )
 from upcourt.domain.courts import Court
@@ -38,9 +37,14 @@ def test_ranking_pairs_adjacent_ranks_in_singles():
 
 
 def test_rotation_separates_previous_partners():
-    courts = propose_next_courts("ABCDEFGH", ROSTER, [FIRST_EVENT], assign_rule=AssignRule.ROTATION)
+    previous_courts = propose_next_courts("ABCDEFGH", ROSTER, assign_rule=AssignRule.ROTATION)
+    court_1, court_2 = format_courts(previous_courts)
+    event = build_event(build_match(1, court_1), build_match(2, court_2))
 
-    assert parse_ids("AB") not in list_partner_pairs(courts)
+    courts = propose_next_courts("ABCDEFGH", ROSTER, [event], assign_rule=AssignRule.ROTATION)
+
+    new_pairs = set(list_partner_pairs(courts)) - set(list_partner_pairs(previous_courts))
+    assert len(new_pairs) == 4
 
 
 @pytest.mark.parametrize("series_format", SeriesFormat)

@@ -4,6 +4,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from tests.domain.hypothesis_settings import seeded_settings
 from upcourt.domain.roster_parsing.entries import parse_roster
 from upcourt.domain.roster_parsing.errors import (
     ContactTextTooLargeError,
@@ -162,6 +163,7 @@ def test_long_run_of_combining_marks_is_truncated():
     assert len(entry.name) == 200
 
 
+@seeded_settings
 @given(st.lists(st.sampled_from([*'a1@<>()",;:. \t\r\n', "Name", "Email"])).map("".join))
 def test_arbitrary_text_gives_single_line_names(text):
     with suppress(UnclosedQuoteError):

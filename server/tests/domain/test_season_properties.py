@@ -1,10 +1,11 @@
 from dataclasses import replace
 
 import pytest
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from tests.domain.builders import DEFAULT_POINTS_RULE
+from tests.domain.hypothesis_settings import seeded_settings
 from tests.domain.season_strategies import generate_seasons
 from upcourt.domain.enums import AssignRule, PlayType, SeriesFormat
 from upcourt.domain.matches import list_scored_events
@@ -13,10 +14,7 @@ from upcourt.domain.standings import compute_standings
 
 AUTOMATIC_RULES = [AssignRule.RANKING, AssignRule.ROTATION]
 
-# The deadline and the speed check are off, so that no result depends on machine load.
-seeded_settings = settings(
-    derandomize=True, max_examples=15, deadline=None, suppress_health_check=[HealthCheck.too_slow]
-)
+season_settings = settings(seeded_settings, max_examples=15)
 
 pytestmark = pytest.mark.parametrize("play_type", PlayType)
 
@@ -35,7 +33,7 @@ def find_earned_court_numbers(events):
 
 @pytest.mark.parametrize("series_format", SeriesFormat)
 @pytest.mark.parametrize("assign_rule", AssignRule)
-@seeded_settings
+@season_settings
 @given(data=st.data())
 def test_proposal_never_omits_or_duplicates_a_player(series_format, play_type, assign_rule, data):
     season = data.draw(generate_seasons(series_format, play_type, assign_rule))
@@ -48,7 +46,7 @@ def test_proposal_never_omits_or_duplicates_a_player(series_format, play_type, a
 
 @pytest.mark.parametrize("series_format", SeriesFormat)
 @pytest.mark.parametrize("assign_rule", AUTOMATIC_RULES)
-@seeded_settings
+@season_settings
 @given(data=st.data())
 def test_only_last_court_can_be_partial(series_format, play_type, assign_rule, data):
     season = data.draw(generate_seasons(series_format, play_type, assign_rule))
@@ -60,7 +58,7 @@ def test_only_last_court_can_be_partial(series_format, play_type, assign_rule, d
 
 @pytest.mark.parametrize("series_format", SeriesFormat)
 @pytest.mark.parametrize("assign_rule", AssignRule)
-@seeded_settings
+@season_settings
 @given(data=st.data())
 def test_wins_equal_losses_when_everyone_counts(series_format, play_type, assign_rule, data):
     season = data.draw(
@@ -76,7 +74,7 @@ def test_wins_equal_losses_when_everyone_counts(series_format, play_type, assign
 
 @pytest.mark.parametrize("series_format", SeriesFormat)
 @pytest.mark.parametrize("assign_rule", AssignRule)
-@seeded_settings
+@season_settings
 @given(data=st.data())
 def test_standings_do_not_depend_on_input_order(series_format, play_type, assign_rule, data):
     season = data.draw(generate_seasons(series_format, play_type, assign_rule))
@@ -95,7 +93,7 @@ def test_standings_do_not_depend_on_input_order(series_format, play_type, assign
 
 @pytest.mark.parametrize("series_format", [SeriesFormat.LADDER, SeriesFormat.PROGRESSIVE])
 @pytest.mark.parametrize("assign_rule", AUTOMATIC_RULES)
-@seeded_settings
+@season_settings
 @given(data=st.data())
 def test_latest_winner_is_never_below_earned_court(series_format, play_type, assign_rule, data):
     season = data.draw(generate_seasons(series_format, play_type, assign_rule))

@@ -17,11 +17,15 @@ def test_approved_result_counts_for_both_partners():
 
     table = compute_table(build_roster("ABCD"), [event])
 
-    assert (
-        table["A"].totals
-        == table["B"].totals
-        == Totals(won=1, sets_won=2, games_won=12, games_lost=7)
-    )
+    expected = Totals(won=1, sets_won=2, games_won=12, games_lost=7)
+    assert table["A"].totals == table["B"].totals == expected
+
+
+def test_winner_of_only_match_has_win_percentage_100():
+    event = build_event(build_match(1, "AB v CD", "6-3 6-4"))
+
+    table = compute_table(build_roster("ABCD"), [event])
+
     assert table["A"].totals.win_percentage == 100.0
 
 

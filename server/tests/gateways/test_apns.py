@@ -93,7 +93,9 @@ async def test_provider_token_is_refreshed_between_20_and_60_minutes(
         (413, "PayloadTooLarge", PermanentSendError),
     ],
 )
-async def test_permanent_failure(gateway, apns, status, reason, expected_error):
+async def test_permanent_failure_distinguishes_invalid_token(
+    gateway, apns, status, reason, expected_error
+):
     apns.reply = httpx.Response(status, json={"reason": reason})
 
     with pytest.raises(PermanentSendError) as raised:

@@ -103,7 +103,7 @@ async def test_access_token_is_reused_until_nearly_expired(
         (httpx.Response(403, json={"error": {"status": "PERMISSION_DENIED"}}), PermanentSendError),
     ],
 )
-async def test_permanent_failure(gateway, fcm, reply, expected_error):
+async def test_permanent_failure_distinguishes_invalid_token(gateway, fcm, reply, expected_error):
     fcm.reply = reply
 
     with pytest.raises(PermanentSendError) as raised:
@@ -122,7 +122,7 @@ async def test_permanent_failure(gateway, fcm, reply, expected_error):
         (build_error(503, "UNAVAILABLE", retry_after="Mon, 04 Jan 2027 13:00:00 GMT"), 60),
     ],
 )
-async def test_temporary_failure(gateway, fcm, reply, expected_delay_minutes):
+async def test_temporary_failure_carries_retry_delay(gateway, fcm, reply, expected_delay_minutes):
     fcm.reply = reply
 
     with pytest.raises(TemporarySendError) as raised:

@@ -51,7 +51,7 @@ async def test_each_process_delivers_messages_once_and_in_order(servers, club, a
         assert [await receiver.receive_text() for _ in texts] == texts
 
 
-async def test_removal_cuts_off_socket_on_other_process(servers, club, ana, thread):
+async def test_removal_stops_messages_to_socket_on_other_process(servers, club, ana, thread):
     captain = servers[0].bind_user(club.captain)
     client = await connect_with_retries(servers[1], ana)
     await captain.delete(f"/members/{ana.member_id}")
@@ -63,6 +63,13 @@ async def test_removal_cuts_off_socket_on_other_process(servers, club, ana, thre
 
     while (frame := await client.receive_frame())["groupId"] != own_group["id"]:
         assert frame["type"] != "message:new"
+
+
+async def test_removed_member_cannot_send_through_other_process(servers, club, ana, thread):
+    client = await connect_with_retries(servers[1], ana)
+
+    await servers[0].bind_user(club.captain).delete(f"/members/{ana.member_id}")
+
     assert (await client.send_request(build_send_frame(thread)))["code"] == "membership_removed"
 
 

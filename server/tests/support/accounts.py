@@ -4,10 +4,10 @@ import re
 
 from tests.support.api import PASSWORD, ApiUser
 from upcourt.models import Base
-from upcourt.schemas.broadcasts import AccessChanged
 from upcourt.services.notifications.deliveries import send_due_deliveries
 
 WRONG_CODE = "000000"
+NEW_PASSWORD = "battery staple"
 
 
 async def deliver_emails(api, recipient):
@@ -32,18 +32,6 @@ async def sign_in_on_second_device(api, user):
     return ApiUser(api.client, (await post_sign_in(api, user.email))["token"])
 
 
-def record_access_changes(api, user):
-    """Return a list that collects the AccessChanged broadcasts of `user` from now on."""
-    payloads = []
-
-    async def record_payload(payload):
-        if payload == AccessChanged(user_id=user.user_id).model_dump_json():
-            payloads.append(payload)
-
-    api.runtime.gateways.broker.subscribe(record_payload)
-    return payloads
-
-
 async def find_tables_containing(api, text):
     """Return the names of the tables with `text` in any column of any row."""
     table_names = []
@@ -53,3 +41,18 @@ async def find_tables_containing(api, text):
             if any(text in str(value) for row in rows for value in row):
                 table_names.append(table.name)
     return table_names
+
+
+async def request_reset_code(api, email):
+    await api.anonymous.post("/auth/forgot-password", {"email": email})
+    return await receive_code(api, email)
+
+
+async def post_reset(api, email, code, expected_status=None):
+    body = {"email": email, "code": code, "password": NEW_PASSWORD}
+    return await api.anonymous.post("/auth/reset-password", body, expected_status=expected_status)
+
+
+async def put_password(user, current_password=PASSWORD, expected_status=None):
+    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
+    return await user.put("/me/password", body, expected_status=expected_status)

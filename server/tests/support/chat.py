@@ -36,7 +36,7 @@ async def block_user(user, other_user):
 
 async def report_message(user, message, reason="Spam", *, expected_status=None):
     path = f"/messages/{message['id']}/reports"
-    await user.post(path, {"reason": reason}, expected_status=expected_status)
+    return await user.post(path, {"reason": reason}, expected_status=expected_status)
 
 
 async def list_reports(club, captain=None):

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from tests.support.accounts import deliver_emails, receive_code
 from tests.support.notifications import find_link
-from tests.support.roster import get_roster
+from tests.support.roster import get_roster, import_players
 
 EMAIL = "mia@example.com"
 
@@ -16,8 +16,7 @@ class AccountlessMember:
 
 
 async def add_entry(club, display_name, email=None):
-    body = {"items": [{"displayName": display_name, "email": email}]}
-    await club.captain.post(f"/groups/{club.group_id}/members/import", body)
+    await import_players(club, [{"displayName": display_name, "email": email}])
 
 
 async def find_member(club, display_name, caller=None):

@@ -14,10 +14,13 @@ async def remove_member(club, player):
     await club.captain.delete(f"/members/{player.member_id}")
 
 
-async def invite_emails(club, emails, expected_status=None):
+async def import_players(club, players, expected_status=None):
     path = f"/groups/{club.group_id}/members/import"
-    body = {"items": [{"email": email} for email in emails]}
-    return await club.captain.post(path, body, expected_status=expected_status)
+    return await club.captain.post(path, {"items": players}, expected_status=expected_status)
+
+
+async def invite_emails(club, emails, expected_status=None):
+    return await import_players(club, [{"email": email} for email in emails], expected_status)
 
 
 async def create_invitation(club, email):

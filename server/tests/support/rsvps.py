@@ -2,6 +2,8 @@
 
 from datetime import datetime
 
+HOUR_MS = 3_600_000
+
 
 def parse_start_time(event):
     return datetime.fromisoformat(event["startsAt"])

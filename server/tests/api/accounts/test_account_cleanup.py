@@ -24,7 +24,9 @@ async def count_rows(runtime, model):
         (User, timedelta(days=30), 0),
     ],
 )
-async def test_cleanup_after_unconfirmed_sign_up(api, fakes, model, age, expected_row_count):
+async def test_rows_of_unconfirmed_sign_up_are_deleted_once_expired(
+    api, fakes, model, age, expected_row_count
+):
     await receive_code(api, (await api.sign_up()).email)
     fakes.clock.advance_time(age)
 
@@ -37,7 +39,9 @@ async def test_cleanup_after_unconfirmed_sign_up(api, fakes, model, age, expecte
     ("model", "idle_days", "expected_row_count"),
     [(AuthToken, 179, 1), (AuthToken, 180, 0), (User, 1000, 1)],
 )
-async def test_cleanup_of_idle_confirmed_account(api, fakes, model, idle_days, expected_row_count):
+async def test_idle_account_loses_only_its_expired_token(
+    api, fakes, model, idle_days, expected_row_count
+):
     await api.create_user()
     fakes.clock.advance_time(timedelta(days=idle_days))
 

@@ -22,10 +22,15 @@ async def test_first_page_asks_for_email(api):
     assert 'name="email"' in response.text
 
 
-async def test_invalid_email_is_reported_and_kept_as_text(api):
+async def test_invalid_email_is_reported(api):
     response = await post_form(api, email="<b>ana")
 
     assert "Enter a valid email address." in response.text
+
+
+async def test_invalid_email_is_kept_as_text(api):
+    response = await post_form(api, email="<b>ana")
+
     assert 'value="&lt;b&gt;ana"' in response.text
 
 

@@ -9,7 +9,6 @@ ALLOWED = "allowed"
 
 
 async def create_caller(club, caller_kind, operation):
-    """Each operation gets a new caller, because some end the caller's session."""
     match caller_kind:
         case "anonymous":
             return club.api.anonymous
@@ -50,13 +49,17 @@ async def test_every_operation_follows_access_table(club, caller_kind):
     resources = await create_resources(club)
 
     outcomes = {}
+    caller = None
     for operation in OPERATIONS:
-        caller = await create_caller(club, caller_kind, operation)
+        caller = caller or await create_caller(club, caller_kind, operation)
         path = operation.path_template.format(**resources.path_values)
         response = await caller.send_request(
             operation.method, path, build_body(operation, resources)
         )
         outcomes[operation.id] = classify_response(response)
+        # An accepted write can end the caller's session or change their role.
+        if response.is_success and operation.method != "GET":
+            caller = None
 
     assert outcomes == {
         operation_id: rule.get(caller_kind, ALLOWED) for operation_id, rule in ACCESS_TABLE.items()

@@ -33,13 +33,22 @@ async def test_blocked_user_still_reads_group_messages_of_blocker(thread, ana, b
     assert await list_texts(ben, thread) == ["Hello"]
 
 
-async def test_preview_and_unread_count_omit_blocked_sender(club, thread, ana, ben):
+async def test_preview_omits_blocked_sender(club, thread, ana, ben):
     await send_message(club.captain, thread, "Visible")
     await send_message(ben, thread, "Hidden")
 
     summary = await get_group_thread(club, ana)
 
-    assert (summary["lastMessage"]["text"], summary["unreadCount"]) == ("Visible", 1)
+    assert summary["lastMessage"]["text"] == "Visible"
+
+
+async def test_unread_count_omits_blocked_sender(club, thread, ana, ben):
+    await send_message(club.captain, thread, "Visible")
+    await send_message(ben, thread, "Hidden")
+
+    summary = await get_group_thread(club, ana)
+
+    assert summary["unreadCount"] == 1
 
 
 async def test_socket_omits_blocked_sender(club, thread, ana, ben, open_socket):
@@ -52,13 +61,17 @@ async def test_socket_omits_blocked_sender(club, thread, ana, ben, open_socket):
 
 
 async def test_neither_side_can_open_direct_thread(ana, ben):
-    await open_direct_thread(ana, ben, expected_status=403)
-    await open_direct_thread(ben, ana, expected_status=403)
+    blocker_error = await open_direct_thread(ana, ben, expected_status=403)
+    blocked_error = await open_direct_thread(ben, ana, expected_status=403)
+
+    assert blocker_error["code"] == blocked_error["code"] == "member_unreachable"
 
 
 async def test_neither_side_can_send_in_existing_thread(direct_thread, ana, ben):
-    await send_message(ana, direct_thread, expected_status=403)
-    await send_message(ben, direct_thread, expected_status=403)
+    blocker_error = await send_message(ana, direct_thread, expected_status=403)
+    blocked_error = await send_message(ben, direct_thread, expected_status=403)
+
+    assert blocker_error["code"] == blocked_error["code"] == "member_unreachable"
 
 
 async def test_refusal_does_not_mention_block(direct_thread, ben):

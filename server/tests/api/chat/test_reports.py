@@ -37,21 +37,30 @@ async def test_captain_sees_reporter_reason_and_message(report):
 
 
 async def test_player_cannot_list_reports(club, ana):
-    await ana.get(f"/groups/{club.group_id}/reports", expected_status=403)
+    error = await ana.get(f"/groups/{club.group_id}/reports", expected_status=403)
+
+    assert error["code"] == "captain_required"
 
 
 async def test_player_cannot_decide_report(report, ben):
-    await ben.post(f"/reports/{report['id']}/dismiss", expected_status=403)
+    error = await ben.post(f"/reports/{report['id']}/dismiss", expected_status=403)
+
+    assert error["code"] == "captain_required"
 
 
-async def test_dismiss_closes_report_and_keeps_message(club, thread, report, ana):
+async def test_dismissal_closes_report(club, report):
     await club.captain.post(f"/reports/{report['id']}/dismiss")
 
     assert await list_states(club) == ["dismissed"]
+
+
+async def test_dismissal_keeps_message(club, thread, report, ana):
+    await club.captain.post(f"/reports/{report['id']}/dismiss")
+
     assert await list_texts(ana, thread) == ["Buy now"]
 
 
-async def test_removed_message_leaves_history(club, thread, report, ben):
+async def test_history_omits_removed_message(club, thread, report, ben):
     await club.captain.post(f"/reports/{report['id']}/remove-message")
 
     assert await list_texts(ben, thread) == []
@@ -69,7 +78,9 @@ async def test_removal_closes_every_report_of_message(club, thread, ana, ben):
 async def test_closed_report_refuses_different_decision(club, report):
     await club.captain.post(f"/reports/{report['id']}/dismiss")
 
-    await club.captain.post(f"/reports/{report['id']}/remove-message", expected_status=409)
+    error = await club.captain.post(f"/reports/{report['id']}/remove-message", expected_status=409)
+
+    assert error["code"] == "report_closed"
 
 
 async def test_repeated_report_adds_nothing(club, thread, ana, ben):
@@ -94,7 +105,9 @@ async def test_report_of_direct_message_reveals_only_that_message(club, ana, ben
 async def test_only_participant_can_report_direct_message(club, ana, ben):
     message = await send_message(ben, await open_direct_thread(ana, ben))
 
-    await report_message(club.captain, message, expected_status=404)
+    error = await report_message(club.captain, message, expected_status=404)
+
+    assert error["code"] == "not_found"
 
 
 async def test_report_of_member_has_no_message(club, ana, ben):
@@ -113,10 +126,14 @@ async def test_reported_captain_does_not_see_reporter(report_of_captain):
 async def test_reported_captain_cannot_decide_if_another_exists(club, report_of_captain, decision):
     await club.add_player(role=Role.CAPTAIN)
 
-    await club.captain.post(f"/reports/{report_of_captain['id']}/{decision}", expected_status=403)
+    error = await club.captain.post(
+        f"/reports/{report_of_captain['id']}/{decision}", expected_status=403
+    )
+
+    assert error["code"] == "own_report"
 
 
-async def test_only_captain_decides_own_report(club, report_of_captain):
+async def test_sole_captain_can_decide_own_report(club, report_of_captain):
     await club.captain.post(f"/reports/{report_of_captain['id']}/dismiss")
 
     assert await list_states(club) == ["dismissed"]
@@ -128,9 +145,15 @@ async def test_block_does_not_hide_report(club, report, ben):
     assert await list_reports(club) == [report]
 
 
-async def test_erasure_removes_text_from_history_and_reports(runtime, club, thread, report, ben):
+async def test_erasure_removes_message_from_history(runtime, club, thread, report, ben):
     async with open_transaction(runtime) as context:
         await erase_messages(context, [ben.member_id])
 
     assert await list_texts(club.captain, thread) == []
+
+
+async def test_erasure_removes_text_from_reports(runtime, club, report, ben):
+    async with open_transaction(runtime) as context:
+        await erase_messages(context, [ben.member_id])
+
     assert (await list_reports(club))[0]["message"]["text"] == ""

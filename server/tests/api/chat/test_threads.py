@@ -44,7 +44,9 @@ async def test_direct_thread_is_not_listed_for_others(club, ana, ben):
 
 
 async def test_member_cannot_open_thread_with_themselves(ana):
-    await open_direct_thread(ana, ana, expected_status=403)
+    error = await open_direct_thread(ana, ana, expected_status=403)
+
+    assert error["code"] == "member_unreachable"
 
 
 async def test_unread_count_excludes_own_messages(club, thread, ana, ben):

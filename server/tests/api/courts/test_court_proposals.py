@@ -153,15 +153,16 @@ async def test_answer_order_decides_who_plays_regardless_of_rank(club):
     assert format_courts(draft) == ["A-B"]
 
 
-async def test_rotation_avoids_previous_partners(club):
+@pytest.mark.parametrize("previous_court", ["AB-CD", "AC-BD", "AD-BC"])
+async def test_rotation_avoids_previous_partners(club, previous_court):
     players = await add_named_players(club, "ABCD")
     first_event, next_event, _ = await club.create_events(assignRule="rotation")
     await club.answer_event(first_event, players.values())
-    await save_and_publish(club, first_event, ["AB-CD"])
+    await save_and_publish(club, first_event, [previous_court])
 
     [court] = format_courts(await get_proposal(club, next_event, players, "ABCD"))
 
-    assert set("AB") not in [set(side) for side in court.split("-")]
+    assert set(previous_court[:2]) not in [set(side) for side in court.split("-")]
 
 
 async def test_previous_pairs_skip_cancelled_event(club):

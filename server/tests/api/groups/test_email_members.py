@@ -25,12 +25,20 @@ async def receive_leave_url(club):
     return find_link(await receive_reminder(club, await club.create_event()), "Leave the group")
 
 
-async def test_opening_invitation_page_changes_nothing(api, club):
+async def test_invitation_page_prefills_name(api, club):
     await add_entry(club, "Mia", EMAIL)
 
     response = await api.client.get(await receive_invitation_url(api))
 
     assert 'value="Mia"' in response.text
+
+
+async def test_opening_invitation_page_changes_nothing(api, club):
+    await add_entry(club, "Mia", EMAIL)
+
+    response = await api.client.get(await receive_invitation_url(api))
+
+    assert response.status_code == 200
     assert await find_member(club, "Mia") is None
 
 
@@ -59,12 +67,19 @@ async def test_welcome_page_links_to_the_app_store(api, club):
     assert 'href="https://example.com/app-store"' in response.text
 
 
-async def test_overlong_name_is_reported_and_kept(api, club):
+async def test_overlong_name_is_reported(api, club):
     await add_entry(club, None, EMAIL)
 
     response = await accept_on_web(api, display_name="M" * 41)
 
     assert "Use at most 40 characters." in response.text
+
+
+async def test_overlong_name_stays_in_its_field(api, club):
+    await add_entry(club, None, EMAIL)
+
+    response = await accept_on_web(api, display_name="M" * 41)
+
     assert "M" * 41 in response.text
 
 

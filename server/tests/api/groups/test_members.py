@@ -94,12 +94,12 @@ async def test_removed_member_cannot_be_promoted(club):
     assert error["message"] == "Ana is no longer in this group."
 
 
-CAPTAIN_LOSSES = pytest.mark.parametrize(
+parametrize_demotion_and_removal = pytest.mark.parametrize(
     ("method", "body"), [("PATCH", {"role": "player"}), ("DELETE", None)]
 )
 
 
-@CAPTAIN_LOSSES
+@parametrize_demotion_and_removal
 async def test_last_captain_cannot_step_down_or_leave(club, method, body):
     path = f"/members/{club.captain.member_id}"
 
@@ -108,7 +108,7 @@ async def test_last_captain_cannot_step_down_or_leave(club, method, body):
     assert error["message"] == "A group needs a captain. Make someone else a captain first."
 
 
-@CAPTAIN_LOSSES
+@parametrize_demotion_and_removal
 async def test_one_captain_remains_when_both_resign_at_once(club, method, body):
     player = await club.add_player()
     captains = [club.captain, await club.add_player(role="captain")]
@@ -121,7 +121,7 @@ async def test_one_captain_remains_when_both_resign_at_once(club, method, body):
     assert (await list_roles(club, player)).count("captain") == 1
 
 
-@CAPTAIN_LOSSES
+@parametrize_demotion_and_removal
 async def test_one_captain_remains_when_both_act_on_each_other_at_once(club, method, body):
     player = await club.add_player()
     first, second = club.captain, await club.add_player(role="captain")

@@ -5,6 +5,7 @@ import pytest
 from tests.support.club import build_result_body
 from tests.support.notifications import list_notified_member_ids
 from tests.support.results import build_correction_body
+from tests.support.rsvps import get_event
 from tests.support.schedule_changes import cancel_event
 from upcourt.models.notifications import NotificationKind
 
@@ -103,3 +104,13 @@ async def test_result_of_cancelled_event_cannot_be_approved(club, match):
     error = await club.captain.post(f"/results/{result['id']}/approve", expected_status=409)
 
     assert error["code"] == "result_decided"
+
+
+async def test_event_is_played_once_its_only_court_is_approved(club):
+    event = await club.create_event(courts=1)
+    [court] = await club.publish_courts(event, await club.add_players("ABCD"))
+
+    await club.record_result(court)
+
+    detail = await get_event(club.captain, event)
+    assert detail["state"] == "played"

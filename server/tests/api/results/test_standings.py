@@ -22,12 +22,13 @@ async def test_group_without_series_has_no_standings(club):
 
 
 async def test_standings_default_to_most_recently_played_series(club):
-    await club.create_event(name="Unplayed")
+    await club.create_event(name="Older")
     await play_event(club, await club.create_event(name="Played"), await club.add_players("ABCD"))
+    await club.create_event(name="Newer")
 
     standings = await get_group_standings(club)
 
-    assert [series["name"] for series in standings["series"]] == ["Played", "Unplayed"]
+    assert [series["name"] for series in standings["series"]] == ["Played", "Older", "Newer"]
     assert standings["items"][0]["points"] == 2
 
 
@@ -112,3 +113,13 @@ async def test_round_robin_rows_have_no_next_court(club):
     await play_event(club, event, await club.add_players("ABCD"))
 
     assert {row["nextCourtNumber"] for row in await club.get_standings(event)} == {None}
+
+
+async def test_approved_result_ranks_winners_first(club):
+    event = await club.create_event(assignRule="ranking")
+    [court] = await club.publish_courts(event, await club.add_players("ABCD"))
+
+    await club.record_result(court, "6-3 6-4")
+
+    standings = await club.get_standings(event)
+    assert [(row["displayName"], row["points"]) for row in standings[:2]] == [("A", 2), ("D", 2)]

@@ -43,7 +43,7 @@ async def test_slot_marked_after_approval_counts(club, match):
     assert (await match.get_standing("D"))["points"] == 2
 
 
-async def test_unmarked_slot_leaves_standings(club, match):
+async def test_unmarking_slot_removes_sub_from_standings(club, match):
     await club.captain.patch(build_slot_path(match, "D"), {"countsInStandings": True})
     await club.record_result(match.court)
 

@@ -16,7 +16,16 @@ from tests.support.schedule_changes import (
 AFTER_LAST_CALL = datetime(2027, 1, 12, 9, tzinfo=UTC)
 
 
-async def test_rain_date_moves_only_that_event_and_keeps_its_duration(club):
+async def test_new_date_moves_only_that_event(club):
+    event = await club.create_event(weeks=2)
+
+    await change_event(club, event, date="2027-01-14", startTime="20:00")
+
+    expected_times = ["2027-01-14T20:00:00Z", "2027-01-19T19:00:00Z"]
+    assert await list_event_values(club, event, "startsAt") == expected_times
+
+
+async def test_new_date_keeps_duration(club):
     event = await club.create_event(weeks=2, durationMinutes=60)
 
     await change_event(club, event, date="2027-01-14", startTime="20:00")
@@ -25,7 +34,7 @@ async def test_rain_date_moves_only_that_event_and_keeps_its_duration(club):
     assert await list_event_values(club, event, "endsAt") == expected_times
 
 
-async def test_rain_date_uses_offset_of_new_date(club):
+async def test_new_date_has_its_own_utc_offset(club):
     event = await club.create_event(firstDate="2027-03-23", timeZone="Europe/London")
 
     await change_event(club, event, date="2027-03-29")
@@ -33,7 +42,7 @@ async def test_rain_date_uses_offset_of_new_date(club):
     assert (await get_event(club.captain, event))["startsAt"] == "2027-03-29T19:00:00+01:00"
 
 
-async def test_rain_date_keeps_published_courts(club):
+async def test_new_date_keeps_published_courts(club):
     event = await club.create_event()
     await club.publish_courts(event, [club.captain])
 
@@ -43,7 +52,7 @@ async def test_rain_date_keeps_published_courts(club):
     assert (detail["state"], detail["myRsvp"]["courtNumber"]) == ("assigned", 1)
 
 
-async def test_rain_date_keeps_spot_of_sub(club, fakes):
+async def test_new_date_keeps_spot_of_sub(club, fakes):
     event = await club.create_event()
     sub = await club.add_player(is_sub=True)
     fakes.clock.set_current_time(AFTER_LAST_CALL)
@@ -54,7 +63,7 @@ async def test_rain_date_keeps_spot_of_sub(club, fakes):
     assert (await get_rsvp(sub, event))["isStandby"] is False
 
 
-async def test_rain_date_for_last_event_reopens_series(club):
+async def test_new_date_for_last_event_reopens_series(club):
     event = await club.create_event(firstDate="2026-12-29", weeks=1)
 
     await change_event(club, event, date="2027-01-14")

@@ -2,8 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.support.courts import propose_draft
-from tests.support.rsvps import get_event, parse_start_time, send_answer
+from tests.support.rsvps import parse_start_time
 
 
 async def list_all_pages(club, period):
@@ -54,42 +53,10 @@ async def test_schedule_shows_the_waitlist_position(club):
     assert schedule["items"][0]["myRsvp"]["waitlistPosition"] == 1
 
 
-async def test_event_detail_counts_the_answers(club):
-    event = await club.create_event()
-    players = await club.add_players("ABCDE")
-    await club.answer_event(event, players[:3], "in")
-    await club.answer_event(event, players[3:], "out")
+async def test_published_court_appears_in_schedule(club):
+    players = await club.add_players("ABCD")
+    await club.publish_courts(await club.create_event(), players)
 
-    detail = await get_event(club.captain, event)
+    schedule = await players[0].get(f"/groups/{club.group_id}/events")
 
-    assert (detail["inCount"], detail["outCount"], detail["noAnswerCount"]) == (3, 2, 1)
-
-
-async def test_event_detail_omits_draft_courts(club):
-    event = await club.create_event(playType="singles")
-    players = await club.add_players("AB")
-    await club.answer_event(event, players)
-    await propose_draft(club, event)
-
-    assert (await get_event(players[0], event))["courts"] == []
-
-
-async def test_event_detail_omits_the_rejected_result_of_previous_players(club):
-    event = await club.create_event(playType="singles")
-    players = await club.add_players("ABC")
-    [court] = await club.publish_courts(event, players)
-    result = await club.submit_result(court)
-    await club.reject_result(result, "Not played yet")
-
-    await send_answer(players[0], event, "out")
-
-    assert (await get_event(club.captain, event))["courts"][0]["result"] is None
-
-
-async def test_event_is_hidden_from_a_user_outside_the_group(api, club):
-    event = await club.create_event()
-    outsider = await api.create_user()
-
-    error = await outsider.get(f"/events/{event['id']}", expected_status=404)
-
-    assert error["code"] == "not_found"
+    assert [event["myRsvp"]["courtNumber"] for event in schedule["items"]] == [1, None, None]

@@ -17,7 +17,7 @@ async def list_start_times(club, event):
     return [starts_at[11:16] for starts_at in await list_event_values(club, event, "startsAt")]
 
 
-async def test_edit_changes_event_in_place_and_keeps_rsvps(club):
+async def test_edit_changes_event_in_place(club):
     event = await club.create_event()
     await club.answer_event(event, [club.captain])
     venue = await create_venue(club)
@@ -26,7 +26,18 @@ async def test_edit_changes_event_in_place_and_keeps_rsvps(club):
 
     detail = await get_event(club.captain, event)
     assert detail["startsAt"] == "2027-01-14T19:00:00Z"
-    assert (detail["venue"], detail["courtCount"], detail["inCount"]) == (venue, 2, 1)
+    assert (detail["venue"], detail["courtCount"]) == (venue, 2)
+
+
+async def test_edit_keeps_rsvps(club):
+    event = await club.create_event()
+    await club.answer_event(event, [club.captain])
+    venue = await create_venue(club)
+
+    await edit_series(club, event, firstDate="2027-01-14", weekday=4, venueId=venue["id"], courts=2)
+
+    detail = await get_event(club.captain, event)
+    assert detail["inCount"] == 1
 
 
 async def test_edit_keeps_time_zone(club):
@@ -49,13 +60,21 @@ async def test_edit_skips_past_published_and_customized_events(club, fakes):
     assert (reply["changedEventCount"], reply["unchangedEventCount"]) == (1, 3)
 
 
-async def test_rename_changes_no_event_and_notifies_nobody(club):
+async def test_rename_changes_no_event(club):
     event = await club.create_event()
     await club.answer_event(event, [club.captain])
 
     reply = await edit_series(club, event, name="Spring League")
 
     assert (reply["name"], reply["changedEventCount"]) == ("Spring League", 0)
+
+
+async def test_rename_notifies_nobody(club):
+    event = await club.create_event()
+    await club.answer_event(event, [club.captain])
+
+    await edit_series(club, event, name="Spring League")
+
     assert await list_notified_members_and_events(club, "seriesChanged") == []
 
 

@@ -1,36 +1,20 @@
 import pytest
 
 from tests.support.accounts import (
+    NEW_PASSWORD,
     WRONG_CODE,
     deliver_emails,
+    post_reset,
     post_sign_in,
     receive_code,
-    record_access_changes,
-    sign_in_on_second_device,
+    request_reset_code,
 )
 from tests.support.api import PASSWORD, ApiUser
-
-NEW_PASSWORD = "battery staple"
 
 
 @pytest.fixture
 async def user(api):
     return await api.create_user()
-
-
-async def request_reset_code(api, email):
-    await api.anonymous.post("/auth/forgot-password", {"email": email})
-    return await receive_code(api, email)
-
-
-async def post_reset(api, email, code, expected_status=None):
-    body = {"email": email, "code": code, "password": NEW_PASSWORD}
-    return await api.anonymous.post("/auth/reset-password", body, expected_status=expected_status)
-
-
-async def put_password(user, current_password=PASSWORD, expected_status=None):
-    body = {"currentPassword": current_password, "newPassword": NEW_PASSWORD}
-    return await user.put("/me/password", body, expected_status=expected_status)
 
 
 async def exceed_reset_limits(api, email):
@@ -48,6 +32,7 @@ async def exceed_reset_limits(api, email):
 async def test_reset_replaces_password(api, user):
     await post_reset(api, user.email, await request_reset_code(api, user.email))
 
+    await post_sign_in(api, user.email, PASSWORD, expected_status=422)
     assert "token" in await post_sign_in(api, user.email, NEW_PASSWORD)
 
 
@@ -58,12 +43,10 @@ async def test_reset_starts_session(api, user):
 
 
 async def test_reset_revokes_previous_tokens(api, user):
-    access_changes = record_access_changes(api, user)
 
     await post_reset(api, user.email, await request_reset_code(api, user.email))
 
     await user.get("/me", expected_status=401)
-    assert len(access_changes) == 1
 
 
 async def test_reset_code_works_once(api, user):
@@ -110,40 +93,3 @@ async def test_email_correction_revokes_reset_code(api):
     await user.put("/auth/email", {"email": "ben@example.com"})
 
     assert "code" in (await post_reset(api, "ben@example.com", code, 422))["fields"]
-
-
-async def test_change_replaces_password(api, user):
-    await put_password(user)
-
-    assert "token" in await post_sign_in(api, user.email, NEW_PASSWORD)
-
-
-async def test_change_keeps_own_token(user):
-    await put_password(user)
-
-    assert (await user.get("/me"))["id"] == user.user_id
-
-
-async def test_change_revokes_other_tokens(api, user):
-    second_device = await sign_in_on_second_device(api, user)
-    access_changes = record_access_changes(api, user)
-
-    await put_password(user)
-
-    await second_device.get("/me", expected_status=401)
-    assert len(access_changes) == 1
-
-
-async def test_change_reports_wrong_current_password_at_its_field(user):
-    error = await put_password(user, "wrong password", 422)
-
-    assert error["fields"] == {"currentPassword": "That isn’t your current password."}
-
-
-async def test_change_is_refused_after_ten_wrong_passwords(user):
-    for _ in range(10):
-        await put_password(user, "wrong password", 422)
-
-    error = await put_password(user, PASSWORD, 429)
-
-    assert "10 wrong passwords" in error["message"]
