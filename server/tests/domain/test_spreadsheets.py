@@ -3,12 +3,17 @@ import pytest
 from upcourt.domain.spreadsheets import build_file_name, escape_text, format_csv
 
 
-@pytest.mark.parametrize("text", ["=1+1", "+1", "-1", "@SUM(A1)", " =1", "6-3", "007"])
+@pytest.mark.parametrize(
+    "text",
+    ["=1+1", "+1", "-1", "@SUM(A1)", " =1", "6-3", "007", "$5", ".5", "Jan 2", "April 3", "True"],
+)
 def test_escape_text_prefixes_text_that_a_spreadsheet_evaluates(text):
     assert escape_text(text) == f"'{text}"
 
 
-@pytest.mark.parametrize("text", ["Lucía Ferrer", "Anne-Marie", "O'Neil 2"])
+@pytest.mark.parametrize(
+    "text", ["Lucía Ferrer", "Anne-Marie", "O'Neil 2", "Jan", "April May", "Trueman"]
+)
 def test_escape_text_keeps_an_ordinary_name(text):
     assert escape_text(text) == text
 

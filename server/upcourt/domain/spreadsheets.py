@@ -12,7 +12,15 @@ DecimalSeparator = Literal[".", ","]
 # Without it, Excel decodes the file with a legacy code page.
 BYTE_ORDER_MARK = "\ufeff"
 # A spreadsheet may evaluate such text as a formula, a date or a number, even in quotes.
-EVALUATED_TEXT = re.compile(r"\s*[=+\-@\d]")
+EVALUATED_TEXT = re.compile(
+    r"""
+    \s* [=+\-@]
+    | \W* \d
+    | (jan|feb|mar|apr|ma[iy]|ju[ln]|aug|sep|o[ck]t|nov|de[cz]) [a-z]* \W* \d  # "Jan 2"
+    | (true|false) $
+    """,
+    re.IGNORECASE | re.VERBOSE,
+)
 # At four bytes a character, a file name stays under the usual limit of 255 bytes.
 MAX_FILE_STEM_LENGTH = 50
 
