@@ -1,25 +1,30 @@
 """Turns the draft of an event into its published courts."""
 
+from dataclasses import replace
+
+from sqlalchemy import delete, update
 from sqlalchemy.dialects.mysql import insert
 
 from upcourt.domain.enums import CourtSide, RsvpAnswer
 from upcourt.errors import ConflictError
-from upcourt.models.courts import CourtSlot
+from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.notifications import NotificationKind
 from upcourt.schemas.courts import CourtDraft
 from upcourt.services.context import Context
 from upcourt.services.courts.assignments import build_court, load_assignments, update_event_state
-from upcourt.services.courts.drafts import delete_draft, get_draft, load_draft_layout, lock_courts
+from upcourt.services.courts.draft_response import build_court_draft
+from upcourt.services.courts.drafts import delete_draft, load_draft_layout, lock_courts
 from upcourt.services.courts.planning import (
     CourtLayout,
     PlanningData,
     list_member_ids,
     load_planning_data,
 )
-from upcourt.services.courts.spots import build_slot_values, fill_open_slots
+from upcourt.services.courts.spots import SlotsByMemberId, build_slot_values, fill_open_slots
 from upcourt.services.notifications.queue import notify_members
 from upcourt.services.results.standings_cache import rebuild_standings
+from upcourt.services.schedule.lineups import load_lineup
 
 # A court number, and the two sides in any order.
 Matchup = tuple[int, set[frozenset[int]]]
@@ -41,19 +46,19 @@ async def publish_draft(context: Context, event: Event, version: int) -> CourtDr
 
     previous_layout = planning.get_published_layout()
     previous_slots = _map_slots(planning)
-    await _replace_slots(context, planning, layout)
+    await _replace_slots(context, planning, layout, previous_slots)
     await delete_draft(context, event)
     event.published_at = current_time
     event.subs_opened_at = event.subs_opened_at or current_time
-    await fill_open_slots(context, event)
-    _restore_sub_flags(planning, previous_slots)
+    await fill_open_slots(context, event, previous_slots)
     await update_event_state(context, event)
     if planning.locked_courts:
         await rebuild_standings(context, event.series)
     if current_time < event.ends_at:
         await _notify_affected_members(context, planning, previous_layout)
     context.mark_group_changed(event.group_id)
-    return await get_draft(context, event)
+    planning = replace(planning, lineup=await load_lineup(context, event))
+    return build_court_draft(context, planning, planning.get_published_layout())
 
 
 def _check_members_are_in(planning: PlanningData, member_ids: list[int]) -> None:
@@ -93,20 +98,23 @@ async def _record_attendance(
         )
 
 
-async def _replace_slots(context: Context, planning: PlanningData, layout: CourtLayout) -> None:
+async def _replace_slots(
+    context: Context, planning: PlanningData, layout: CourtLayout, previous_slots: SlotsByMemberId
+) -> None:
     changed_assignments = [
         assignment
         for court_number, assignment in planning.assignments.items()
         if build_court(assignment.slots) != layout.get(court_number)
     ]
-    for assignment in changed_assignments:
-        assignment.slots = []
-        assignment.published_at = context.get_current_time()
-    # Deletes must reach the database first: a member has at most one slot per event.
-    await context.db.flush()
-
+    changed_ids = [assignment.id for assignment in changed_assignments]
+    await context.db.execute(delete(CourtSlot).where(CourtSlot.assignment_id.in_(changed_ids)))
+    await context.db.execute(
+        update(CourtAssignment)
+        .where(CourtAssignment.id.in_(changed_ids))
+        .values(published_at=context.get_current_time())
+    )
     rows = [
-        build_slot_values(planning.event, side, planning.members[member_id])
+        build_slot_values(planning.event, side, planning.members[member_id], previous_slots)
         | {"assignment_id": assignment.id}
         for assignment in changed_assignments
         if assignment.court_number in layout
@@ -115,23 +123,15 @@ async def _replace_slots(context: Context, planning: PlanningData, layout: Court
     ]
     if rows:
         await context.db.execute(insert(CourtSlot), rows)
-        # A query fills only the collections that are expired.
-        for assignment in changed_assignments:
-            context.db.expire(assignment, ["slots"])
-        await load_assignments(context, planning.event)
+    # A query fills only the collections that are expired.
+    for assignment in changed_assignments:
+        context.db.expire(assignment, ["slots"])
+    await load_assignments(context, planning.event)
 
 
-def _map_slots(planning: PlanningData) -> dict[int, CourtSlot]:
+def _map_slots(planning: PlanningData) -> SlotsByMemberId:
     assignments = planning.assignments.values()
     return {slot.member_id: slot for assignment in assignments for slot in assignment.slots}
-
-
-def _restore_sub_flags(planning: PlanningData, previous_slots: dict[int, CourtSlot]) -> None:
-    """A member who changes slot keeps the flags that their previous slot stored."""
-    for member_id, slot in _map_slots(planning).items():
-        if previous_slot := previous_slots.get(member_id):
-            slot.is_sub = previous_slot.is_sub
-            slot.counts_in_standings = previous_slot.counts_in_standings
 
 
 async def _notify_affected_members(

@@ -11,6 +11,8 @@ from upcourt.services.groups.members import load_captain_ids
 from upcourt.services.notifications.queue import notify_members
 from upcourt.services.schedule.lineups import load_lineup
 
+SlotsByMemberId = dict[int, CourtSlot]
+
 
 async def release_spot(context: Context, event: Event, member_id: int) -> None:
     """Call while `member_id` is still In; after changing the RSVP, call `offer_open_slots`."""
@@ -40,7 +42,9 @@ async def offer_open_slots(context: Context, event: Event) -> None:
     await notify_members(context, NotificationKind.SPOT_GIVEN, member_ids, event_id=event.id)
 
 
-async def fill_open_slots(context: Context, event: Event) -> list[int]:
+async def fill_open_slots(
+    context: Context, event: Event, previous_slots: SlotsByMemberId | None = None
+) -> list[int]:
     """Give the open slots of a published future event to its waitlist. Return who got one."""
     current_time = context.get_current_time()
     if event.published_at is None or not event.is_open(current_time):
@@ -52,18 +56,26 @@ async def fill_open_slots(context: Context, event: Event) -> list[int]:
     member_ids = lineup.waitlisted[: len(open_slots)]
     for member_id, (assignment, side) in zip(member_ids, open_slots, strict=False):
         member = await context.db.get_one(Membership, member_id)
-        assignment.slots.append(CourtSlot(**build_slot_values(event, side, member)))
+        assignment.slots.append(
+            CourtSlot(**build_slot_values(event, side, member, previous_slots or {}))
+        )
         assignment.published_at = current_time
     return member_ids
 
 
-def build_slot_values(event: Event, side: CourtSide, member: Membership) -> dict[str, object]:
+def build_slot_values(
+    event: Event, side: CourtSide, member: Membership, previous_slots: SlotsByMemberId
+) -> dict[str, object]:
+    """A member who only changes slot keeps the flags that their previous slot stored."""
+    previous_slot = previous_slots.get(member.id)
     return {
         "event_id": event.id,
         "side": side,
         "member_id": member.id,
-        "is_sub": member.is_sub,
-        "counts_in_standings": not member.is_sub,
+        "is_sub": previous_slot.is_sub if previous_slot else member.is_sub,
+        "counts_in_standings": (
+            previous_slot.counts_in_standings if previous_slot else not member.is_sub
+        ),
     }
 
 

@@ -10,7 +10,7 @@ from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event
 from upcourt.models.notifications import NotificationKind
 from upcourt.services.context import Context
-from upcourt.services.courts.spots import fill_open_slots
+from upcourt.services.courts.spots import SlotsByMemberId, fill_open_slots
 from upcourt.services.notifications.queue import notify_members
 
 
@@ -29,7 +29,10 @@ async def resize_event(
     await set_court_count(context, [event], court_count)
     if event.published_at and event.is_open(context.get_current_time()):
         await _free_slots_over_capacity(context, event, previous_lineup, locked_court_numbers)
-        await _refill_slots(context, event, previous_slots)
+        moved_ids = previous_slots.keys() & await fill_open_slots(context, event, previous_slots)
+        await notify_members(
+            context, NotificationKind.COURTS_PUBLISHED, moved_ids, event_id=event.id
+        )
 
 
 async def set_court_count(context: Context, events: Sequence[Event], court_count: int) -> None:
@@ -88,18 +91,6 @@ async def _free_slots_over_capacity(
     )
 
 
-async def _refill_slots(
-    context: Context, event: Event, previous_slots: dict[int, CourtSlot]
-) -> None:
-    """Fill the open slots. A player who only changes court keeps the flags of their old slot."""
-    moved_ids = previous_slots.keys() & await fill_open_slots(context, event)
-    slots = await _load_slots(context, event)
-    for member_id in moved_ids:
-        slots[member_id].is_sub = previous_slots[member_id].is_sub
-        slots[member_id].counts_in_standings = previous_slots[member_id].counts_in_standings
-    await notify_members(context, NotificationKind.COURTS_PUBLISHED, moved_ids, event_id=event.id)
-
-
-async def _load_slots(context: Context, event: Event) -> dict[int, CourtSlot]:
+async def _load_slots(context: Context, event: Event) -> SlotsByMemberId:
     slots = await context.db.scalars(select(CourtSlot).where(CourtSlot.event_id == event.id))
     return {slot.member_id: slot for slot in slots}
