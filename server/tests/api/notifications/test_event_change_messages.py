@@ -5,7 +5,7 @@ from tests.support.rsvps import get_event
 from tests.support.schedule_changes import cancel_event, change_event, edit_series
 
 
-async def test_rain_date_repeats_every_automatic_message(club, jobs):
+async def test_new_date_repeats_every_automatic_message(club, jobs):
     event = await club.create_event(weeks=1)
     await jobs.run_before(event, hours=24)
 
@@ -28,7 +28,7 @@ async def test_new_time_on_same_date_repeats_no_message(club, jobs):
     assert await list_kinds(club.captain) == ["eventInvite"]
 
 
-async def test_invitation_for_rain_date_keeps_event_assigned(club, jobs):
+async def test_invitation_for_new_date_keeps_event_assigned(club, jobs):
     event = await club.create_event(weeks=1)
     await club.publish_courts(event, [club.captain])
     await change_event(club, event, date="2027-01-21")

@@ -21,13 +21,28 @@ async def send_group_message(club, text):
     await club.captain.post(f"/threads/{thread['id']}/messages", {"text": text, "clientId": "1"})
 
 
-async def test_invite_push_has_buttons_and_expires_at_start(club, jobs, invited_player, event):
+async def test_invite_push_names_series_and_start(jobs, invited_player):
     [push] = await jobs.collect_pushes(invited_player)
 
     assert push.title == "Are you in?"
     assert push.body.startswith("Winter League · Tue 12 Jan, 19:00\n")
+
+
+async def test_invite_push_targets_its_event(club, jobs, invited_player, event):
+    [push] = await jobs.collect_pushes(invited_player)
+
     assert (push.data["groupId"], push.data["eventId"]) == (club.group_id, event["id"])
+
+
+async def test_invite_push_has_rsvp_buttons(jobs, invited_player):
+    [push] = await jobs.collect_pushes(invited_player)
+
     assert push.category_id == "rsvp"
+
+
+async def test_invite_push_expires_at_start(jobs, invited_player, event):
+    [push] = await jobs.collect_pushes(invited_player)
+
     assert push.expires_at == parse_start_time(event)
 
 
