@@ -4,6 +4,7 @@ from contextlib import asynccontextmanager
 from fastapi import FastAPI
 
 from upcourt.api.body_limit import BodyLimitMiddleware
+from upcourt.api.cache_control import NoStoreMiddleware
 from upcourt.api.error_handlers import register_error_handlers
 from upcourt.api.router import include_routers
 from upcourt.jobs.scheduler import run_background_jobs
@@ -25,6 +26,7 @@ def create_app(runtime: Runtime) -> FastAPI:
     )
     app.state.runtime = runtime
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     include_routers(app)
     return app

@@ -96,3 +96,11 @@ async def test_malformed_token_is_rejected(api):
     error = await ApiUser(api.client, "not-a-token").get("/me", expected_status=401)
 
     assert error["code"] == "invalid_token"
+
+
+async def test_reply_is_excluded_from_http_caches(api):
+    user = await api.create_user()
+
+    response = await user.send_request("GET", "/me")
+
+    assert response.headers["Cache-Control"] == "no-store"

@@ -4,9 +4,8 @@ from fastapi.responses import HTMLResponse
 
 from upcourt.services.templating import render_template
 
-# Page addresses contain tokens: keep them out of caches, referrers, frames and search engines.
+# Page addresses contain tokens: keep them out of referrers, frames and search engines.
 PAGE_HEADERS = {
-    "Cache-Control": "no-store",
     "Content-Security-Policy": (
         "default-src 'none'; style-src 'unsafe-inline'; form-action 'self'; frame-ancestors 'none'"
     ),
