@@ -44,6 +44,7 @@ class Membership(GroupEntity):
 
     user_id: Mapped[int | None] = mapped_column(ForeignKey("user.id", ondelete="SET NULL"))
     # Set only while `user_id` is null, and never to the address of a confirmed account.
+    # After a removal, a keyed hash of the address.
     email: Mapped[str | None] = mapped_column(String(254))
     display_name: Mapped[str] = mapped_column(String(40))
     role: Mapped[Role] = mapped_column(default=Role.PLAYER)

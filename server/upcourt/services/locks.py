@@ -23,7 +23,10 @@ async def lock_group(context: Context, group_id: int) -> Group:
     await context.db.execute(
         select(Series.name).where(Series.group_id == group_id).order_by(Series.id).with_for_update()
     )
-    return await context.db.get_one(Group, group_id, with_for_update=True)
+    group = await context.db.get(Group, group_id, with_for_update=True)
+    if group is None:
+        raise NotFoundError
+    return group
 
 
 async def lock_series(context: Context, series: Series) -> None:

@@ -116,15 +116,21 @@ async def test_simultaneous_messages_get_consecutive_sequence_numbers(thread, an
 async def test_captain_cannot_read_direct_thread_of_others(club, ana, ben):
     direct_thread = await open_direct_thread(ana, ben)
 
-    await club.captain.get(f"/threads/{direct_thread['id']}/messages", expected_status=404)
+    error = await club.captain.get(f"/threads/{direct_thread['id']}/messages", expected_status=404)
+
+    assert error["code"] == "not_found"
 
 
 async def test_non_member_cannot_send(api, thread):
-    await send_message(await api.create_user(), thread, expected_status=404)
+    error = await send_message(await api.create_user(), thread, expected_status=404)
+
+    assert error["code"] == "not_found"
 
 
 async def test_removed_member_cannot_be_messaged(club, ana, ben):
     direct_thread = await open_direct_thread(ana, ben)
     await club.captain.delete(f"/members/{ben.member_id}")
 
-    await send_message(ana, direct_thread, expected_status=403)
+    error = await send_message(ana, direct_thread, expected_status=403)
+
+    assert error["code"] == "member_unreachable"

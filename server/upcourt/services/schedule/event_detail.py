@@ -8,6 +8,7 @@ from sqlalchemy import and_, bindparam, select
 
 from upcourt.domain.enums import RsvpAnswer
 from upcourt.domain.names import normalize_name
+from upcourt.errors import MembershipRemovedError
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership
 from upcourt.schemas.events import Attendee, EventDetail, PublishedCourt
@@ -49,6 +50,8 @@ async def get_event_detail(context: Context, event: Event, member: Membership) -
     courts = await list_published_courts(context, event)
     attendees = await _list_attendees(context, event, courts)
     rsvps = {attendee.id: attendee.rsvp for attendee in attendees}
+    if member.id not in rsvps:
+        raise MembershipRemovedError
     answer_counts = Counter(rsvp.answer for rsvp in rsvps.values())
     return EventDetail(
         **dict(build_event_summary(event, rsvps[member.id])),

@@ -4,11 +4,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import selectinload
 
 from upcourt.domain.enums import RsvpAnswer
-from upcourt.errors import ConflictError, NotFoundError
+from upcourt.errors import ConflictError, MembershipRemovedError, NotFoundError
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership
 from upcourt.schemas.rsvps import (
@@ -35,8 +35,15 @@ class Submission:
     is_by_captain: bool = False
 
 
-RSVPS_QUERY = select(Rsvp).where(
-    Rsvp.member_id == bindparam("member_id"), Rsvp.event_id.in_(bindparam("event_ids"))
+# Has no row for a removed member, and one null row for a member who has not answered.
+RSVPS_QUERY = (
+    select(Rsvp)
+    .outerjoin_from(
+        Membership,
+        Rsvp,
+        and_(Rsvp.member_id == Membership.id, Rsvp.event_id.in_(bindparam("event_ids"))),
+    )
+    .where(Membership.id == bindparam("member_id"), Membership.removed_at.is_(None))
 )
 
 EVENTS_LOCK_QUERY = (
@@ -68,7 +75,7 @@ async def answer_for_member(
     )
     if member is None:
         raise NotFoundError("That player is no longer in this group.")
-    rsvp = await _load_rsvp(context, event, member)
+    rsvps = await _load_rsvps(context, member, [event.id])
     submission = Submission(
         member.id,
         request.answer,
@@ -76,7 +83,7 @@ async def answer_for_member(
         is_advance=False,
         is_by_captain=member.id != captain.id,
     )
-    await _apply_submission(context, event, rsvp, submission)
+    await _apply_submission(context, event, rsvps.get(event.id), submission)
     return (await load_event_summary(context, event.id, member)).my_rsvp
 
 
@@ -86,10 +93,7 @@ async def answer_in_advance(
     """Answer for events of the group of `member`, and report those that refuse the answer."""
     submitted_at = _get_submission_time(context, request)
     events = await _lock_events(context, member.group_id, set(request.event_ids))
-    stored_rsvps = await context.db.scalars(
-        RSVPS_QUERY, {"member_id": member.id, "event_ids": request.event_ids}
-    )
-    rsvps = {rsvp.event_id: rsvp for rsvp in stored_rsvps}
+    rsvps = await _load_rsvps(context, member, request.event_ids)
     submission = Submission(member.id, request.answer, submitted_at, is_advance=True)
     response = AdvanceRsvpResponse(applied_event_ids=[], skipped_events=[])
     for event in events:
@@ -108,14 +112,20 @@ async def store_answer(
 ) -> None:
     """Store the answer of `member`, or change nothing and raise ConflictError."""
     await lock_event(context, event)
-    rsvp = await _load_rsvp(context, event, member)
+    rsvps = await _load_rsvps(context, member, [event.id])
     submission = Submission(member.id, answer, submitted_at, is_advance=False)
-    await _apply_submission(context, event, rsvp, submission)
+    await _apply_submission(context, event, rsvps.get(event.id), submission)
 
 
-async def _load_rsvp(context: Context, event: Event, member: Membership) -> Rsvp | None:
-    rsvps = await context.db.scalars(RSVPS_QUERY, {"member_id": member.id, "event_ids": [event.id]})
-    return rsvps.first()
+async def _load_rsvps(
+    context: Context, member: Membership, event_ids: list[int]
+) -> dict[int, Rsvp]:
+    """Call after locking the events, which waits for a simultaneous removal of `member`."""
+    rows = await context.db.scalars(RSVPS_QUERY, {"member_id": member.id, "event_ids": event_ids})
+    rsvps = rows.all()
+    if not rsvps:
+        raise MembershipRemovedError
+    return {rsvp.event_id: rsvp for rsvp in rsvps if rsvp}
 
 
 async def _lock_events(context: Context, group_id: int, event_ids: set[int]) -> Sequence[Event]:
