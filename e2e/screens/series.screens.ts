@@ -1,14 +1,6 @@
-import type { Page } from '@playwright/test';
-
 import { fillField, findText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { captureDataStates, captureScreen } from '../support/screenshots';
-
-function scrollToSection(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name, exact: true })
-    .evaluate((heading) => heading.scrollIntoView());
-}
 
 test('series list', async ({ club, openApp }) => {
   await club.createEvents({ name: 'Autumn League', startsInDays: -90 });
@@ -44,8 +36,8 @@ test('first series', async ({ club, openApp }) => {
   await expect(findText(page, 'Give your series a name.')).toBeVisible();
   await captureScreen(page, 'series-new-invalid');
   for (const section of ['When', 'Where', 'Messages', 'Points']) {
-    await scrollToSection(page, section);
-    await captureScreen(page, `series-new-${section.toLowerCase()}`);
+    const heading = page.getByRole('heading', { name: section, exact: true });
+    await captureScreen(page, `series-new-${section.toLowerCase()}`, heading);
   }
 
   await findText(page, 'Round robin').click();
@@ -58,6 +50,14 @@ test('first series', async ({ club, openApp }) => {
   await captureScreen(page, 'series-saving');
 });
 
+test('first series of a group without players', async ({ club, openApp }) => {
+  const page = await openApp(`${club.path}/series/new`, club.captain);
+  await fillField(page, 'Series name', 'Winter League');
+  await pressButton(page, 'Create series');
+  await expect(findText(page, 'Add players')).toBeVisible();
+  await captureScreen(page, 'series-created');
+});
+
 test('change and cancel an event', async ({ club, openApp }) => {
   const [event] = await club.createEvents({ playType: 'singles', courts: 2 });
   await club.answerEvent(event, await club.addPlayers(['Ana Ruiz', 'Ben Cole', 'Cy Park']));
@@ -68,7 +68,7 @@ test('change and cancel an event', async ({ club, openApp }) => {
 
   await pressButton(page, 'Change event');
   await pressButton(page, 'Decrease Number of courts');
-  await captureScreen(page, 'event-change-waitlist');
+  await captureScreen(page, 'event-change-waitlist', findText(page, /to the waitlist/));
 
   await pressButton(page, 'Increase Number of courts');
   await captureDataStates(page, 'event-change', `/events/${event.id}/editor`);

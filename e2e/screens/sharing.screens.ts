@@ -41,8 +41,7 @@ test('public page of 24 players on six courts', async ({ club, page }) => {
 
   await page.goto(url);
   await captureScreen(page, 'public-page');
-  await page.getByRole('table').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'public-page-standings');
+  await captureScreen(page, 'public-page-standings', page.getByRole('table'));
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.screenshot({ path: 'screenshots/public-page.1280.light.png', fullPage: true });
 

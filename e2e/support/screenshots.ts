@@ -1,4 +1,4 @@
-import { expect, type Page, type Route } from '@playwright/test';
+import { expect, type Locator, type Page, type Route } from '@playwright/test';
 
 import { findText, setOffline } from './actions';
 
@@ -24,10 +24,16 @@ function failRequest(route: Route) {
   return route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
 }
 
-/** Saves the current screen to screenshots/, in both themes and on a small and a regular phone. */
-export async function captureScreen(page: Page, name: string) {
+/**
+ * Saves the current screen to screenshots/, in both themes and on a small and a regular phone.
+ * `scrollTarget` is scrolled to the top at each size.
+ */
+export async function captureScreen(page: Page, name: string, scrollTarget?: Locator) {
+  // A phone has no hover state.
+  await page.mouse.move(0, 0);
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
+    await scrollTarget?.evaluate((element) => element.scrollIntoView());
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveStableScreenshot(page, `screenshots/${name}.${viewport.width}.${colorScheme}.png`);
@@ -49,18 +55,18 @@ export async function captureDataStates(page: Page, name: string, apiPath: strin
   await captureScreen(page, `${name}-offline`);
   await setOffline(page, false);
 
-  const heldRoutes: Route[] = [];
+  const pendingRoutes: Route[] = [];
   const screenUrl = page.url();
   await page.goto('about:blank');
   await page.addInitScript(() => localStorage.removeItem('persist:cache'));
-  await page.route(isScreenRequest, (route) => heldRoutes.push(route));
+  await page.route(isScreenRequest, (route) => pendingRoutes.push(route));
   await page.goto(screenUrl);
-  await expect.poll(() => heldRoutes.length).toBeGreaterThan(0);
+  await expect.poll(() => pendingRoutes.length).toBeGreaterThan(0);
   await page.getByRole('progressbar').first().waitFor();
   await captureScreen(page, `${name}-loading`);
 
   await page.route(isScreenRequest, failRequest);
-  await Promise.all(heldRoutes.map(failRequest));
+  await Promise.all(pendingRoutes.map(failRequest));
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScreen(page, `${name}-error`);
   await page.unroute(isScreenRequest);

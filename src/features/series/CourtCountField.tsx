@@ -16,11 +16,13 @@ export function CourtCountField({
   playType,
   ...field
 }: ControlProps & { venue?: VenueResponse; playType: PlayType }): ReactNode {
+  const spotsText = `Room for ${countSpots(field.value, playType)} players.`;
+  const usesEveryCourt = field.value === venue?.courtCount;
   return (
     <StepperField
       {...field}
       label="Number of courts"
-      helperText={`Room for ${countSpots(field.value, playType)} players.`}
+      helperText={usesEveryCourt ? `${spotsText} That’s every court at this venue.` : spotsText}
       min={seriesBounds.courts.minimum}
       max={venue?.courtCount ?? seriesBounds.courts.maximum}
     />

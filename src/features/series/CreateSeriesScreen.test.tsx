@@ -4,11 +4,14 @@ import { buildVenue } from '@dev/testing/builders/venues';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
 import { screen } from '@testing-library/react-native';
 
-import type { NewSeriesEditor } from '@/api';
+import type { GroupListItem, NewSeriesEditor } from '@/api';
 
-async function renderEditor(overrides: Partial<NewSeriesEditor> = {}) {
+async function renderEditor(
+  overrides: Partial<NewSeriesEditor> = {},
+  group: Partial<GroupListItem> = {},
+) {
   const editor = { venues: [buildVenue()], lastFinishedSeries: null, ...overrides };
-  const server = createServerWithGroup().setReply('GET /groups/1/series-editor', editor);
+  const server = createServerWithGroup(group).setReply('GET /groups/1/series-editor', editor);
   await renderApp('/groups/1/series/new', server);
   return server;
 }
@@ -34,4 +37,15 @@ test('offers the last finished series as a template', async () => {
   await pressText('Start from last season');
 
   expect(await screen.findByDisplayValue('Winter Ladder 2')).toBeOnTheScreen();
+});
+
+test('leads the only member of a group on to adding players', async () => {
+  const server = await renderEditor({}, { memberCount: 1 });
+  server.setReply('POST /groups/1/series', buildSeries());
+  await fillField('Series name', 'Spring');
+  await pressText('Create series');
+
+  await pressText('Add players');
+
+  expect(await screen.findByLabelText('Names or emails')).toBeOnTheScreen();
 });

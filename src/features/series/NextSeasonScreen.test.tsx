@@ -1,9 +1,10 @@
 import { pressText } from '@dev/testing/actions';
 import { buildSeriesEditor } from '@dev/testing/builders/series';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { SeriesDetail } from '@/api';
+import { serverDataChanged } from '@/store/freshness';
 
 const createRoute = 'POST /groups/1/series';
 
@@ -21,6 +22,16 @@ test('copies the settings of the previous series', async () => {
   await pressText('Create series');
 
   expect(server.listRequests(createRoute)[0]?.body).toMatchObject({ weeks: 7, pointsWin: 3 });
+});
+
+test('replaces cached settings with the refetched ones', async () => {
+  const { server, store } = await renderEditor({ startTime: '19:00' });
+  await screen.findByText('Tuesdays, 19:00');
+
+  server.setReply('GET /series/1/editor', buildSeriesEditor({ startTime: '20:00' }));
+  await act(() => store.dispatch(serverDataChanged()));
+
+  expect(await screen.findByText('Tuesdays, 20:00')).toBeOnTheScreen();
 });
 
 test('seeds a ladder from the previous series by default', async () => {

@@ -17,7 +17,7 @@ function SeriesProgress({ series: { nextEvent, weeks } }: { series: SeriesListIt
   if (!nextEvent)
     return <DetailLine icon="hourglass-outline" text="Finishes once every result is decided" />;
   return (
-    <View style={{ gap: spacing.sm, paddingVertical: spacing.xs }}>
+    <View style={{ gap: spacing.sm, paddingTop: spacing.xs }}>
       <ProgressBar label="Weeks completed" value={nextEvent.weekNumber - 1} max={weeks} />
       <Row justify="space-between" wrap>
         <Text variant="caption" weight="semibold">
@@ -36,7 +36,7 @@ export function SeriesCard({ series }: { series: SeriesListItem }): ReactNode {
   return (
     <Card highlighted={isActive} aria-label={series.name}>
       <Row justify="space-between" wrap>
-        <Text variant="heading" style={{ flexShrink: 1 }}>
+        <Text role="heading" variant="heading" style={{ flexShrink: 1 }}>
           {series.name}
         </Text>
         <Pill label={formatSeriesType(series)} tone={isActive ? 'success' : 'neutral'} />
@@ -48,29 +48,31 @@ export function SeriesCard({ series }: { series: SeriesListItem }): ReactNode {
         text={`${series.venueName} · ${formatCount(series.courts, 'court')}`}
       />
       {isActive && <SeriesProgress series={series} />}
-      <ButtonRow>
-        <Button
-          label="Edit"
-          aria-label={`Edit ${series.name}`}
-          icon="create-outline"
-          variant={isActive ? 'tonal' : 'neutral'}
-          compact
-          onPress={() => router.push(`/groups/${series.groupId}/series/${series.id}`)}
-        />
-        {isActive ? (
-          <FinishSeriesButton series={series} />
-        ) : (
+      <View style={{ paddingTop: spacing.xs }}>
+        <ButtonRow>
           <Button
-            label="Next season"
-            aria-label={`Next season after ${series.name}`}
-            variant="tonal"
+            label="Edit"
+            aria-label={`Edit ${series.name}`}
+            icon="create-outline"
+            variant={isActive ? 'tonal' : 'neutral'}
             compact
-            onPress={() =>
-              router.push(`/groups/${series.groupId}/series/next?seriesId=${series.id}`)
-            }
+            onPress={() => router.push(`/groups/${series.groupId}/series/${series.id}`)}
           />
-        )}
-      </ButtonRow>
+          {isActive ? (
+            <FinishSeriesButton series={series} />
+          ) : (
+            <Button
+              label="Next season"
+              aria-label={`Next season after ${series.name}`}
+              variant="tonal"
+              compact
+              onPress={() =>
+                router.push(`/groups/${series.groupId}/series/next?seriesId=${series.id}`)
+              }
+            />
+          )}
+        </ButtonRow>
+      </View>
     </Card>
   );
 }

@@ -32,6 +32,7 @@ interface SeriesFormProps {
   /** The series being edited. */
   series?: SeriesDetail;
   venues: VenueResponse[];
+  /** When a refetch changes them, the fields that were not edited follow. */
   defaultValues: SeriesValues;
   renderSeeding?: (values: SeriesValues) => ReactNode;
   onSubmit: (request: SeriesRequest) => Promise<void>;
@@ -49,7 +50,7 @@ export function SeriesForm({
   const form = useApiForm({
     schema: seriesSchema,
     defaultValues,
-    serverValues: series,
+    serverValues: defaultValues,
     onSubmit: (submittedValues) => onSubmit(buildSeriesRequest(submittedValues)),
   });
   const values = { ...defaultValues, ...useWatch({ control: form.control }) };

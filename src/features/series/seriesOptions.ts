@@ -6,17 +6,18 @@ export const formatOptions: SelectOption<SeriesFormat>[] = [
   {
     value: 'roundRobin',
     label: formatLabels.roundRobin,
-    description: 'Courts are drawn afresh each week, and nobody moves up or down.',
+    description: 'A new draw every week. Nobody moves up or down.',
   },
   {
     value: 'ladder',
     label: formatLabels.ladder,
-    description: 'Start in ranking order; then winners go up a court and losers go down.',
+    description: 'Start in ranking order. Each week, winners move up a court and losers move down.',
   },
   {
     value: 'progressive',
     label: formatLabels.progressive,
-    description: 'Start on mixed courts; then winners go up a court and losers go down.',
+    description:
+      'Start with all levels mixed. Each week, winners move up a court and losers move down.',
   },
 ];
 

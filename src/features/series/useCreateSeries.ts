@@ -10,14 +10,20 @@ import { formatCount } from '@/utils/numbers';
 export function useCreateSeries(): (
   request: Omit<CreateSeriesRequest, 'timeZone'>,
 ) => Promise<void> {
-  const { id: groupId } = useGroup();
+  const { id: groupId, memberCount } = useGroup();
   const [createSeries] = useCreateSeriesMutation();
   const showToast = useToast();
+  const addPlayersAction = {
+    label: 'Add players',
+    onPress: () => router.push(`/groups/${groupId}/invite`),
+  };
 
   return async (request) => {
     const createSeriesRequest = { ...request, timeZone: getDeviceTimeZone() };
     const series = await createSeries({ groupId, createSeriesRequest }).unwrap();
-    showToast(`${formatCount(series.weeks, 'event')} scheduled`);
+    showToast(`${formatCount(series.weeks, 'event')} scheduled`, {
+      action: memberCount === 1 ? addPlayersAction : undefined,
+    });
     router.dismissTo(`/groups/${groupId}/schedule`);
   };
 }
