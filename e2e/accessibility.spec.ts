@@ -81,7 +81,7 @@ test('a captain’s screens have no serious violation', async ({ club, openApp }
   const page = await openApp(`${club.path}/events/${event.id}`, club.captain);
 
   await checkScreen(page, 'Pending approval');
-  await checkChildScreen(page, 'Assign courts', 'Propose again');
+  await checkChildScreen(page, 'Assign courts', 'Redraw');
   await checkChildScreen(page, 'Enter score', 'Submit score');
   await checkSheet(page, 'Cancel event', 'Keep event');
   await pressButton(page, 'Back');

@@ -63,7 +63,7 @@ test('dragging swaps two players in the published courts', async ({ club, openAp
   await page.mouse.up();
   await pressButton(page, 'Publish to 4 players');
 
-  await expect(findText(page, 'Players can see these courts')).toBeVisible();
+  await expect(findText(page, 'Courts published')).toBeVisible();
   expect((await ana.get(`/events/${event.id}`)).courts).toMatchObject([
     { sideA: [dan.memberId], sideB: [ben.memberId] },
     { sideA: [cleo.memberId], sideB: [ana.memberId] },

@@ -27,7 +27,6 @@ async function answerInForPlayers(captain: Page, names: string[]) {
 async function publishCourts(captain: Page) {
   await pressButton(captain, 'Assign courts');
   await pressButton(captain, 'Publish to 12 players');
-  await pressButton(captain, 'Done');
 }
 
 /** Side A wins on every court. */

@@ -64,7 +64,6 @@ test('a new captain and three new players get from sign-up to standings', async 
     .click();
   await pressButton(captain, 'Assign courts');
   await pressButton(captain, 'Publish to 4 players');
-  await pressButton(captain, 'Done');
 
   const [ana] = players;
   await openTab(ana, 'Schedule');

@@ -33,8 +33,12 @@ test('ladder proposal', async ({ club, openApp }) => {
   await pressButton(page, 'Publish to 7 players');
   await captureScreen(page, 'courts-fill-prompt');
   await pressButton(page, 'Fill and publish');
-  await expect(findText(page, 'Players can see these courts')).toBeVisible();
+  await pressButton(page, 'Assign courts');
+  await findChip(page, 'Jonas K.').click();
+  await findChip(page, 'Mei L.').click();
   await expect(findText(page, 'Courts published')).toBeHidden();
+  await captureScreen(page, 'courts-unpublished-changes');
+  await pressButton(page, 'Revert');
   await captureDataStates(page, 'courts', `/events/${event.id}/courts`);
 });
 
@@ -88,6 +92,20 @@ test('locked court', async ({ server, club, openApp }) => {
   const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
   await expect(findText(page, 'Score entered')).toBeVisible();
   await captureScreen(page, 'courts-locked');
+});
+
+test('full roster after the start', async ({ club, openApp }) => {
+  const firstNames = ['Ana', 'Jonas', 'Lucía', 'Marco', 'Priya'];
+  const lastNames = ['Duarte', 'Keller', 'Lin', 'Ruiz', 'Walsh'];
+  await club.addGuests(firstNames.flatMap((first) => lastNames.map((last) => `${first} ${last}`)));
+  const [event] = await club.createEvents({
+    name: 'Wednesday Evening Intermediate Mixed Cup',
+    startsInDays: -1,
+    courts: 6,
+  });
+  const page = await openApp(`${club.path}/events/${event.id}/courts`, club.captain);
+  await expect(findText(page, /This event has started/)).toBeVisible();
+  await captureScreen(page, 'courts-started');
 });
 
 test('nobody In', async ({ club, openApp }) => {

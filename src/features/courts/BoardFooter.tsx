@@ -6,7 +6,12 @@ import { getFirstName } from '@/utils/names';
 
 import { useDragState } from './drag/DragContext';
 import { useEditor } from './EditorContext';
-import { getPlayerAt, isBoardPublished, listWithdrawnPlayers } from './editorSelectors';
+import {
+  countAutoFilledSlots,
+  getPlayerAt,
+  isBoardPublished,
+  listWithdrawnPlayers,
+} from './editorSelectors';
 import type { EditorState } from './editorState';
 import { PublishButton } from './PublishButton';
 import { SelectionBar } from './SelectionBar';
@@ -19,6 +24,7 @@ function getHint(state: EditorState): string {
       : 'Tap a player for this spot';
   }
   if (listWithdrawnPlayers(state).length > 0) return 'Everyone on court must be In to publish';
+  if (countAutoFilledSlots(state) > 0) return 'Tap a player, then an open spot';
   if (state.draft.publishedCourts && !state.draft.hasStarted && !isBoardPublished(state))
     return 'Only players whose match changed are told';
   return 'Tap two players to swap, or hold and drag';

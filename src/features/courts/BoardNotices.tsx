@@ -10,7 +10,9 @@ import {
   getPublishedBoard,
   isBoardPublished,
   listPartialCourts,
+  listTrayPlayers,
   listWithdrawnPlayers,
+  replaceWithdrawnPlayers,
 } from './editorSelectors';
 
 function PublicationBanner(): ReactNode {
@@ -29,12 +31,17 @@ function PublicationBanner(): ReactNode {
 }
 
 function WithdrawalBanner(): ReactNode {
-  const players = listWithdrawnPlayers(useEditor().state);
+  const { state, dispatch } = useEditor();
+  const players = listWithdrawnPlayers(state);
   if (players.length === 0) return null;
   return (
     <Banner
       tone="error"
-      message={`${describeWithdrawals(players)}. Swap them or take them off court.`}
+      message={`${describeWithdrawals(players)}.`}
+      action={{
+        label: listTrayPlayers(state).length > 0 ? 'Replace' : 'Take off',
+        onPress: () => dispatch({ type: 'boardReplaced', board: replaceWithdrawnPlayers(state) }),
+      }}
     />
   );
 }

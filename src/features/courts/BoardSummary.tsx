@@ -25,7 +25,7 @@ export function BoardSummary({ onPropose }: { onPropose: () => void }): ReactNod
         </View>
         <TextLink
           icon="refresh"
-          label={assignRule === 'manual' ? 'Clear courts' : 'Propose again'}
+          label={assignRule === 'manual' ? 'Clear courts' : 'Redraw'}
           onPress={onPropose}
         />
       </Row>

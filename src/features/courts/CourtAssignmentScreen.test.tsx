@@ -31,7 +31,7 @@ async function swapBenAndCleo() {
 
 /** The save returns version 1. */
 async function publishSwap() {
-  const { server } = await renderDraft();
+  const { server, getPathname } = await renderDraft();
   server
     .setReply('PUT /events/1/courts', buildCourtDraft({ version: 1, courts: swappedCourts }))
     .setReply(
@@ -40,8 +40,8 @@ async function publishSwap() {
     );
   await swapBenAndCleo();
   await pressButton('Publish to 4 players');
-  await screen.findByText('Players can see these courts');
-  return server;
+  await screen.findByText('Courts published');
+  return { server, getPathname };
 }
 
 async function publishOutdatedDraft(server: FakeServer) {
@@ -52,7 +52,7 @@ async function publishOutdatedDraft(server: FakeServer) {
 }
 
 test('saves the edited courts before publishing', async () => {
-  const server = await publishSwap();
+  const { server } = await publishSwap();
 
   expect(server.listRequests('PUT /events/1/courts')[0]?.body.courts).toEqual([
     { courtNumber: 1, sideA: [1], sideB: [3] },
@@ -61,9 +61,15 @@ test('saves the edited courts before publishing', async () => {
 });
 
 test('publishes the version that the save returned', async () => {
-  const server = await publishSwap();
+  const { server } = await publishSwap();
 
   expect(server.listRequests('POST /events/1/publish')[0]?.body).toEqual({ version: 1 });
+});
+
+test('opens the event after publishing', async () => {
+  const { getPathname } = await publishSwap();
+
+  await waitFor(() => expect(getPathname()).toBe('/groups/1/events/1'));
 });
 
 test('lets the captain restore their edits after a conflict', async () => {
@@ -168,6 +174,17 @@ test('blocks publishing while a player on court is no longer In', async () => {
 
   await screen.findByText('Ben is no longer playing');
   expect(screen.getByRole('button', { name: /^Publish/ })).toBeDisabled();
+});
+
+test('gives the slot of a player who is no longer In to the first tray player', async () => {
+  await renderDraft({
+    courts: [buildDraftCourt(1, [1], [2])],
+    players: [1, 2, 3, 4].map((id) => buildDraftPlayer(id, { isIn: id !== 2 })),
+  });
+
+  await pressButton('Replace');
+
+  expect(screen.getByRole('button', { name: /Cleo, court 1, side B/ })).toBeOnTheScreen();
 });
 
 test('offers no swap on a locked court', async () => {

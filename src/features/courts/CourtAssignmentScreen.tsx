@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useGetCourtDraftQuery } from '@/api';
 import { CardSkeleton, EmptyState, ScrollScreen } from '@/components';
 import { useIdParam } from '@/hooks/useIdParam';
+import { navigateBack } from '@/utils/navigation';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 
@@ -24,6 +25,7 @@ const cancelledState = (
     iconTone="neutral"
     title="This event was cancelled"
     message="There are no courts to assign."
+    action={{ label: 'Go back', onPress: navigateBack }}
   />
 );
 

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactNode, useEffect, useReducer } from 'react';
 
 import type { CourtDraft } from '@/api';
@@ -28,6 +29,11 @@ export function CourtEditor({ title, draft, onRefresh }: CourtEditorProps): Reac
 
   useEffect(() => dispatch({ type: 'draftFetched', draft }), [draft]);
 
+  async function publishAndShowEvent(): Promise<void> {
+    const { id, groupId } = draft.event;
+    if (await publishDraft()) router.dismissTo(`/groups/${groupId}/events/${id}`);
+  }
+
   const undoButton = (
     <IconButton
       icon="arrow-undo-outline"
@@ -43,7 +49,7 @@ export function CourtEditor({ title, draft, onRefresh }: CourtEditorProps): Reac
         <DragArea>
           <CourtList header={<BoardSummary onPropose={proposeDraft} />} onRefresh={onRefresh} />
           <PlayerTray />
-          <BoardFooter onPublish={publishDraft} />
+          <BoardFooter onPublish={publishAndShowEvent} />
         </DragArea>
       </Screen>
       <DiscardPrompt hasUnsavedChanges={hasUnsavedEdits(state)} onSaveDraft={saveDraft} />

@@ -53,6 +53,7 @@ export function CourtList({ header, onRefresh }: CourtListProps): ReactNode {
           </View>
         )}
         ListHeaderComponent={header}
+        scrollEnabled={source === null}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={{ disabled: true }}
         onContentSizeChange={(_width, height) => {

@@ -6,6 +6,7 @@ import { SectionLabel, Text } from '@/components';
 import { createStyles, gutter, maxFontScale, spacing } from '@/theme';
 
 import { describeTrayPlayer } from './boardLabels';
+import { useDragState } from './drag/DragContext';
 import { useEditor } from './EditorContext';
 import { listTrayPlayers } from './editorSelectors';
 import { SwappableChip } from './SwappableChip';
@@ -14,6 +15,7 @@ import { SwappableChip } from './SwappableChip';
 export function PlayerTray(): ReactNode {
   const styles = useStyles();
   const players = listTrayPlayers(useEditor().state);
+  const { source } = useDragState();
   if (players.length === 0) return null;
 
   return (
@@ -23,6 +25,7 @@ export function PlayerTray(): ReactNode {
         horizontal
         data={players}
         keyExtractor={(player) => String(player.id)}
+        scrollEnabled={source === null}
         showsHorizontalScrollIndicator={false}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}

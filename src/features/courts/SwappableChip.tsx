@@ -37,7 +37,7 @@ export function SwappableChip({ location }: { location: BoardLocation }): ReactN
       />
       {player && isWithdrawn(state, player) && (
         <View style={styles.badge}>
-          <Icon name="close" size={14} color="onError" />
+          <Icon name="alert" size={14} color="onError" />
         </View>
       )}
     </DropZone>

@@ -42,6 +42,18 @@ export function listWithdrawnPlayers(state: EditorState, courts = state.board): 
   return listCourtPlayers(state, unlockedCourts).filter((player) => isWithdrawn(state, player));
 }
 
+/** Returns the board with each withdrawn player's slot given to the next tray player, or open. */
+export function replaceWithdrawnPlayers(state: EditorState): Board {
+  const withdrawnPlayers = listWithdrawnPlayers(state);
+  const trayPlayers = listTrayPlayers(state);
+
+  function getReplacementId(memberId: number | null): number | null {
+    const index = withdrawnPlayers.findIndex(({ id }) => id === memberId);
+    return index === -1 ? memberId : (trayPlayers[index]?.id ?? null);
+  }
+  return state.board.map((court) => ({ ...court, slots: court.slots.map(getReplacementId) }));
+}
+
 export function listPartialCourts({ board }: EditorState): BoardCourt[] {
   return board.filter((court) => countOpenSlots([court]) > 0 && listMemberIds([court]).length > 0);
 }

@@ -80,7 +80,7 @@ export function useDraftRequests(
     proposeDraft: () =>
       runRequest(
         () => proposeCourts({ eventId, version }).unwrap(),
-        assignRule === 'manual' ? 'Courts cleared' : 'Courts proposed from the latest answers',
+        assignRule === 'manual' ? 'Courts cleared' : 'Courts redrawn from the latest answers',
       ),
     isBusy,
   };

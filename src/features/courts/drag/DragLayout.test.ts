@@ -49,7 +49,16 @@ test.each([
   let offset = 0;
   const layout = createLayout((distance) => (offset += distance));
 
-  layout.scrollNearEdge({ x: 50, y }, 16);
+  layout.scrollNearEdge({ x: 50, y }, 500);
 
   expect(Math.sign(offset)).toBe(expectedDirection);
+});
+
+test('does not scroll for a pointer that only crosses an edge', () => {
+  const scrollBy = jest.fn();
+  const layout = createLayout(scrollBy);
+
+  for (const y of [540, 490, 450, 400, 350]) layout.scrollNearEdge({ x: 50, y }, 100);
+
+  expect(scrollBy).not.toHaveBeenCalled();
 });

@@ -2,6 +2,8 @@ import type { BoardLocation } from '../board';
 import { computeScrollSpeed, containsPoint, type Point, type Rect } from './geometry';
 
 const hitMargin = 6;
+/** A drag from the tray crosses the bottom edge, which must not scroll its target away. */
+const scrollDelayMs = 300;
 
 interface MeasurableView {
   getBoundingClientRect: () => Rect;
@@ -19,6 +21,7 @@ interface ScrollViewport {
 export class DragLayout {
   private readonly dropZones = new Map<MeasurableView, BoardLocation>();
   private viewport: ScrollViewport | null = null;
+  private timeNearEdgeMs = 0;
 
   /** Returns the function that unregisters `view`. */
   registerDropZone(view: MeasurableView, location: BoardLocation): () => void {
@@ -44,6 +47,7 @@ export class DragLayout {
   scrollNearEdge({ y }: Point, elapsedMs: number): void {
     if (!this.viewport) return;
     const speed = computeScrollSpeed(this.viewport.view.getBoundingClientRect(), y);
-    if (speed !== 0) this.viewport.scrollBy(speed * elapsedMs);
+    this.timeNearEdgeMs = speed === 0 ? 0 : this.timeNearEdgeMs + elapsedMs;
+    if (this.timeNearEdgeMs >= scrollDelayMs) this.viewport.scrollBy(speed * elapsedMs);
   }
 }
