@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import {
@@ -72,13 +72,21 @@ export function DropdownField<Value extends string | number>({
         dropdownPosition="bottom"
         autoScroll={false}
         onChange={(item: SelectOption<Value>) => onChange(item.value)}
+        onFocus={Keyboard.dismiss}
         renderItem={renderOption}
         renderRightIcon={() => (
           <View style={styles.chevron}>
             <Icon name="chevron-down" size={18} />
           </View>
         )}
-        flatListProps={{ accessibilityLabel: 'Options' }}
+        flatListProps={{
+          accessibilityLabel: 'Options',
+          ListHeaderComponent: (
+            <Text role="heading" variant="heading" style={styles.title}>
+              {label}
+            </Text>
+          ),
+        }}
         selectedTextProps={{ numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.content }}
         activeColor={colors.primaryContainer}
         backgroundColor={colors.backdrop}
@@ -109,6 +117,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
+  title: { padding: spacing.lg, paddingBottom: spacing.sm },
   option: { minHeight: minTouchTarget, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   optionText: { flex: 1, gap: 2 },
 }));

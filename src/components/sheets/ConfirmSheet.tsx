@@ -15,7 +15,7 @@ interface ConfirmSheetProps {
   loading?: boolean;
   /** Why the last attempt failed. */
   error?: string;
-  /** Another attempt cannot succeed, so the sheet shows only `error` and a button that closes it. */
+  /** Another attempt cannot succeed: the sheet shows only `error` and a button that closes it. */
   isRefused?: boolean;
   onConfirm: () => void;
   onClose: () => void;
@@ -36,10 +36,19 @@ export function ConfirmSheet({
   onClose,
   children,
 }: ConfirmSheetProps): ReactNode {
-  const actions = isRefused ? (
-    <Button label="Got it" onPress={onClose} />
-  ) : (
+  const errorBanner = error ? <Banner tone="error" message={error} /> : null;
+  if (isRefused) {
+    return (
+      <BottomSheet visible={visible} title={title} onClose={onClose}>
+        {errorBanner}
+        <Button label="Got it" onPress={onClose} />
+      </BottomSheet>
+    );
+  }
+
+  const footer = (
     <>
+      {errorBanner}
       <Button
         label={confirmLabel}
         variant={destructive ? 'danger' : 'primary'}
@@ -49,12 +58,10 @@ export function ConfirmSheet({
       <Button label={cancelLabel} variant="neutral" onPress={onClose} />
     </>
   );
-
   return (
-    <BottomSheet visible={visible} title={title} onClose={onClose} footer={actions}>
-      {!isRefused && <Text color="onSurfaceVariant">{message}</Text>}
-      {!isRefused && children}
-      {error ? <Banner tone="error" message={error} /> : null}
+    <BottomSheet visible={visible} title={title} onClose={onClose} footer={footer}>
+      <Text color="onSurfaceVariant">{message}</Text>
+      {children}
     </BottomSheet>
   );
 }

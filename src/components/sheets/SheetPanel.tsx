@@ -11,7 +11,15 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { createStyles, durationsMs, gutter, radii, spacing } from '@/theme';
+import {
+  createStyles,
+  durationsMs,
+  gutter,
+  maxFontScale,
+  minTouchTarget,
+  radii,
+  spacing,
+} from '@/theme';
 
 import { useScreenReaderFocus } from '../accessibility/useScreenReaderFocus';
 import { IconButton } from '../buttons/IconButton';
@@ -91,7 +99,9 @@ export function SheetPanel({
               <View style={styles.handle} />
               <View style={styles.header}>
                 <View ref={titleRef} accessible role="heading" style={styles.title}>
-                  <Text variant="title">{title}</Text>
+                  <Text variant="title" maxFontSizeMultiplier={maxFontScale.compact}>
+                    {title}
+                  </Text>
                 </View>
                 <IconButton icon="close" label="Close" color="onSurfaceVariant" onPress={onClose} />
               </View>
@@ -130,7 +140,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.outlineVariant,
   },
-  header: { flexDirection: 'row', alignItems: 'center', padding: spacing.xs, paddingLeft: gutter },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  header: { flexDirection: 'row', padding: spacing.xs, paddingLeft: gutter },
+  title: { flex: 1, justifyContent: 'center', minHeight: minTouchTarget, paddingVertical: 10 },
   section: { gap: spacing.md, paddingHorizontal: gutter, paddingBottom: spacing.lg },
 }));
