@@ -5,7 +5,7 @@ import { captureScreen, longName } from '../support/screenshots';
 import { generateEmail } from '../support/server';
 
 test('guest sheets', async ({ club, openApp }) => {
-  await club.addGuests([longName]);
+  await club.addGuests([longName, ...'Ana Ben Cleo Dan Eva Finn Nia Oli Pia Rui'.split(' ')]);
   const page = await openApp(`${club.path}/roster`, club.captain);
   await pressButton(page, /Maximiliana/);
   await captureScreen(page, 'guest');
@@ -16,6 +16,10 @@ test('guest sheets', async ({ club, openApp }) => {
     await captureScreen(page, `guest-${name}`);
     await pressButton(page, 'Close');
   }
+
+  await pressButton(page, actions.merge);
+  await page.getByLabel(/^Same person as/).click();
+  await captureScreen(page, 'guest-merge-options');
 });
 
 test('answering for players', async ({ club, openApp }) => {
@@ -68,9 +72,9 @@ test('member by email', async ({ server, club, openApp }) => {
   });
   await mailbox.openEmail('invited you');
   await mailbox.followLink('Accept the invitation');
-  await fillField(page, 'Your name, as other players see it', `${longName}ey`);
   await captureScreen(page, 'page-invitation');
 
+  await fillField(page, 'Your name, as other players see it', `${longName} II`);
   await pressButton(page, 'Accept invitation');
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'page-invitation-error');

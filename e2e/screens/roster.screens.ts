@@ -33,7 +33,7 @@ test('member sheets', async ({ club, openApp }) => {
   }
 
   await club.captain.patch(`/members/${player.memberId}`, { role: 'captain' });
-  await pressButton(page, /Remove captain role/);
+  await pressButton(page, /Remove as captain/);
   await captureScreen(page, 'roster-demote');
 });
 
@@ -43,7 +43,7 @@ test('only captain', async ({ club, openApp }) => {
   await captureScreen(page, 'roster-new-group');
 
   await pressButton(page, /\(you\)/);
-  await pressButton(page, 'Remove captain role');
+  await pressButton(page, 'Step down as captain');
   await setOffline(page, true);
   await pressButton(page, 'Step down');
   await expect(findText(page, /We can’t reach Upcourt/)).toBeVisible();
@@ -75,6 +75,7 @@ test('invitations', async ({ club, openApp }) => {
   await expect(findText(page, '2 pending invitations')).toBeVisible();
   await captureScreen(page, 'roster-invited');
 
+  await expect(findText(page, '2 invitations sent')).toBeHidden();
   await pressButton(page, /leopold/);
   await captureScreen(page, 'roster-invitation');
 });

@@ -7,11 +7,13 @@ import { startDevServer } from '../../scripts/devServer';
 import { type Club, createClub } from './club';
 import { type ApiUser, TestServer } from './server';
 
+/** Opens `path` in a new installation of the app, on which `user` is already signed in. */
+export type OpenApp = (path: string, user?: ApiUser) => Promise<Page>;
+
 interface TestFixtures {
   server: TestServer;
   club: Club;
-  /** Opens `path` in a new installation of the app, on which `user` is already signed in. */
-  openApp: (path: string, user?: ApiUser) => Promise<Page>;
+  openApp: OpenApp;
 }
 
 async function findFreePort(): Promise<number> {

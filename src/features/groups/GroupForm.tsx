@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import { constraints } from '@/api';
-import { FormScreen, SelectField, TextField } from '@/components';
+import { Card, FormScreen, SelectField, TextField } from '@/components';
 import { useApiForm } from '@/hooks/useApiForm';
 import { sportLabels } from '@/utils/labels';
 import { createTextSchema } from '@/utils/validation';
@@ -10,6 +11,8 @@ import { AppHeader } from '@/widgets/AppHeader';
 import { DiscardPrompt } from '@/widgets/DiscardPrompt';
 import { FormField } from '@/widgets/FormField';
 import { SubmitButton } from '@/widgets/SubmitButton';
+
+import { GroupHeading } from './GroupHeading';
 
 const schema = z.object({
   name: createTextSchema(constraints.GroupRequest.name, 'Give your group a name.'),
@@ -46,11 +49,20 @@ export function GroupForm({
     serverValues,
     onSubmit,
   });
+  const [name, sport] = useWatch({ control: form.control, name: ['name', 'sport'] });
+
   return (
     <FormScreen
       header={<AppHeader title={title} />}
       footer={<SubmitButton form={form} label={submitLabel} />}
     >
+      <Card>
+        <GroupHeading
+          name={name.trim() || 'Your group'}
+          sport={sport ?? 'tennis'}
+          subtitle="How players see it"
+        />
+      </Card>
       <FormField form={form} name="name">
         {(field) => (
           <TextField
@@ -58,6 +70,7 @@ export function GroupForm({
             label="Group name"
             placeholder="e.g. Tuesday Night Doubles"
             autoCapitalize="words"
+            autoFocus={!serverValues}
             returnKeyType="done"
           />
         )}

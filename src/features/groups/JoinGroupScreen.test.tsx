@@ -15,6 +15,7 @@ test('sends a pasted code in upper case, without spaces', async () => {
 
   await submitCode('k7m 4qx');
 
+  await screen.findByLabelText('Riverside Padel, switch group');
   expect(server.listRequests('POST /groups/join')).toMatchObject([{ body: { code: 'K7M4QX' } }]);
 });
 

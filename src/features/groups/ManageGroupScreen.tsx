@@ -23,7 +23,9 @@ function OverviewSections({ overview }: { overview: GroupOverview }): ReactNode 
         <ListRow
           icon="checkmark-done-outline"
           title="Results"
-          subtitle="Approve, reject or correct"
+          subtitle={
+            overview.pendingResultCount > 0 ? 'Approve or reject scores' : 'Nothing to approve'
+          }
           trailing={renderWaitingPill(overview.pendingResultCount)}
           onPress={() => router.push(`${groupPath}/results`)}
         />

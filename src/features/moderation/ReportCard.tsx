@@ -16,7 +16,7 @@ export function ReportCard({ report }: { report: ReportResponse }): ReactNode {
   const source = message ? sourceLabels[message.threadType] : 'Member profile';
 
   return (
-    <Card highlighted={state === 'open'}>
+    <Card highlighted={state === 'open'} style={styles.card}>
       <Row gap="md">
         <Avatar id={reportedMember.id} name={reportedMember.displayName} />
         <View style={styles.text}>
@@ -55,6 +55,7 @@ export function ReportCard({ report }: { report: ReportResponse }): ReactNode {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  card: { gap: spacing.md },
   text: { flex: 1 },
   quote: {
     padding: spacing.md,

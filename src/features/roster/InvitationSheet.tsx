@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import {
+  getErrorMessage,
   type SentInvitation,
   useResendInvitationMutation,
   useRevokeInvitationMutation,
 } from '@/api';
-import { BottomSheet, Button, Text, useToast } from '@/components';
-import { useErrorToast } from '@/hooks/useErrorToast';
+import { Banner, BottomSheet, Button, Text, useToast } from '@/components';
 import { formatDate } from '@/utils/dates';
+import { playErrorHaptic } from '@/utils/haptics';
 
 interface InvitationActionsProps {
   invitation: SentInvitation;
@@ -16,14 +17,15 @@ interface InvitationActionsProps {
 
 function InvitationActions({ invitation, onDone }: InvitationActionsProps): ReactNode {
   const showToast = useToast();
-  const showError = useErrorToast();
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const [resendInvitation, resendRequest] = useResendInvitationMutation();
   const [revokeInvitation, revokeRequest] = useRevokeInvitationMutation();
   const args = { invitationId: invitation.id };
 
   function reportOutcome({ error }: { error?: unknown }, successMessage: string): void {
     if (error) {
-      showError(error);
+      playErrorHaptic();
+      setErrorMessage(getErrorMessage(error));
       return;
     }
     showToast(successMessage);
@@ -36,6 +38,7 @@ function InvitationActions({ invitation, onDone }: InvitationActionsProps): Reac
         <Text weight="semibold">{invitation.email}</Text> was invited on{' '}
         {formatDate(invitation.sentAt)} and hasn’t joined yet.
       </Text>
+      {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       <Button
         label="Resend invitation"
         variant="tonal"

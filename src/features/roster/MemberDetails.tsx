@@ -35,9 +35,10 @@ export function MemberDetails({
   const canManage = group.myRole === 'captain';
   const isSelf = member.id === group.myMemberId;
   const hasAccount = member.kind === 'account';
+  const demotionTitle = isSelf ? 'Step down as captain' : 'Remove as captain';
   const kindText = describeMemberKind(member, invitation);
 
-  function openRecord(): void {
+  function openProfile(): void {
     onClose();
     router.push(`/groups/${group.id}/members/${member.id}`);
   }
@@ -67,7 +68,7 @@ export function MemberDetails({
         </Text>
       )}
       <ListCard>
-        <ListRow icon="person-outline" title="View profile" onPress={openRecord} />
+        <ListRow icon="person-outline" title="View profile" onPress={openProfile} />
         {canManage && member.kind === 'guest' && (
           <ListRow
             icon="mail-outline"
@@ -88,7 +89,7 @@ export function MemberDetails({
           {hasAccount ? (
             <ListRow
               icon="shield-checkmark-outline"
-              title={member.role === 'captain' ? 'Remove captain role' : 'Make captain'}
+              title={member.role === 'captain' ? demotionTitle : 'Make captain'}
               onPress={() => onAction('changeRole')}
             />
           ) : (

@@ -19,6 +19,7 @@ import { formatMemberName } from '@/utils/labels';
 import { EmptyRoster } from './EmptyRoster';
 import { MemberPills } from './MemberPills';
 import { describeInvitation } from './memberText';
+import { NoPlayersState } from './NoPlayersState';
 import { buildRosterRows, getRowKey, type RosterFilter, type RosterRow } from './rosterRows';
 
 const playerFilters = [
@@ -47,6 +48,8 @@ export function RosterList({
   const refreshControl = useRefreshControl(onRefresh);
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState<RosterFilter>('all');
+  const rows = buildRosterRows(roster, filter, searchText);
+  const isOnlyMember = roster.items.length === 1 && roster.invitations.length === 0;
 
   function renderRow({ item: row }: { item: RosterRow }): ReactElement {
     if (row.type === 'heading')
@@ -57,6 +60,7 @@ export function RosterList({
           <ListRow
             avatar={{ id: row.member.id, name: row.member.displayName }}
             title={formatMemberName(row.member.displayName, row.member.id === myMemberId)}
+            titleLineCount={2}
             subtitle={row.member.email ?? undefined}
             subtitleLineCount={1}
             trailing={<MemberPills member={row.member} />}
@@ -98,13 +102,14 @@ export function RosterList({
         />
       </ScrollView>
       <FlashList
-        data={buildRosterRows(roster, filter, searchText)}
+        data={rows}
         renderItem={renderRow}
         keyExtractor={getRowKey}
         getItemType={(row) => row.type}
         // By default FlashList would stay on a matching row after the search is cleared.
         maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={<EmptyRoster filter={filter} searchText={searchText} />}
+        ListFooterComponent={isOnlyMember && rows.length > 0 ? <NoPlayersState /> : null}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

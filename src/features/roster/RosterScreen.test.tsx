@@ -89,3 +89,27 @@ test.each([
 
   expect(await screen.findByText(expectedToast)).toBeOnTheScreen();
 });
+
+test('shows why an invitation could not be sent again', async () => {
+  const message = 'You can send 500 invitations a day.';
+  await renderApp(
+    '/groups/1/roster',
+    createServer().setError('POST /invitations/7/resend', 429, { message }),
+  );
+
+  await pressTexts('mia@example.com', 'Resend invitation');
+
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
+test('prompts the only member of a group to add players', async () => {
+  const server = createServer().setReply('GET /groups/1/members', {
+    items: [ana],
+    invitations: [],
+  });
+  const { getPathname } = await renderApp('/groups/1/roster', server);
+
+  await pressText('Add your players');
+
+  expect(getPathname()).toBe('/groups/1/invite');
+});

@@ -75,6 +75,7 @@ export function VenueForm({ title, submitLabel, venue, onSubmit }: VenueFormProp
             label="Venue name"
             placeholder="e.g. Riverside Club"
             autoCapitalize="words"
+            autoFocus={!venue}
             returnKeyType="next"
             onSubmitEditing={() => form.setFocus('addressText')}
           />

@@ -42,14 +42,14 @@ test('offers no decision to the reported captain', async () => {
   expect(screen.queryByRole('button', { name: 'Dismiss' })).not.toBeOnTheScreen();
 });
 
-test('removes an unblocked user from the list', async () => {
-  const server = createServerWithGroup().setReply('GET /me/blocks', { items: [marco] });
-  server.setHandler('DELETE /me/blocks/2', () => {
-    server.setReply('GET /me/blocks', { items: [] });
-  });
-  await renderApp('/settings/blocked', server);
+test('removes the reported message after a confirmation', async () => {
+  const server = createServerWithGroup()
+    .setReply('GET /groups/1/reports', buildReportList())
+    .setReply('POST /reports/1/remove-message', null);
+  await renderApp('/groups/1/reports', server);
+  await pressButton('Remove message');
 
-  await pressButton('Unblock Marco Bianchi');
+  await pressButton('Remove');
 
-  expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+  expect(await screen.findByText('The message has been removed')).toBeOnTheScreen();
 });
