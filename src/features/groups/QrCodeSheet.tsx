@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { BottomSheet, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { createStyles, radii, spacing, useTheme } from '@/theme';
+
+import { QrCode } from './QrCode';
 
 interface QrCodeSheetProps {
   visible: boolean;
@@ -18,12 +19,7 @@ export function QrCodeSheet(props: QrCodeSheetProps): ReactNode {
   return (
     <BottomSheet {...props} title="Scan to join">
       <View accessible role="img" aria-label="QR code of the invite link" style={styles.frame}>
-        <QRCode
-          value={inviteUrl}
-          size={216}
-          color={colors.onAccent}
-          backgroundColor={colors.transparent}
-        />
+        <QrCode value={inviteUrl} size={216} color={colors.onAccent} />
       </View>
       <Text selectable variant="headline" align="center" style={styles.code}>
         {inviteCode}
