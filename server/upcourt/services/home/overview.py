@@ -2,16 +2,16 @@
 
 from sqlalchemy import bindparam, exists, or_, select
 
-from upcourt.domain.enums import EventState, RsvpAnswer, SeriesStatus
+from upcourt.domain.enums import EventState, RsvpAnswer
 from upcourt.models.events import Event, Rsvp
 from upcourt.models.groups import Membership, Venue
 from upcourt.models.invitations import Invitation
-from upcourt.models.results import Standing
 from upcourt.models.series import Series
-from upcourt.schemas.home import GroupSetup, HomeResponse, HomeStanding, NextEvent
+from upcourt.schemas.home import GroupSetup, HomeResponse, NextEvent
 from upcourt.services.context import Context
 from upcourt.services.courts.published_courts import list_published_courts
-from upcourt.services.home.tasks import list_tasks
+from upcourt.services.home.event_tasks import list_tasks
+from upcourt.services.home.series_progress import load_series_progress
 from upcourt.services.results.match_history import find_last_match
 from upcourt.services.schedule.event_summaries import (
     EVENT_ROWS_QUERY,
@@ -32,13 +32,6 @@ NEXT_EVENT_QUERY = (
     .limit(1)
 )
 
-STANDINGS_QUERY = (
-    select(*Standing.__table__.columns, Series.name.label("series_name"))
-    .join_from(Standing, Series)
-    .where(Standing.member_id == bindparam("member_id"), Standing.played > 0)
-    .order_by(Series.status != SeriesStatus.ACTIVE, Series.id.desc())
-)
-
 SETUP_QUERY = select(
     exists().where(Venue.group_id == bindparam("group_id")).label("has_venue"),
     exists().where(Series.group_id == bindparam("group_id")).label("has_series"),
@@ -55,10 +48,11 @@ SETUP_QUERY = select(
 
 async def get_home(context: Context, member: Membership) -> HomeResponse:
     next_event = await _find_next_event(context, member)
+    progress = await load_series_progress(context, member, next_event)
     return HomeResponse(
         next_event=next_event,
-        tasks=await list_tasks(context, member, next_event.id if next_event else None),
-        standing=await _find_standing(context, member, next_event),
+        tasks=await list_tasks(context, member, progress.series_to_answer),
+        standing=progress.standing,
         last_match=await find_last_match(context, member),
         setup=await _load_setup(context, member, next_event),
     )
@@ -82,17 +76,6 @@ async def _find_next_event(context: Context, member: Membership) -> NextEvent | 
         taken_spot_count=len(lineup.playing),
         my_court=next((court for court in courts if court.court_number == court_number), None),
     )
-
-
-async def _find_standing(
-    context: Context, member: Membership, next_event: NextEvent | None
-) -> HomeStanding | None:
-    """Prefer the series of `next_event`, then an active series, then the newest."""
-    rows = await context.db.execute(STANDINGS_QUERY, {"member_id": member.id})
-    standings = {row.series_id: HomeStanding.model_validate(row) for row in rows}
-    if next_event and next_event.series_id in standings:
-        return standings[next_event.series_id]
-    return next(iter(standings.values()), None)
 
 
 async def _load_setup(
