@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.domain.courts import Court
-from upcourt.domain.enums import ResultState
+from upcourt.domain.enums import ResultState, SeriesStatus
 from upcourt.domain.score import ScoreError, format_score, validate_score
 from upcourt.errors import ConflictError, ForbiddenError, InvalidFieldError
 from upcourt.models.courts import CourtAssignment, CourtSlot
@@ -52,7 +52,10 @@ async def submit_result(
         _replace_result(context, stored, member)
 
     context.db.add(result)
-    await update_series_status(context, event.series)
+    await context.db.flush()
+    # A pending result can reopen a series, but not finish it.
+    if event.series.status is SeriesStatus.FINISHED:
+        await update_series_status(context, event.series)
     await notify_members(
         context,
         NotificationKind.RESULT_SUBMITTED,
