@@ -1,7 +1,6 @@
 """The published courts of an event, as every member sees them."""
 
 from itertools import groupby
-from operator import attrgetter
 
 from sqlalchemy import and_, bindparam, or_, select
 
@@ -26,12 +25,12 @@ SLOTS_QUERY = (
     select(
         CourtAssignment.id,
         CourtAssignment.court_number,
+        RESULT_BUNDLE,
         CourtSlot.side,
         CourtSlot.member_id,
+        Membership.display_name,
         CourtSlot.is_sub,
         CourtSlot.counts_in_standings,
-        Membership.display_name,
-        RESULT_BUNDLE,
     )
     .join(CourtAssignment.slots)
     .join(CourtSlot.member)
@@ -48,24 +47,24 @@ async def list_published_courts(context: Context, event: Event) -> list[Publishe
         return []
     rows = await context.db.execute(SLOTS_QUERY, {"event_id": event.id})
     courts = {}
-    for (court_id, court_number, result), slot_rows in groupby(
-        rows, attrgetter("id", "court_number", "result")
-    ):
-        slots = list(slot_rows)
-        courts[court_id] = PublishedCourt(
+    for (court_id, court_number, result), slots in groupby(rows, lambda row: row[:3]):
+        court = PublishedCourt(
             id=court_id,
             court_number=court_number,
-            side_a=[slot.member_id for slot in slots if slot.side is CourtSide.A],
-            side_b=[slot.member_id for slot in slots if slot.side is CourtSide.B],
-            players=[
-                CourtPlayer(
-                    id=slot.member_id,
-                    display_name=slot.display_name,
-                    is_sub=slot.is_sub,
-                    counts_in_standings=slot.counts_in_standings,
-                )
-                for slot in slots
-            ],
+            side_a=[],
+            side_b=[],
+            players=[],
             result=ResultResponse.model_validate(result) if result.id else None,
         )
+        for *_, side, member_id, name, is_sub, counts_in_standings in slots:
+            (court.side_a if side is CourtSide.A else court.side_b).append(member_id)
+            court.players.append(
+                CourtPlayer(
+                    id=member_id,
+                    display_name=name,
+                    is_sub=is_sub,
+                    counts_in_standings=counts_in_standings,
+                )
+            )
+        courts[court_id] = court
     return list(courts.values())
