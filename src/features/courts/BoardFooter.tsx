@@ -4,6 +4,7 @@ import { Footer, Text, useAnnouncement } from '@/components';
 import { maxFontScale } from '@/theme';
 import { getFirstName } from '@/utils/names';
 
+import { listMemberIds } from './board';
 import { useDragState } from './drag/DragContext';
 import { useEditor } from './EditorContext';
 import {
@@ -24,7 +25,8 @@ function getHint(state: EditorState): string {
       : 'Tap a player for this spot';
   }
   if (listWithdrawnPlayers(state).length > 0) return 'Everyone on court must be In to publish';
-  if (countAutoFilledSlots(state) > 0) return 'Tap a player, then an open spot';
+  if (countAutoFilledSlots(state) > 0 || listMemberIds(state.board).length === 0)
+    return 'Tap a player, then an open spot';
   if (state.draft.publishedCourts && !state.draft.hasStarted && !isBoardPublished(state))
     return 'Only players whose match changed are told';
   return 'Tap two players to swap, or hold and drag';

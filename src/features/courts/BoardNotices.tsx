@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components';
 import { useEventMessages } from '@/hooks/useEventMessages';
 
-import { describePartialCourts, describeWithdrawals } from './boardLabels';
+import { describeEmptyCourts, describePartialCourts, describeWithdrawals } from './boardLabels';
 import { useEditor } from './EditorContext';
 import {
   countAutoFilledSlots,
+  countEmptyCourts,
   getPublishedBoard,
   isBoardPublished,
   listPartialCourts,
@@ -46,17 +47,23 @@ function WithdrawalBanner(): ReactNode {
   );
 }
 
-function PartialCourtBanner(): ReactNode {
+function ShortageBanner(): ReactNode {
   const { state } = useEditor();
   const { event, hasStarted } = state.draft;
   const { callSubs, isCallingSubs } = useEventMessages(event.id);
   const partialCourts = listPartialCourts(state);
-  // While the tray still has players for the open spots, the captain is not done placing them.
-  if (partialCourts.length === 0 || countAutoFilledSlots(state) > 0) return null;
+  const emptyCourtCount = hasStarted ? 0 : countEmptyCourts(state);
+  if (partialCourts.length === 0 && emptyCourtCount === 0) return null;
+  // Open slots are no shortage while the tray has players for them.
+  if (countAutoFilledSlots(state) > 0) return null;
   return (
     <Banner
       tone="warning"
-      message={describePartialCourts(partialCourts)}
+      message={
+        partialCourts.length > 0
+          ? describePartialCourts(partialCourts)
+          : describeEmptyCourts(emptyCourtCount)
+      }
       action={hasStarted || isCallingSubs ? undefined : { label: 'Call subs', onPress: callSubs }}
     />
   );
@@ -67,11 +74,11 @@ export function BoardNotices(): ReactNode {
   return (
     <>
       {hasStarted && !publishedCourts && (
-        <Banner message="This event has started, so you can put anyone who played on a court." />
+        <Banner message="This event has started, so you can place anyone who played." />
       )}
       <PublicationBanner />
       <WithdrawalBanner />
-      <PartialCourtBanner />
+      <ShortageBanner />
     </>
   );
 }

@@ -152,6 +152,12 @@ test('calls subs from the warning about a partial court', async () => {
   expect(await screen.findByText('Called 2 subs')).toBeOnTheScreen();
 });
 
+test('warns about a court without players', async () => {
+  await renderDraft({ courts: [buildDraftCourt(1, [1], [2]), buildDraftCourt(2, [], [])] });
+
+  expect(await screen.findByText('1 court has no players')).toBeOnTheScreen();
+});
+
 test('warns when a swap repeats a pair of the previous event', async () => {
   await renderDraft({
     event: buildEventHeader({ playType: 'doubles' }),

@@ -37,6 +37,10 @@ export function describePartialCourts(courts: BoardCourt[]): string {
     : `Courts ${courtNumbers} are ${shortfall} short`;
 }
 
+export function describeEmptyCourts(courtCount: number): string {
+  return `${formatCount(courtCount, 'court has', 'courts have')} no players`;
+}
+
 export function describeWithdrawals(players: DraftPlayer[]): string {
   const names = formatList(players.map((player) => player.displayName));
   return `${names} ${players.length === 1 ? 'is' : 'are'} no longer playing`;
@@ -59,7 +63,7 @@ export function describeLocation(location: BoardLocation, playType: PlayType): s
 
 export function describeTrayPlayer(player: DraftPlayer): string {
   const details = joinDetails(
-    !player.isIn && 'Not playing',
+    !player.isIn && 'Wasn’t In',
     player.waitlistPosition !== null && `Waitlist ${player.waitlistPosition}`,
     player.isSub && 'Sub',
     player.earnedCourtNumber !== null && `Earned court ${player.earnedCourtNumber}`,

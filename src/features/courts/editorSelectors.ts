@@ -58,6 +58,10 @@ export function listPartialCourts({ board }: EditorState): BoardCourt[] {
   return board.filter((court) => countOpenSlots([court]) > 0 && listMemberIds([court]).length > 0);
 }
 
+export function countEmptyCourts({ board }: EditorState): number {
+  return board.filter((court) => listMemberIds([court]).length === 0).length;
+}
+
 /** How many open slots the server gives to players of the tray when the board is published. */
 export function countAutoFilledSlots(state: EditorState): number {
   if (state.draft.hasStarted) return 0;

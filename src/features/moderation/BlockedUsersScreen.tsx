@@ -29,6 +29,7 @@ function BlockedUserRow({ user: { id, displayName } }: { user: BlockedUser }): R
   return (
     <ListRow
       title={displayName}
+      titleLineCount={2}
       avatar={{ id, name: displayName }}
       trailing={
         <Button

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { useGetNewSeriesEditorQuery } from '@/api';
 import { EmptyState, FormSkeleton, ScrollScreen } from '@/components';
@@ -34,6 +34,8 @@ export function CreateSeriesScreen(): ReactNode {
   const { id: groupId } = useGroup();
   const query = useGetNewSeriesEditorQuery({ groupId });
   const createSeries = useCreateSeries();
+  // A refetch after midnight must not move the default date.
+  const [openedAt] = useState(() => new Date());
 
   return (
     <QueryScreen
@@ -47,7 +49,7 @@ export function CreateSeriesScreen(): ReactNode {
             title={title}
             submitLabel="Create series"
             venues={venues}
-            defaultValues={buildDefaultValues(venues[0])}
+            defaultValues={buildDefaultValues(venues[0], openedAt)}
             renderSeeding={() =>
               lastFinishedSeries && <LastSeasonLink series={lastFinishedSeries} />
             }

@@ -58,12 +58,12 @@ export function getDefaultRule(format: SeriesFormat): AssignRule {
   return format === 'ladder' ? 'ranking' : 'rotation';
 }
 
-export function buildDefaultValues(venue: VenueResponse): SeriesValues {
+export function buildDefaultValues(venue: VenueResponse, now: Date): SeriesValues {
   return {
     name: '',
     format: 'roundRobin',
     playType: 'doubles',
-    firstDate: formatPickerValue(addWeeks(new Date(), 1), 'date'),
+    firstDate: formatPickerValue(addWeeks(now, 1), 'date'),
     startTime: '19:00',
     durationMinutes: seriesBounds.durationMinutes.default,
     weeks: 10,
