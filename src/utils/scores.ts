@@ -15,3 +15,8 @@ export function getWinningSide(sets: readonly SetScore[]): CourtSide | null {
   if (difference === 0) return null;
   return difference > 0 ? 'a' : 'b';
 }
+
+/** Inserts a word joiner after the dash of each score in `text`, so that no line ends in "6–". */
+export function preventScoreBreaks(text: string): string {
+  return text.replace(/(\d–)(?=\d)/g, '$1\u2060');
+}

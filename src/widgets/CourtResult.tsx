@@ -5,10 +5,12 @@ import { View } from 'react-native';
 import type { EventHeader, PublishedCourt, ResultResponse } from '@/api';
 import { Banner, Button, Divider, Pill, Row, TextLink } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
-import { useAppSelector } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectResultItem, selectVisibleResult } from '@/store/outbox/results';
+import { itemDiscarded } from '@/store/outbox/slice';
 import { spacing } from '@/theme';
 import { getCourtSides } from '@/utils/matchSides';
+import { preventScoreBreaks } from '@/utils/scores';
 
 import { MatchScore } from './MatchScore';
 import { OutboxStatus } from './OutboxStatus';
@@ -28,6 +30,7 @@ interface CourtResultProps {
 /** The stored and the unsent score of `court`, with the action that the user can take on it. */
 export function CourtResult({ event, court }: CourtResultProps): ReactNode {
   const group = useGroup();
+  const dispatch = useAppDispatch();
   const item = useAppSelector((state) => selectResultItem(state, court.id));
   const action = getScoreAction(event, court, group);
   const result = useAppSelector((state) => selectVisibleResult(state, court));
@@ -50,8 +53,13 @@ export function CourtResult({ event, court }: CourtResultProps): ReactNode {
           <Row justify="space-between" wrap>
             <OutboxStatus item={item} />
             {action && editLink}
+            {!action && item.status === 'refused' && (
+              <TextLink label="Discard" onPress={() => dispatch(itemDiscarded(item.id))} />
+            )}
           </Row>
-          {item.refusalMessage ? <Banner tone="error" message={item.refusalMessage} /> : null}
+          {item.refusalMessage ? (
+            <Banner tone="error" message={preventScoreBreaks(item.refusalMessage)} />
+          ) : null}
         </>
       )}
       {item && result && <Divider />}

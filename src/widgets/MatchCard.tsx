@@ -14,17 +14,17 @@ interface MatchCardProps {
   match: PlayedMatch;
 }
 
-function VerdictPill({ match, isWin }: MatchCardProps & { isWin: boolean }): ReactNode {
+function OutcomePill({ match, isWin }: MatchCardProps & { isWin: boolean }): ReactNode {
   const { courtNumber, nextCourtNumber } = match;
-  const verdict = isWin ? 'Won' : 'Lost';
+  const outcome = isWin ? 'Won' : 'Lost';
   const tone = isWin ? 'success' : 'error';
   if (nextCourtNumber === null || nextCourtNumber === courtNumber) {
-    return <Pill label={verdict} tone={tone} />;
+    return <Pill label={outcome} tone={tone} />;
   }
   const direction = nextCourtNumber < courtNumber ? 'up' : 'down';
   return (
     <Pill
-      label={`${verdict} · ${direction} to court ${nextCourtNumber}`}
+      label={`${outcome} · ${direction} to court ${nextCourtNumber}`}
       tone={tone}
       icon={`arrow-${direction}`}
     />
@@ -50,7 +50,7 @@ export function MatchCard({ match }: MatchCardProps): ReactNode {
         <Text variant="caption" color="onSurfaceVariant">
           {formatEventDate(event.startsAt)} · Court {courtNumber}
         </Text>
-        <VerdictPill match={match} isWin={isWin} />
+        <OutcomePill match={match} isWin={isWin} />
       </Row>
       <MatchScore sides={match} score={result} myMemberId={myMemberId} topSide={side} />
       <Text variant="caption" color="onSurfaceVariant">

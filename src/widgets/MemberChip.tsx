@@ -6,7 +6,7 @@ import { useGroup } from '@/hooks/useGroup';
 
 interface MemberChipProps extends Omit<
   ComponentProps<typeof PlayerChip>,
-  'player' | 'isCurrentUser'
+  'name' | 'isCurrentUser'
 > {
   player: MemberSummary | null;
 }
@@ -16,7 +16,7 @@ export function MemberChip({ player, ...chipProps }: MemberChipProps): ReactNode
   return (
     <PlayerChip
       {...chipProps}
-      player={player && { id: player.id, name: player.displayName }}
+      name={player?.displayName ?? null}
       isCurrentUser={player?.id === myMemberId}
     />
   );

@@ -5,6 +5,7 @@ import { useAppDispatch } from '@/store/hooks';
 import { itemDiscarded, itemRetried } from '@/store/outbox/slice';
 import type { OutboxItem } from '@/store/outbox/types';
 import { radii, spacing } from '@/theme';
+import { preventScoreBreaks } from '@/utils/scores';
 
 interface OutboxStatusProps {
   item: OutboxItem;
@@ -43,7 +44,11 @@ export function OutboxStatus({ item }: OutboxStatusProps): ReactNode {
         onClose={() => setIsOpen(false)}
         footer={
           <>
-            {isRefused && <Button label="Retry" onPress={retryItem} />}
+            {isRefused ? (
+              <Button label="Retry" onPress={retryItem} />
+            ) : (
+              <Button label="Got it" onPress={() => setIsOpen(false)} />
+            )}
             <Button
               label="Discard"
               variant="dangerTonal"
@@ -54,8 +59,9 @@ export function OutboxStatus({ item }: OutboxStatusProps): ReactNode {
         }
       >
         <Text color="onSurfaceVariant">
-          {item.refusalMessage ??
-            'This is saved on your phone, and goes out as soon as we can reach Upcourt.'}
+          {item.refusalMessage
+            ? preventScoreBreaks(item.refusalMessage)
+            : 'This is saved on your phone, and goes out as soon as we can reach Upcourt.'}
         </Text>
       </BottomSheet>
     </>

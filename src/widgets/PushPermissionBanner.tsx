@@ -36,7 +36,7 @@ export function PushPermissionBanner(): ReactNode {
       <Row gap="md">
         <IconTile icon="notifications-outline" />
         <View style={{ flex: 1 }}>
-          <Text weight="semibold">Never miss a game</Text>
+          <Text weight="semibold">Never miss a match</Text>
           <Text variant="bodySmall" color="onSurfaceVariant">
             Get a notification when you’re invited, a spot opens or your court is set.
           </Text>

@@ -7,3 +7,8 @@ export function describeQueueStatus({ isStandby, waitlistPosition }: RsvpStatus)
   if (waitlistPosition === null) return null;
   return `You’re ${formatOrdinal(waitlistPosition)} on the waitlist. We’ll tell you if you get a spot.`;
 }
+
+/** "Waitlist · 1st". */
+export function formatWaitlistPosition(position: number): string {
+  return `Waitlist · ${formatOrdinal(position)}`;
+}

@@ -9,7 +9,7 @@ interface ListCardItemProps {
   children: ReactNode;
 }
 
-/** Wraps one row of a virtualised list, so that consecutive rows look like a `ListCard`. */
+/** Wraps one row of a virtualized list, so that consecutive rows look like a `ListCard`. */
 export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps): ReactNode {
   const styles = useStyles();
   return (

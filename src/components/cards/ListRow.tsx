@@ -11,7 +11,7 @@ import { Text } from '../display/Text';
 
 export interface ListRowProps {
   title: string;
-  /** Truncates the title. By default it wraps. */
+  /** Truncates the title. By default it wraps, and a name beside an `avatar` gets two lines. */
   titleLineCount?: number;
   subtitle?: string;
   /** Truncates the subtitle. By default it wraps. */
@@ -33,12 +33,12 @@ export interface ListRowProps {
 
 export function ListRow({
   title,
-  titleLineCount,
   subtitle,
   subtitleLineCount,
   icon,
   iconTone,
   avatar,
+  titleLineCount = avatar ? 2 : undefined,
   leading,
   trailing,
   onPress,

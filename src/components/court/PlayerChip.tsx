@@ -5,14 +5,14 @@ import { createStyles, maxFontScale, minTouchTarget, radii, shadows, spacing } f
 import { getShortName } from '@/utils/names';
 
 import { Touchable } from '../buttons/Touchable';
-import { Avatar, type AvatarProps } from '../display/Avatar';
+import { Avatar } from '../display/Avatar';
 import { Text } from '../display/Text';
 
 const chipHeight = 40;
 
 interface PlayerChipProps {
   /** `null` draws an open spot. */
-  player: Pick<AvatarProps, 'id' | 'name'> | null;
+  name: string | null;
   /** Shows "You" on the accent colour. */
   isCurrentUser?: boolean;
   selected?: boolean;
@@ -24,7 +24,7 @@ interface PlayerChipProps {
 }
 
 export function PlayerChip({
-  player,
+  name,
   isCurrentUser = false,
   selected = false,
   dimmed = false,
@@ -33,11 +33,11 @@ export function PlayerChip({
   style,
 }: PlayerChipProps): ReactNode {
   const styles = useStyles();
-  const shortName = player ? getShortName(player.name) : 'Open spot';
+  const shortName = name ? getShortName(name) : 'Open spot';
   const label = isCurrentUser ? 'You' : shortName;
   const chipStyle = [
     styles.chip,
-    player ? styles.filled : styles.open,
+    name ? styles.filled : styles.open,
     isCurrentUser && styles.currentUser,
     selected && styles.selected,
     dimmed && styles.dimmed,
@@ -45,14 +45,14 @@ export function PlayerChip({
   ];
   const content = (
     <>
-      {player && <Avatar id={player.id} name={player.name} size={28} />}
+      {name ? <Avatar name={name} size={28} /> : null}
       <Text
         aria-label={
           onPress && [label, description, selected && 'selected'].filter(Boolean).join(', ')
         }
         variant="bodySmall"
         weight="semibold"
-        color={player ? 'onCourtChip' : 'onCourt'}
+        color={name ? 'onCourtChip' : 'onCourt'}
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontScale.compact}
         style={styles.name}
@@ -64,14 +64,14 @@ export function PlayerChip({
 
   if (!onPress) {
     return (
-      <View accessible role="group" aria-label={player?.name ?? label} style={chipStyle}>
+      <View accessible role="group" aria-label={name ?? label} style={chipStyle}>
         {content}
       </View>
     );
   }
   return (
     <Touchable
-      accessibilityHint={player?.name}
+      accessibilityHint={name ?? undefined}
       hitSlop={(minTouchTarget - chipHeight) / 2}
       onPress={() => onPress()}
       style={chipStyle}

@@ -7,20 +7,20 @@ import { getInitials } from '@/utils/names';
 import { Text } from './Text';
 
 export interface AvatarProps {
-  /** Selects the colour. Pass the member id, so that a player has one colour on every screen. */
-  id: string | number;
+  id?: number;
+  /** Also selects the colour. Unlike a member id, it is the same in every group and in Settings. */
   name: string;
   size?: number;
 }
 
-function getColorIndex(id: string | number): number {
-  const checksum = [...String(id)].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+function getColorIndex(name: string): number {
+  const checksum = [...name].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return checksum % avatarColors.length;
 }
 
-export function Avatar({ id, name, size = 40 }: AvatarProps): ReactNode {
+export function Avatar({ name, size = 40 }: AvatarProps): ReactNode {
   const styles = useStyles();
-  const { background, foreground } = avatarColors[getColorIndex(id)] ?? avatarColors[0];
+  const { background, foreground } = avatarColors[getColorIndex(name)] ?? avatarColors[0];
   return (
     <View
       aria-hidden

@@ -2,22 +2,18 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
-import { type ColorToken, createStyles, spacing, useTheme } from '@/theme';
+import { createStyles, spacing, useTheme } from '@/theme';
 
 import { Text } from './Text';
 
 interface LogoProps {
   /** The ball's diameter. The name scales with it. */
-  size?: number;
+  size: number;
+  /** Adds the app's name, in the text colour of a hero. */
   showName?: boolean;
-  nameColor?: ColorToken;
 }
 
-export function Logo({
-  size = 52,
-  showName = true,
-  nameColor = 'onSurface',
-}: LogoProps): ReactNode {
+export function Logo({ size, showName = false }: LogoProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -36,7 +32,7 @@ export function Logo({
       {showName && (
         <Text
           variant="display"
-          color={nameColor}
+          color="onHero"
           allowFontScaling={false}
           style={{ fontSize: size * 0.58, lineHeight: size }}
         >

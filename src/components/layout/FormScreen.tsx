@@ -8,11 +8,18 @@ import { Footer } from './Footer';
 import { Screen, type ScreenProps } from './Screen';
 import { ScreenContent } from './ScreenContent';
 
-/** Space kept below the caret for the rest of the field and its error. */
-const caretClearance = 56;
+interface FormScreenProps extends ScreenProps {
+  /** The height kept visible below the caret. The default fits the field and its error. */
+  caretClearance?: number;
+}
 
 /** Keeps the focused field and the footer above the keyboard. */
-export function FormScreen({ header, footer, children }: ScreenProps): ReactNode {
+export function FormScreen({
+  header,
+  footer,
+  caretClearance = 56,
+  children,
+}: FormScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const heightAboveKeyboard = footer ? Math.max(0, footerHeight - insets.bottom) : 0;

@@ -15,7 +15,7 @@ export function WelcomeScreen(): ReactNode {
       {isFocused && <StatusBar style="light" />}
       <SafeAreaView style={styles.screen}>
         <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
-          <Logo size={52} showName nameColor="onHero" />
+          <Logo size={52} showName />
           <View style={styles.group}>
             <Text role="heading" variant="display" color="onHero" style={styles.headline}>
               Your league night, sorted.

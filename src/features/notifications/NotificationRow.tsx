@@ -7,6 +7,7 @@ import { type IconName, IconTile, Row, Text, Touchable } from '@/components';
 import { cardPadding, createStyles, radii, spacing, type Tone } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { formatEventDateTime } from '@/utils/eventTimes';
+import { preventScoreBreaks } from '@/utils/scores';
 
 import { getNotificationRoute } from './routes';
 
@@ -58,7 +59,7 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
             {isNew && <View style={styles.dot} />}
           </Row>
         </View>
-        <Text variant="bodySmall">{body}</Text>
+        <Text variant="bodySmall">{preventScoreBreaks(body)}</Text>
         {eventLabel ? (
           <Text variant="caption" color="onSurfaceVariant">
             {eventLabel}

@@ -1,7 +1,8 @@
 import { FakePushClient } from '@dev/services/FakePushClient';
+import { pressButton } from '@dev/testing/actions';
 import type { FakeServer } from '@dev/testing/FakeServer';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 const emailOnlyMessage = 'Reminders will only arrive by email.';
 
@@ -38,7 +39,7 @@ test('saves a toggle', async () => {
   expect(getSwitchValue('Chat')).toBe(true);
 });
 
-test('moves a toggle back and says why when saving fails', async () => {
+test('reverts a toggle when saving fails', async () => {
   await renderSettings();
 
   await fireEvent(await screen.findByLabelText('Chat'), 'valueChange', true);
@@ -50,16 +51,23 @@ test('moves a toggle back and says why when saving fails', async () => {
 test('registers the device after the user turns notifications on', async () => {
   await renderSettings();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
 
   await waitFor(() => expect(server.listRequests('PUT /me/device')).toHaveLength(1));
-  expect(screen.queryByText('Never miss a game')).toBeNull();
+});
+
+test('hides the prompt after the user turns notifications on', async () => {
+  await renderSettings();
+
+  await pressButton('Turn on');
+
+  expect(screen.queryByText('Never miss a match')).toBeNull();
 });
 
 test('shows the email-only banner after "Not now"', async () => {
   await renderSettings();
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Not now' }));
+  await pressButton('Not now');
 
   expect(screen.getByText(emailOnlyMessage)).toBeOnTheScreen();
 });
@@ -69,15 +77,15 @@ test('links to the system settings after a refusal', async () => {
   pushClient.promptResult = 'blocked';
   const openSystemSettings = jest.spyOn(pushClient, 'openSystemSettings').mockResolvedValue();
   await renderSettings(pushClient);
-  await userEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
+  await pressButton('Turn on');
   await screen.findByText(emailOnlyMessage);
 
-  await userEvent.press(screen.getByRole('button', { name: 'Settings' }));
+  await pressButton('Settings');
 
   expect(openSystemSettings).toHaveBeenCalled();
 });
 
-test('says so when the server cannot push to the phone', async () => {
+test('shows a notice when the server cannot send pushes', async () => {
   server.setReply('PUT /me/device', { isPushAvailable: false });
 
   await renderSettings(new FakePushClient('granted'));

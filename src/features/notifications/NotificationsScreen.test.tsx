@@ -1,7 +1,8 @@
+import { pressButton } from '@dev/testing/actions';
 import { buildGroup, buildGroupList } from '@dev/testing/builders/groups';
 import { FakeServer } from '@dev/testing/FakeServer';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { NotificationResponse } from '@/api';
 
@@ -49,25 +50,36 @@ test('gives each day one heading', async () => {
   expect(await screen.findAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);
 });
 
-test('marks a notification as read and keeps it highlighted', async () => {
+test('marks the notifications as read up to the newest', async () => {
+  const server = createServer([buildNotification({ id: 5, isRead: false })]);
+
+  await renderApp('/notifications', server);
+
+  await waitFor(() =>
+    expect(server.listRequests('POST /notifications/read')).toMatchObject([
+      { body: { lastId: 5 } },
+    ]),
+  );
+});
+
+test('keeps a notification highlighted after marking it as read', async () => {
   const server = createServer([buildNotification({ id: 5, isRead: false })]);
 
   await renderApp('/notifications', server);
 
   await waitFor(() => expect(server.listRequests('GET /notifications').length).toBeGreaterThan(1));
-  expect(server.listRequests('POST /notifications/read')).toMatchObject([{ body: { lastId: 5 } }]);
   expect(screen.getByRole('button', { name: /^New, Are you in/ })).toBeOnTheScreen();
 });
 
 test('opens the event of a pressed notification', async () => {
   const app = await renderApp('/notifications', createServer([buildNotification()]));
 
-  await userEvent.press(await screen.findByRole('button', { name: /Are you in/ }));
+  await pressButton(/Are you in/);
 
   expect(app.getPathname()).toBe('/groups/1/events/7');
 });
 
-test('says what to expect when the list is empty', async () => {
+test('shows an empty state without notifications', async () => {
   await renderApp('/notifications', createServer([]));
 
   expect(await screen.findByText('Nothing here yet')).toBeOnTheScreen();

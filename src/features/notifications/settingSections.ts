@@ -51,7 +51,7 @@ export const settingSections: { label: string; settings: Setting[] }[] = [
         name: 'results',
         icon: 'trophy-outline',
         title: 'Results',
-        subtitle: 'Decisions on your scores',
+        subtitle: 'Approved or rejected scores',
       },
       {
         name: 'chat',
