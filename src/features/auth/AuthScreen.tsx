@@ -1,12 +1,19 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, FormScreen, Logo, ScreenHeader, Text } from '@/components';
 import { createStyles, spacing } from '@/theme';
+import { EmailAddress } from '@/widgets/EmailAddress';
+
+const minHeightForLogo = 640;
+/** The longest distance from the caret of a form's last field to the bottom of its button. */
+const submitButtonClearance = 190;
 
 interface AuthScreenProps {
   title: string;
   subtitle: string;
+  /** An address that completes `subtitle`. */
+  email?: string;
   header?: ReactNode;
   /** Links below the card. */
   links?: ReactNode;
@@ -17,21 +24,26 @@ interface AuthScreenProps {
 export function AuthScreen({
   title,
   subtitle,
+  email,
   header = <ScreenHeader title="Upcourt" />,
   links,
   children,
 }: AuthScreenProps): ReactNode {
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   return (
-    <FormScreen header={header}>
+    <FormScreen header={header} caretClearance={submitButtonClearance}>
       <View style={styles.introduction}>
-        <Logo size={56} showName={false} />
+        {height / fontScale >= minHeightForLogo && <Logo size={56} />}
         <Text role="heading" variant="headline" align="center">
           {title}
         </Text>
-        <Text color="onSurfaceVariant" align="center" style={styles.subtitle}>
-          {subtitle}
-        </Text>
+        <View style={styles.subtitle}>
+          <Text color="onSurfaceVariant" align="center">
+            {subtitle}
+          </Text>
+          {email ? <EmailAddress email={email} weight="semibold" centered /> : null}
+        </View>
       </View>
       <Card style={styles.card}>{children}</Card>
       <View>{links}</View>

@@ -4,6 +4,7 @@ import { Button, ButtonRow, ScreenHeader } from '@/components';
 import { useProfile } from '@/hooks/useProfile';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { selectHasJustConfirmedEmail, signedOut } from '@/store/session';
+import { getFirstName } from '@/utils/names';
 
 import { AuthScreen } from './AuthScreen';
 import { ConfirmCodeForm } from './ConfirmCodeForm';
@@ -31,14 +32,16 @@ export function ConfirmEmailScreen(): ReactNode {
     </>
   );
 
+  const introduction = isConfirmed
+    ? {
+        title: 'You’re all set',
+        subtitle: `Welcome to Upcourt, ${getFirstName(user.displayName)}.`,
+      }
+    : { title: 'Check your email', subtitle: 'We sent a 6-digit code to', email: user.email };
+
   return (
     <AuthScreen
-      title={isConfirmed ? 'You’re all set' : 'Check your email'}
-      subtitle={
-        isConfirmed
-          ? `Welcome to Upcourt, ${user.displayName}.`
-          : `We sent a 6-digit code to ${user.email}.`
-      }
+      {...introduction}
       header={<ScreenHeader title="Confirm email" left={null} />}
       links={!isConfirmed && links}
     >

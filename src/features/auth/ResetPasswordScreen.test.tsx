@@ -1,15 +1,16 @@
+import { fillField, pressButton } from '@dev/testing/actions';
 import { createAuthServer, fixedCode } from '@dev/testing/createAuthServer';
 import { renderApp } from '@dev/testing/renderApp';
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 async function submitReset(code) {
   await renderApp('/sign-in', createAuthServer(), { user: null });
-  await fireEvent.changeText(await screen.findByLabelText('Email'), 'ana@example.com');
-  await userEvent.press(screen.getByRole('button', { name: 'Forgot your password?' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Send code' }));
-  await fireEvent.changeText(await screen.findByLabelText('Code'), code);
-  await fireEvent.changeText(screen.getByLabelText('New password'), 'battery staple');
-  await userEvent.press(screen.getByRole('button', { name: 'Save and sign in' }));
+  await fillField('Email', 'ana@example.com');
+  await pressButton('Forgot your password?');
+  await pressButton('Send code');
+  await fillField('Code', code);
+  await fillField('New password', 'battery staple');
+  await pressButton('Save and sign in');
 }
 
 test('signs in after a reset for the email typed on Sign in', async () => {

@@ -30,7 +30,8 @@ export function ResetPasswordScreen(): ReactNode {
   return (
     <AuthScreen
       title="Check your email"
-      subtitle={`If ${email} has an account, we’ve sent it a 6-digit code.`}
+      subtitle="If you have an account, we sent a code to"
+      email={email}
       links={
         <Button
           label="Wrong address? Change it"

@@ -1,15 +1,16 @@
+import { fillField, pressButton } from '@dev/testing/actions';
 import { createAuthServer, existingPassword } from '@dev/testing/createAuthServer';
 import { FakeServer } from '@dev/testing/FakeServer';
 import { renderApp } from '@dev/testing/renderApp';
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import { selectToken } from '@/store/session';
 
 async function submitSignIn(password = existingPassword) {
-  await fireEvent.changeText(await screen.findByLabelText('Email'), 'ana@example.com');
-  await fireEvent.changeText(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  await fillField('Email', 'ana@example.com');
+  await fillField('Password', password);
+  await pressButton('Sign in');
 }
 
 /** An adapter whose request gets no reply, and fails as axios does once its timeout has passed. */
@@ -42,7 +43,7 @@ test('keeps the email after a wrong password', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue('ana@example.com');
 });
 
-test('reports an unreachable server and stores no session', async () => {
+test('stores no session while the server is unreachable', async () => {
   const { store } = await renderApp('/sign-in', new FakeServer(), { user: null });
 
   await submitSignIn();
@@ -63,7 +64,7 @@ test('signs in with Retry after the 15 s timeout', async () => {
   await submitToSlowServer();
   await act(() => jest.advanceTimersByTimeAsync(15_000));
 
-  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByText('Let’s get you on court')).toBeOnTheScreen();
 });

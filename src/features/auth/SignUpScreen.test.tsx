@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/actions';
 import { createAuthServer } from '@dev/testing/createAuthServer';
 import { renderApp } from '@dev/testing/renderApp';
 import { screen, userEvent } from '@testing-library/react-native';
@@ -6,7 +7,7 @@ import { Linking } from 'react-native';
 test('shows an error at each empty field', async () => {
   await renderApp('/sign-up', createAuthServer(), { user: null });
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Create account' }));
+  await pressButton('Create account');
 
   expect(await screen.findByText('Enter your name.')).toBeOnTheScreen();
   expect(screen.getByText('Enter a valid email address.')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
+import { pressText } from '@dev/testing/actions';
 import { createAuthServer } from '@dev/testing/createAuthServer';
 import { renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { selectToken } from '@/store/session';
 
@@ -9,14 +10,14 @@ function createServer(groupsToDelete = []) {
 }
 
 async function confirmDeletion() {
-  await userEvent.press(await screen.findByText('Delete my account'));
-  await userEvent.press(await screen.findByText('Delete for good'));
+  await pressText('Delete my account');
+  await pressText('Delete for good');
 }
 
 test('names the groups that would be deleted in the confirmation', async () => {
   await renderApp('/settings/delete-account', createServer([{ id: 2, name: 'Oak Hill Tennis' }]));
 
-  await userEvent.press(await screen.findByText('Delete my account'));
+  await pressText('Delete my account');
 
   const sheet = within(await screen.findByLabelText('Delete your account?'));
   expect(sheet.getByText('Oak Hill Tennis')).toBeOnTheScreen();
@@ -25,7 +26,7 @@ test('names the groups that would be deleted in the confirmation', async () => {
 test('asks the server to erase messages when that is ticked', async () => {
   const server = createServer().setReply('DELETE /me', null);
   await renderApp('/settings/delete-account', server);
-  await userEvent.press(await screen.findByText('Also erase my messages'));
+  await pressText('Also erase my messages');
 
   await confirmDeletion();
 

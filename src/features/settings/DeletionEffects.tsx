@@ -28,7 +28,7 @@ export function DeletionEffects({ groupsToDelete }: AccountDeletionPreview): Rea
           icon="person-remove-outline"
           iconTone="neutral"
           title="Your profile is erased"
-          subtitle="Your name, email and RSVPs go for good."
+          subtitle="Your name, email and answers go for good."
         />
         <ListRow
           icon="people-outline"

@@ -1,17 +1,18 @@
+import { fillField, pressButton, pressText } from '@dev/testing/actions';
 import { createAuthServer } from '@dev/testing/createAuthServer';
 import { FakeServer } from '@dev/testing/FakeServer';
 import { renderApp } from '@dev/testing/renderApp';
-import { act, fireEvent, screen, userEvent, within } from '@testing-library/react-native';
+import { act, screen, userEvent, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { commandQueued } from '@/store/outbox/slice';
 
 test('shows the new name after a change', async () => {
   await renderApp('/settings', createAuthServer());
-  await userEvent.press(await screen.findByText('Change name'));
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Ana Vidal');
+  await pressText('Change name');
+  await fillField('Name', 'Ana Vidal');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save name' }));
+  await pressButton('Save name');
 
   expect(await screen.findByText('Ana Vidal')).toBeOnTheScreen();
 });
@@ -19,11 +20,11 @@ test('shows the new name after a change', async () => {
 test('sends the current and the new password', async () => {
   const server = createAuthServer().setReply('PUT /me/password', null);
   await renderApp('/settings', server);
-  await userEvent.press(await screen.findByText('Change password'));
-  await fireEvent.changeText(await screen.findByLabelText('Current password'), 'correct horse');
-  await fireEvent.changeText(screen.getByLabelText('New password'), 'battery staple');
+  await pressText('Change password');
+  await fillField('Current password', 'correct horse');
+  await fillField('New password', 'battery staple');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Save password' }));
+  await pressButton('Save password');
 
   await screen.findByText('Password changed');
   expect(server.listRequests('PUT /me/password')[0].body).toEqual({
@@ -34,7 +35,7 @@ test('sends the current and the new password', async () => {
 
 test('signs out while the server is unreachable', async () => {
   await renderApp('/settings', new FakeServer());
-  await userEvent.press(await screen.findByText('Sign out'));
+  await pressText('Sign out');
 
   await userEvent.press(within(await screen.findByLabelText('Sign out?')).getByText('Sign out'));
 
@@ -47,7 +48,7 @@ test('warns about unsent items before signing out', async () => {
     store.dispatch(commandQueued({ kind: 'rsvp', groupId: 1, eventId: 1, answer: 'in' })),
   );
 
-  await userEvent.press(await screen.findByText('Sign out'));
+  await pressText('Sign out');
 
   expect(await screen.findByText('1 item not sent yet')).toBeOnTheScreen();
 });
@@ -60,7 +61,7 @@ test.each([
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   await renderApp('/settings', createAuthServer());
 
-  await userEvent.press(await screen.findByText(title));
+  await pressText(title);
 
   expect(openUrl).toHaveBeenLastCalledWith(expectedUrl);
 });

@@ -31,7 +31,7 @@ export function SignOutSheet({ visible, onClose }: SignOutSheetProps): ReactNode
         <Banner
           tone="warning"
           title={`${formatCount(unsentCount, 'item')} not sent yet`}
-          message="RSVPs, scores and messages still waiting on this phone will be lost."
+          message="Answers, scores and messages still waiting on this phone will be lost."
         />
       )}
     </ConfirmSheet>
