@@ -30,7 +30,7 @@ export function DecisionButtons({ result }: { result: ResultResponse }): ReactNo
   return (
     <>
       <Row>
-        <Avatar id={submittedBy.id} name={submittedBy.displayName} size={24} />
+        <Avatar name={submittedBy.displayName} size={24} />
         <Text variant="caption" color="onSurfaceVariant" style={{ flex: 1 }}>
           Entered by {submittedBy.id === myMemberId ? 'you' : submittedBy.displayName}
         </Text>

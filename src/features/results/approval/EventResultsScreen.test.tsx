@@ -1,7 +1,8 @@
+import { pressButton, pressText } from '@dev/testing/actions';
 import { buildEventDetail } from '@dev/testing/builders/events';
 import { buildCourtPlayers, buildFullCourt, buildResult } from '@dev/testing/builders/results';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { PublishedCourt } from '@/api';
 
@@ -18,7 +19,7 @@ test('Approve all names only the pending results', async () => {
   const server = createServer(courts);
   await renderApp(resultsUrl, server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Approve both' }));
+  await pressButton('Approve both');
 
   expect(server.listRequests('POST /groups/1/results/approve')).toMatchObject([
     { body: { resultIds: [1, 3] } },
@@ -29,7 +30,7 @@ test('a captain makes the match of a sub count', async () => {
   const server = createServer([buildFullCourt({ players: buildCourtPlayers(4) })]);
   await renderApp(resultsUrl, server);
 
-  await userEvent.press(await screen.findByRole('checkbox', { name: /Lucía Ferrer/ }));
+  await pressText('For Lucía Ferrer, playing as a sub');
 
   expect(server.listRequests('PATCH /assignments/1/slots/4')).toMatchObject([
     { body: { countsInStandings: true } },

@@ -1,3 +1,4 @@
+import { pressButton } from '@dev/testing/actions';
 import { buildMatch, buildResult } from '@dev/testing/builders/results';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
 import { screen, userEvent } from '@testing-library/react-native';
@@ -9,9 +10,9 @@ function createServer(resultIds: number[]) {
 
 test('requires a reason to reject', async () => {
   await renderApp('/groups/1/results', createServer([1]));
-  await userEvent.press(await screen.findByRole('button', { name: 'Reject' }));
+  await pressButton('Reject');
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Reject score' }));
+  await pressButton('Reject score');
 
   expect(await screen.findByText('Tell the players what’s wrong.')).toBeOnTheScreen();
 });
@@ -23,7 +24,7 @@ test('reports the results that Approve all skipped', async () => {
   });
   await renderApp('/groups/1/results', server);
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Approve both' }));
+  await pressButton('Approve both');
 
   expect(await screen.findByText('1 score approved. 1 changed in the meantime.')).toBeOnTheScreen();
 });

@@ -76,6 +76,7 @@ export function ResultApprovalScreen(): ReactNode {
               data={items}
               keyExtractor={({ result }) => String(result.id)}
               renderItem={({ item }) => <PendingResultCard match={item} />}
+              maintainVisibleContentPosition={{ disabled: true }}
               refreshControl={refreshControl}
               contentContainerStyle={{ padding: gutter }}
             />

@@ -2,7 +2,9 @@ import type { ReactNode } from 'react';
 
 import type { ResultResponse } from '@/api';
 import { Banner } from '@/components';
-import type { CourtSide } from '@/utils/scores';
+import { useGroup } from '@/hooks/useGroup';
+import { getShortName } from '@/utils/names';
+import { type CourtSide, preventScoreBreaks } from '@/utils/scores';
 
 import { formatScore } from './scoreText';
 
@@ -14,11 +16,16 @@ interface EntryNoticeProps {
 
 /** Says what happened to the previous score of the court, or which score the new one replaces. */
 export function EntryNotice({ refusalMessage, result, topSide }: EntryNoticeProps): ReactNode {
-  if (refusalMessage) return <Banner tone="error" title="Not sent" message={refusalMessage} />;
+  const { myMemberId } = useGroup();
+  if (refusalMessage) {
+    return <Banner tone="error" title="Not sent" message={preventScoreBreaks(refusalMessage)} />;
+  }
   if (!result) return null;
   const score = formatScore(result, topSide);
   if (result.rejectReason) {
     return <Banner tone="warning" title={`${score} was rejected`} message={result.rejectReason} />;
   }
-  return <Banner message={`Replaces ${score}, entered by ${result.submittedBy.displayName}.`} />;
+  const { id, displayName } = result.submittedBy;
+  const submitter = id === myMemberId ? 'you' : getShortName(displayName);
+  return <Banner message={`Replaces ${score} from ${submitter}`} />;
 }

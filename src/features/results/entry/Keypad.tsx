@@ -9,6 +9,7 @@ import { maxGamesPerSet, maxTiebreakPoints } from './scoreRules';
 
 /** 0 to 10 are on the first page, so that the usual tiebreak also takes one tap per side. */
 const pointsPerPage = 11;
+const maxFirstValue = maxTiebreakPoints - pointsPerPage + 1;
 
 interface KeypadProps {
   isTiebreak: boolean;
@@ -31,8 +32,11 @@ export function Keypad({ isTiebreak, onEnter }: KeypadProps): ReactNode {
     onPress: () => enterValue(firstValue + index),
   }));
   if (isTiebreak) {
-    const nextFirstValue = (firstValue + pointsPerPage) % maxTiebreakPoints;
-    keys.push({ label: `${nextFirstValue}+`, onPress: () => setFirstValue(nextFirstValue) });
+    const nextValue = firstValue === maxFirstValue ? 0 : firstValue + pointsPerPage;
+    keys.push({
+      label: `${nextValue}+`,
+      onPress: () => setFirstValue(Math.min(nextValue, maxFirstValue)),
+    });
   }
   const rows = [keys.slice(0, keys.length / 2), keys.slice(keys.length / 2)];
 
@@ -42,7 +46,13 @@ export function Keypad({ isTiebreak, onEnter }: KeypadProps): ReactNode {
         <Row key={rowIndex} gap={isTiebreak ? 'xs' : 'sm'}>
           {row.map(({ label, onPress }) => (
             <Touchable key={label} aria-label={label} onPress={onPress} style={styles.key}>
-              <Text variant="title" weight="semibold" maxFontSizeMultiplier={maxFontScale.compact}>
+              <Text
+                variant="title"
+                weight="semibold"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={maxFontScale.compact}
+              >
                 {label}
               </Text>
             </Touchable>

@@ -1,12 +1,10 @@
-import type { Dispatch, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type Dispatch, type ReactNode, useState } from 'react';
 
-import { Button, ButtonRow, ChipGroup, Text } from '@/components';
+import type { MatchOutcome } from '@/api';
+import { BottomSheet, CheckboxRow, ChipGroup, ListCard, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
-import { spacing } from '@/theme';
 import { getSidePlayers, listPlayerNames, type MatchSides } from '@/utils/matchSides';
-import { getFirstName } from '@/utils/names';
-import { getOpposingSide } from '@/utils/scores';
+import { type CourtSide, getOpposingSide } from '@/utils/scores';
 
 import type { EntryAction, EntryState } from './entryReducer';
 
@@ -16,7 +14,16 @@ const outcomeOptions = [
   { value: 'walkover', label: 'Walkover' },
 ] as const;
 
-const sideQuestions = { retired: 'Who retired?', walkover: 'Who didn’t play?' };
+const forfeitTexts = {
+  retired: {
+    title: 'Who retired?',
+    message: 'The other side wins the match. We’ll fill in the games that weren’t played.',
+  },
+  walkover: {
+    title: 'Who didn’t play?',
+    message: 'The other side wins 6–0 6–0, unless you change the score.',
+  },
+};
 
 interface OutcomePickerProps {
   sides: MatchSides;
@@ -24,41 +31,51 @@ interface OutcomePickerProps {
   dispatch: Dispatch<EntryAction>;
 }
 
+/** A retirement or a walkover takes effect once its sheet has named the forfeiting side. */
 export function OutcomePicker({ sides, entry, dispatch }: OutcomePickerProps): ReactNode {
   const { myMemberId } = useGroup();
+  const [forfeit, setForfeit] = useState<keyof typeof forfeitTexts | null>(null);
+
+  function selectOutcome(outcome: MatchOutcome, forfeitingSide: CourtSide | null): void {
+    setForfeit(null);
+    dispatch({ type: 'outcomeSelected', outcome, forfeitingSide });
+  }
+
+  function handleChange(outcome: MatchOutcome): void {
+    if (outcome === 'completed') selectOutcome(outcome, null);
+    else setForfeit(outcome);
+  }
+
   return (
     <>
       <ChipGroup
         label="How the match ended"
         options={outcomeOptions}
         value={entry.outcome}
-        onChange={(outcome) => dispatch({ type: 'outcomeSelected', outcome })}
+        onChange={handleChange}
       />
-      {entry.outcome !== 'completed' && (
-        <View
-          role="radiogroup"
-          aria-label={sideQuestions[entry.outcome]}
-          style={{ gap: spacing.xs }}
-        >
-          <Text variant="caption" weight="semibold" color="onSurfaceVariant">
-            {sideQuestions[entry.outcome]}
-          </Text>
-          <ButtonRow>
-            {[entry.topSide, getOpposingSide(entry.topSide)].map((side) => (
-              <Button
-                key={side}
-                label={listPlayerNames(getSidePlayers(sides, side), myMemberId, getFirstName).join(
-                  ' & ',
-                )}
-                variant={side === entry.forfeitingSide ? 'primary' : 'neutral'}
-                selected={side === entry.forfeitingSide}
-                compact
-                onPress={() => dispatch({ type: 'forfeitingSideSelected', side })}
-              />
-            ))}
-          </ButtonRow>
-        </View>
-      )}
+      <BottomSheet
+        visible={forfeit !== null}
+        title={forfeit ? forfeitTexts[forfeit].title : ''}
+        onClose={() => setForfeit(null)}
+      >
+        {forfeit && (
+          <>
+            <Text color="onSurfaceVariant">{forfeitTexts[forfeit].message}</Text>
+            <ListCard>
+              {[entry.topSide, getOpposingSide(entry.topSide)].map((side) => (
+                <CheckboxRow
+                  key={side}
+                  role="radio"
+                  title={listPlayerNames(getSidePlayers(sides, side), myMemberId).join(' & ')}
+                  value={entry.outcome === forfeit && entry.forfeitingSide === side}
+                  onChange={() => selectOutcome(forfeit, side)}
+                />
+              ))}
+            </ListCard>
+          </>
+        )}
+      </BottomSheet>
     </>
   );
 }

@@ -1,8 +1,10 @@
-import { pressButton } from '@dev/testing/actions';
+import { pressButton, pressRadio } from '@dev/testing/actions';
 import { buildEventDetail } from '@dev/testing/builders/events';
 import { buildFullCourt, buildResult, parseSets } from '@dev/testing/builders/results';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { serverDataChanged } from '@/store/freshness';
 
 const entryUrl = '/groups/1/events/1/score/1';
 
@@ -35,14 +37,44 @@ test('takes tiebreak points above ten', async () => {
   expect(screen.getByText('You and Jonas win 2–1')).toBeOnTheScreen();
 });
 
-test('keeps the typed score and shows the reason after a refusal', async () => {
+test('keeps the typed score after a refusal', async () => {
   const message = 'The players on this court have changed.';
   await renderApp(entryUrl, createServer().setError('POST /results', 409, { message }));
 
   await pressButtons(['6', '3', 'Submit score']);
 
-  expect(await screen.findByText(message)).toBeOnTheScreen();
+  await screen.findByText(message);
   expect(screen.getByLabelText('Set 1, You and Jonas K.: 6')).toBeOnTheScreen();
+});
+
+test('awards the match to the opponents of the side that retired', async () => {
+  await renderApp(entryUrl, createServer());
+  await pressButtons(['6', '3']);
+
+  await pressRadio('Retired');
+  await pressRadio(/You & Jonas K\./);
+
+  expect(await screen.findByText('Marco and Lucía win 2–1')).toBeOnTheScreen();
+});
+
+test('records no retirement without the side that retired', async () => {
+  await renderApp(entryUrl, createServer());
+  await pressRadio('Retired');
+
+  await pressButton('Close');
+
+  expect(await screen.findByRole('radio', { name: 'Played' })).toBeChecked();
+});
+
+test('does not report a court as removed because a stale event lacks it', async () => {
+  const server = createServerWithGroup().setReply('GET /events/1', buildEventDetail());
+  const { store } = await renderApp(entryUrl, server);
+  await screen.findByText('This court is no longer part of the event.');
+  server.setError('GET /events/1', 503);
+
+  await act(() => store.dispatch(serverDataChanged()));
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
 });
 
 test('shows an unsent score as pending on its court', async () => {

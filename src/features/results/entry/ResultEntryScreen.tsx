@@ -1,55 +1,34 @@
 import type { ReactNode } from 'react';
 
-import { type EventHeader, type PublishedCourt, useGetEventQuery } from '@/api';
-import { Banner, Card, CardSkeleton, EmptyState, ScrollScreen } from '@/components';
+import { useGetEventQuery } from '@/api';
+import { CardSkeleton, ScrollScreen } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
+import { useIsQueryCurrent } from '@/hooks/useIsQueryCurrent';
 import { AppHeader } from '@/widgets/AppHeader';
-import { CourtResult } from '@/widgets/CourtResult';
 import { QueryScreen } from '@/widgets/QueryScreen';
-import { getScoreAction, isCourtFull } from '@/widgets/scoreAccess';
+import { getScoreAction } from '@/widgets/scoreAccess';
 
-import { EventHeading } from '../EventHeading';
+import { ReadOnlyScore } from './ReadOnlyScore';
 import { ScoreForm } from './ScoreForm';
 
-interface ReadOnlyScoreProps {
-  event: EventHeader;
-  court: PublishedCourt | undefined;
-}
-
-function describeRestriction({ event, court }: ReadOnlyScoreProps): string {
-  if (event.state === 'cancelled') return 'This event was cancelled.';
-  if (!court) return 'This court is no longer part of the event.';
-  if (!isCourtFull(event, court)) return 'This court is short of players, so it has no score.';
-  return 'Only this court’s players or a captain can enter its score.';
-}
-
-function ReadOnlyScore(props: ReadOnlyScoreProps): ReactNode {
-  const { event, court } = props;
-  if (!court?.result || court.result.state === 'rejected') {
-    const message = describeRestriction(props);
-    return <EmptyState icon="lock-closed-outline" title="No score to enter" message={message} />;
-  }
-  return (
-    <>
-      <EventHeading title={`Court ${court.courtNumber}`} event={event} />
-      <Card>
-        <CourtResult event={event} court={court} />
-      </Card>
-      <Banner message="This court already has a score. If it’s wrong, ask a captain to correct it." />
-    </>
-  );
-}
+const header = <AppHeader title="Score" />;
 
 export function ResultEntryScreen(): ReactNode {
   const group = useGroup();
   const assignmentId = useIdParam('assignmentId');
   const query = useGetEventQuery({ eventId: useIdParam('eventId') });
-  const header = <AppHeader title="Score" />;
+  const court = query.currentData?.courts.find(({ id }) => id === assignmentId);
+  // An event that was cached before its courts were published also lacks the court.
+  const isEventUsable = useIsQueryCurrent(query) || court !== undefined;
+
   return (
-    <QueryScreen query={query} header={header} skeleton={<CardSkeleton bodyHeight={160} />}>
+    <QueryScreen
+      query={isEventUsable ? query : { ...query, currentData: undefined }}
+      header={header}
+      skeleton={<CardSkeleton bodyHeight={160} />}
+    >
       {(event) => {
-        const court = event.courts.find(({ id }) => id === assignmentId);
         const action = court && getScoreAction(event, court, group);
         if (court && action) return <ScoreForm event={event} court={court} action={action} />;
         return (

@@ -94,7 +94,13 @@ export function ScoreForm({ event, court, action }: ScoreFormProps): ReactNode {
         <ScoreGrid sides={sides} entry={entry} dispatch={dispatch} />
         {!isCompact && banner}
       </ScrollView>
-      <View style={[styles.section, styles.keypadSection, isCompact && styles.compactSection]}>
+      <View
+        style={[
+          styles.section,
+          styles.keypadSection,
+          isCompact && [styles.compactSection, styles.divided],
+        ]}
+      >
         {isCompact && banner}
         <Keypad
           key={isTiebreak ? 'points' : 'games'}
@@ -112,8 +118,9 @@ export function ScoreForm({ event, court, action }: ScoreFormProps): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors }) => ({
   section: { gap: spacing.md, padding: gutter },
   keypadSection: { paddingTop: spacing.sm },
   compactSection: { gap: spacing.sm, paddingVertical: spacing.sm },
+  divided: { borderTopWidth: 1, borderTopColor: colors.outlineVariant },
 }));

@@ -96,7 +96,7 @@ export function ScoreGrid(props: ScoreGridProps): ReactNode {
 }
 
 const useStyles = createStyles(() => ({
-  card: { paddingBottom: spacing.sm },
+  card: { gap: 6, paddingTop: 10, paddingBottom: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   names: { flexGrow: 1, flexShrink: 0, width: 64 },
 }));

@@ -16,10 +16,13 @@ export interface Cursor {
   side: CourtSide;
 }
 
-export interface EntryState {
+interface OutcomeSelection {
   outcome: MatchOutcome;
-  /** The side that retired or was absent. */
+  /** The side that retired or was absent. Null only for a completed match. */
   forfeitingSide: CourtSide | null;
+}
+
+export interface EntryState extends OutcomeSelection {
   /** The side in the first row, which is typed first. */
   topSide: CourtSide;
   columns: Column[];
@@ -31,8 +34,7 @@ export interface EntryState {
 export type EntryAction =
   | { type: 'valueEntered'; value: number }
   | { type: 'cellSelected'; cursor: Cursor }
-  | { type: 'outcomeSelected'; outcome: MatchOutcome }
-  | { type: 'forfeitingSideSelected'; side: CourtSide }
+  | ({ type: 'outcomeSelected' } & OutcomeSelection)
   | { type: 'setAdded' | 'tiebreakAdded' | 'lastColumnRemoved' };
 
 const emptySet: Column = { a: null, b: null, isTiebreak: false };
@@ -51,8 +53,8 @@ export function canAddSet({ columns }: EntryState): boolean {
 }
 
 export function canAddTiebreak({ outcome, columns }: EntryState): boolean {
-  const hasRoom = removeUnusedExtraSets(columns).length < maxSetCount;
-  return outcome === 'completed' && hasRoom && !hasTiebreak(columns);
+  const isBelowSetLimit = removeUnusedExtraSets(columns).length < maxSetCount;
+  return outcome === 'completed' && isBelowSetLimit && !hasTiebreak(columns);
 }
 
 export function hasTiebreak(columns: Column[]): boolean {
@@ -109,23 +111,20 @@ function enterValue(state: EntryState, value: number): EntryState {
   return { ...nextState, cursor: getNextCursor(nextState) };
 }
 
-function selectOutcome(state: EntryState, outcome: MatchOutcome): EntryState {
-  if (outcome === state.outcome) return state;
-  const nextState = { ...state, outcome, forfeitingSide: null };
-  if (outcome === 'walkover') {
-    return replaceColumns({ ...nextState, columnsBeforeWalkover: state.columns }, initialColumns);
+function selectOutcome(
+  state: EntryState,
+  { outcome, forfeitingSide }: OutcomeSelection,
+): EntryState {
+  if (outcome === state.outcome && forfeitingSide === state.forfeitingSide) return state;
+  const typedColumns = state.outcome === 'walkover' ? state.columnsBeforeWalkover : state.columns;
+  const nextState = { ...state, outcome, forfeitingSide, columnsBeforeWalkover: typedColumns };
+  if (outcome === 'walkover' && forfeitingSide) {
+    return replaceColumns(nextState, buildColumns({ sets: buildWalkoverSets(forfeitingSide) }));
   }
-  const columns = state.outcome === 'walkover' ? state.columnsBeforeWalkover : state.columns;
   return replaceColumns(
     nextState,
-    outcome === 'retired' ? columns.filter(({ isTiebreak }) => !isTiebreak) : columns,
+    outcome === 'retired' ? typedColumns.filter(({ isTiebreak }) => !isTiebreak) : typedColumns,
   );
-}
-
-function selectForfeitingSide(state: EntryState, side: CourtSide): EntryState {
-  const nextState = { ...state, forfeitingSide: side };
-  if (state.outcome !== 'walkover') return nextState;
-  return replaceColumns(nextState, buildColumns({ sets: buildWalkoverSets(side) }));
 }
 
 export function reduceEntry(state: EntryState, action: EntryAction): EntryState {
@@ -135,9 +134,7 @@ export function reduceEntry(state: EntryState, action: EntryAction): EntryState 
     case 'cellSelected':
       return { ...state, cursor: action.cursor };
     case 'outcomeSelected':
-      return selectOutcome(state, action.outcome);
-    case 'forfeitingSideSelected':
-      return selectForfeitingSide(state, action.side);
+      return selectOutcome(state, action);
     case 'setAdded':
       return replaceColumns(state, [...state.columns, emptySet]);
     case 'tiebreakAdded':

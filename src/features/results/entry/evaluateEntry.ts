@@ -21,13 +21,9 @@ function isColumnPartial(column: Column): boolean {
   return !isColumnEmpty(column) && !isColumnComplete(column);
 }
 
-function findMissingInput({ outcome, forfeitingSide, columns }: EntryState): string | null {
-  if (outcome === 'walkover' && !forfeitingSide) return 'Choose who didn’t play.';
-  if (outcome === 'retired' && !forfeitingSide) return 'Choose who retired.';
+function findMissingInput({ outcome, columns }: EntryState): string | null {
   if (columns.every(isColumnEmpty)) {
-    return outcome === 'retired'
-      ? 'Enter the score when play stopped.'
-      : 'Tap the games each side won.';
+    return outcome === 'retired' ? 'Enter the score so far.' : 'Tap the games each side won.';
   }
   return columns.some(isColumnPartial) ? 'Enter the other side’s score.' : null;
 }

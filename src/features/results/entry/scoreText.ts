@@ -1,7 +1,13 @@
 import type { ScorePair } from '@/api';
 import { getSidePlayers, listPlayerNames, type MatchSides } from '@/utils/matchSides';
 import { getFirstName } from '@/utils/names';
-import { countSetsWon, type CourtSide, getOpposingSide, getWinningSide } from '@/utils/scores';
+import {
+  countSetsWon,
+  type CourtSide,
+  getOpposingSide,
+  getWinningSide,
+  preventScoreBreaks,
+} from '@/utils/scores';
 
 import type { Score } from './entryReducer';
 
@@ -11,7 +17,8 @@ export function formatScore({ sets, tiebreak }: Score, side: CourtSide): string 
     return `${pair[side]}–${pair[getOpposingSide(side)]}`;
   }
   const parts = sets.map(formatPair);
-  return (tiebreak ? [...parts.slice(0, -1), `[${formatPair(tiebreak)}]`] : parts).join(' ');
+  if (tiebreak) parts.splice(-1, 1, `[${formatPair(tiebreak)}]`);
+  return preventScoreBreaks(parts.join(' '));
 }
 
 /** "You and Jonas win 2–1". `sets` must be a valid score. */
