@@ -1,24 +1,17 @@
 import { pressButton, pressRadio } from '@dev/testing/actions';
-import { buildEventHeader, buildRsvp } from '@dev/testing/builders/events';
-import { buildHome, buildHomeTasks, buildNextEvent } from '@dev/testing/builders/home';
+import { buildRsvp } from '@dev/testing/builders/events';
+import { buildHome, buildNextEvent } from '@dev/testing/builders/home';
+import { buildFullCourt, buildPlayedMatch } from '@dev/testing/builders/results';
+import { buildStanding } from '@dev/testing/builders/standings';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { selectOutboxItems } from '@/store/outbox/slice';
 
 const eventWithCourt = buildNextEvent({
-  myRsvp: buildRsvp({ answer: 'in', courtNumber: 2 }),
-  myCourt: {
-    id: 1,
-    courtNumber: 2,
-    sideA: [3, 4],
-    sideB: [1, 2],
-    players: ['Ana Ruiz', 'Marco Bianchi', 'Mei Lin', 'Tom Walsh'].map((displayName, index) => ({
-      id: index + 1,
-      displayName,
-    })),
-    result: null,
-  },
+  state: 'assigned',
+  myRsvp: buildRsvp({ answer: 'in', courtNumber: 1 }),
+  myCourt: buildFullCourt({ sideA: [3, 4], sideB: [1, 2] }),
 });
 
 function createServer(home = {}, group = {}) {
@@ -29,7 +22,7 @@ function createSlowServer() {
   return createServer().setHandler('PUT /events/1/rsvp', () => new Promise(() => undefined));
 }
 
-test('shows an answer at once, without a badge', async () => {
+test('shows an answer as saved before the server replies', async () => {
   await renderApp('/groups/1', createSlowServer());
 
   await pressRadio('In');
@@ -47,21 +40,28 @@ test('shows Pending once the server is slow to accept an answer', async () => {
   expect(screen.getByText('Pending')).toBeOnTheScreen();
 });
 
-test('reverts a refused answer and shows the reason', async () => {
+test('reverts a refused answer', async () => {
+  await renderApp('/groups/1', createServer().setError('PUT /events/1/rsvp', 409));
+
+  await pressRadio('In');
+
+  await screen.findByText('Not sent');
+  expect(screen.getByRole('radio', { name: 'In' })).not.toBeChecked();
+});
+
+test('shows why an answer was refused', async () => {
   const message = 'This event was cancelled.';
   await renderApp('/groups/1', createServer().setError('PUT /events/1/rsvp', 409, { message }));
 
   await pressRadio('In');
 
-  expect(await screen.findByText('Not sent')).toBeOnTheScreen();
-  expect(screen.getByText(message)).toBeOnTheScreen();
-  expect(screen.getByRole('radio', { name: 'In' })).not.toBeChecked();
+  expect(await screen.findByText(message)).toBeOnTheScreen();
 });
 
 test('names the partner and the opponents on a published court', async () => {
   await renderApp('/groups/1', createServer({ nextEvent: eventWithCourt }));
 
-  expect(await screen.findByText('With Marco B. vs Mei L. & Tom W.')).toBeOnTheScreen();
+  expect(await screen.findByText('With Jonas K. vs Marco B. & Lucía F.')).toBeOnTheScreen();
 });
 
 test('queues no answer when the user decides to keep a published spot', async () => {
@@ -84,14 +84,25 @@ test.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
-test('opens score entry from the task of a rejected score', async () => {
-  const task = { event: buildEventHeader(), assignmentId: 7, rejectReason: 'Sides swapped' };
-  const tasks = buildHomeTasks({ scoresToEnter: [task] });
-  const { getPathname } = await renderApp('/groups/1', createServer({ tasks }));
+test('offers score entry once the event has started', async () => {
+  const nextEvent = { ...eventWithCourt, startsAt: new Date().toISOString() };
+  const { getPathname } = await renderApp('/groups/1', createServer({ nextEvent }));
 
-  await userEvent.press(await screen.findByText(/Rejected: Sides swapped/));
+  await pressButton('Enter score');
 
-  expect(getPathname()).toBe('/groups/1/events/1/score/7');
+  expect(getPathname()).toBe('/groups/1/events/1/score/1');
+});
+
+test.each([
+  ['Next court', 'before the courts are published', buildNextEvent()],
+  ['Won–lost', 'once the courts are published', eventWithCourt],
+  ['Won–lost', 'after the last event', null],
+])('shows "%s" for a ladder %s', async (expectedLabel, _, nextEvent) => {
+  const standing = { ...buildStanding({ nextCourtNumber: 2 }), seriesId: 1, seriesName: 'Ladder' };
+
+  await renderApp('/groups/1', createServer({ nextEvent, standing }));
+
+  expect(await screen.findByText(expectedLabel)).toBeOnTheScreen();
 });
 
 test.each([
@@ -103,4 +114,13 @@ test.each([
   await renderApp('/groups/1', createServer(home, { myRole, memberCount: 1 }));
 
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('offers a captain a new series after the last event', async () => {
+  const server = createServer({ nextEvent: null, lastMatch: buildPlayedMatch() });
+  const { getPathname } = await renderApp('/groups/1', server);
+
+  await pressButton('Schedule a series');
+
+  expect(getPathname()).toBe('/groups/1/series/new');
 });

@@ -6,33 +6,34 @@ import type { NextEvent } from '@/api';
 import { Banner, HeroCard, Icon, ProgressBar, Row, Text, Touchable } from '@/components';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useGroup } from '@/hooks/useGroup';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useRsvp } from '@/hooks/useRsvp';
 import { createStyles, radii, spacing } from '@/theme';
 import { getEventPhase } from '@/utils/eventPhase';
-import { formatEventRelativeDay } from '@/utils/eventTimes';
 import { OutboxStatus } from '@/widgets/OutboxStatus';
 import { describeQueueStatus } from '@/widgets/queueStatus';
 import { RsvpButtons } from '@/widgets/RsvpButtons';
 
-import { describeMatchup, formatHeadline } from './nextEventText';
+import { describeMatchup, formatHeadline, formatOverline, formatWeek } from './nextEventText';
 
-/** Below this window width, the longest weekday wraps at the display size. */
-const minWidthForDisplayText = 360;
+/** With less width than this beside the court number, the names move below it. */
+const minMatchupWidth = 120;
 
 export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
   const styles = useStyles();
   const { myMemberId } = useGroup();
-  const isNarrow = useWindowDimensions().width < minWidthForDisplayText;
+  const isNarrow = useIsNarrowScreen();
+  const { fontScale } = useWindowDimensions();
   const currentTime = useCurrentTime();
   const { rsvp, unsentItem } = useRsvp(event);
   const isOpen = getEventPhase(event, currentTime) === 'upcoming';
-  const relativeDay = formatEventRelativeDay(event.startsAt, new Date(currentTime));
   const myCourt = rsvp.courtNumber === null ? null : event.myCourt;
   const queueStatus = isOpen ? describeQueueStatus(rsvp) : null;
-  const prompt = isOpen ? 'Are you playing?' : 'Answers are closed';
+  const question =
+    event.takenSpotCount < event.capacity ? 'Are you playing?' : 'Join the waitlist?';
 
   return (
-    <HeroCard overline={isOpen ? `Next up · ${relativeDay}` : `Started ${relativeDay}`}>
+    <HeroCard overline={formatOverline(event, currentTime)}>
       <Touchable
         style={styles.summary}
         onPress={() => router.push(`/groups/${event.groupId}/events/${event.id}`)}
@@ -48,7 +49,7 @@ export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
           <Icon name="chevron-forward" color="onHero" />
         </Row>
         <Text variant="bodySmall" color="onHero">
-          {event.seriesName} · week {event.weekNumber} of {event.weekCount}
+          {event.seriesName} · {formatWeek(event)}
         </Text>
         <Row gap="xs">
           <Icon name="location-outline" size={16} color="onHero" />
@@ -70,16 +71,20 @@ export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
         {unsentItem && <OutboxStatus item={unsentItem} />}
         {!unsentItem && (rsvp.answer === 'none' || !isOpen) && (
           <Text variant="caption" color="onHero">
-            {prompt}
+            {isOpen ? question : 'Answers are closed'}
           </Text>
         )}
       </Row>
       {myCourt && (
-        <Row gap="md" style={styles.panel}>
+        <Row gap="md" wrap style={styles.panel}>
           <Text variant="heading" color="accent">
             Court {myCourt.courtNumber}
           </Text>
-          <Text variant="bodySmall" color="onHero" style={styles.wrappingText}>
+          <Text
+            variant="bodySmall"
+            color="onHero"
+            style={[styles.wrappingText, { minWidth: minMatchupWidth * fontScale }]}
+          >
             {describeMatchup(myCourt, myMemberId)}
           </Text>
         </Row>

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { HomeStanding } from '@/api';
+import type { HomeStanding, NextEvent } from '@/api';
 import { Card, SectionHeader, StatRow, Text } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
+import { isEventPublished } from '@/utils/eventPhase';
 import { formatOrdinal } from '@/utils/numbers';
 
 function formatNextCourt({ nextCourtNumber, courtMovement }: HomeStanding): string {
@@ -11,14 +12,29 @@ function formatNextCourt({ nextCourtNumber, courtMovement }: HomeStanding): stri
   return `${courtMovement > 0 ? '↑' : '↓'} ${nextCourtNumber}`;
 }
 
-export function StandingSection({ standing }: { standing: HomeStanding }): ReactNode {
+interface StandingSectionProps {
+  standing: HomeStanding;
+  nextEvent: NextEvent | null;
+}
+
+/** The earned court is a forecast, which the published courts or the end of the series replace. */
+function isNextCourtRelevant({ standing, nextEvent }: StandingSectionProps): boolean {
+  return (
+    standing.nextCourtNumber !== null &&
+    nextEvent?.seriesId === standing.seriesId &&
+    !isEventPublished(nextEvent)
+  );
+}
+
+export function StandingSection(props: StandingSectionProps): ReactNode {
+  const { standing } = props;
   const group = useGroup();
   const stats = [
     { label: 'Rank', value: formatOrdinal(standing.rank) },
     { label: 'Points', value: standing.points },
-    standing.nextCourtNumber === null
-      ? { label: 'Won–lost', value: `${standing.won}–${standing.lost}` }
-      : { label: 'Next court', value: formatNextCourt(standing) },
+    isNextCourtRelevant(props)
+      ? { label: 'Next court', value: formatNextCourt(standing) }
+      : { label: 'Won–lost', value: `${standing.won}–${standing.lost}` },
   ];
 
   function openStandings(): void {

@@ -1,30 +1,53 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { shallowEqual } from 'react-redux';
 
-import type { HomeTasks } from '@/api';
+import type { AnswerTask, HomeTasks, NextEvent } from '@/api';
 import { ListCard, ListRow, SectionHeader } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { useAppSelector } from '@/store/hooks';
-import { selectHasQueuedResult } from '@/store/outbox/results';
+import { selectRsvpItem } from '@/store/outbox/rsvps';
+import { selectOutboxItems } from '@/store/outbox/slice';
 
-import { buildTaskRows } from './taskRows';
+import { buildTaskRows, type UnsentScore } from './taskRows';
 
-export function TaskSection({ tasks }: { tasks: HomeTasks }): ReactNode {
-  const group = useGroup();
-  const scoresToEnter = useAppSelector(
-    (state) =>
-      tasks.scoresToEnter.filter((task) => !selectHasQueuedResult(state, task.assignmentId)),
-    shallowEqual,
+/** The server's `eventCount` excludes `nextEvent`, which Advance RSVP also preselects. */
+function useAnswerTask(task: AnswerTask | null, nextEvent: NextEvent | null): AnswerTask | null {
+  const isUnanswered = useAppSelector(
+    (state) => nextEvent?.myRsvp.answer === 'none' && !selectRsvpItem(state, nextEvent.id),
   );
-  const rows = buildTaskRows({ ...tasks, scoresToEnter });
+  if (!task || !isUnanswered || nextEvent?.seriesId !== task.seriesId) return task;
+  return { ...task, eventCount: task.eventCount + 1 };
+}
+
+interface TaskSectionProps {
+  tasks: HomeTasks;
+  nextEvent: NextEvent | null;
+  /** The assignment whose score has a section of its own. */
+  currentCourtId: number | undefined;
+}
+
+export function TaskSection({ tasks, nextEvent, currentCourtId }: TaskSectionProps): ReactNode {
+  const group = useGroup();
+  const seriesToAnswer = useAnswerTask(tasks.seriesToAnswer, nextEvent);
+  const scoresToEnter = tasks.scoresToEnter.filter((task) => task.assignmentId !== currentCourtId);
+  const unsentScores = useAppSelector(selectOutboxItems)
+    .filter((item): item is UnsentScore => item.command.kind === 'result')
+    .filter(
+      ({ command }) =>
+        command.groupId === group.id && command.request.assignmentId !== currentCourtId,
+    );
+  const rows = buildTaskRows({ ...tasks, scoresToEnter, seriesToAnswer }, unsentScores);
   if (rows.length === 0) return null;
   return (
     <>
       <SectionHeader title="Needs you" icon="flash-outline" />
       <ListCard>
-        {rows.map(({ path, ...row }) => (
-          <ListRow key={path} {...row} onPress={() => router.push(`/groups/${group.id}/${path}`)} />
+        {rows.map(({ path, ...row }, index) => (
+          <ListRow
+            key={index}
+            {...row}
+            onPress={() => router.push(`/groups/${group.id}/${path}`)}
+          />
         ))}
       </ListCard>
     </>

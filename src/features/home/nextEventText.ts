@@ -1,9 +1,26 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { MemberSummary, PublishedCourt } from '@/api';
-import { formatEventDateTime, formatEventWeekdayTime } from '@/utils/eventTimes';
+import type { EventHeader, MemberSummary, PublishedCourt } from '@/api';
+import { getEventPhase } from '@/utils/eventPhase';
+import {
+  formatEventDateTime,
+  formatEventRelativeDay,
+  formatEventWeekdayTime,
+} from '@/utils/eventTimes';
 import { getCourtSides } from '@/utils/matchSides';
 import { getShortName } from '@/utils/names';
+
+export function formatOverline(event: EventHeader, currentTime: number): string {
+  const phase = getEventPhase(event, currentTime);
+  if (phase === 'inProgress') return 'On now';
+  const relativeDay = formatEventRelativeDay(event.startsAt, new Date(currentTime));
+  return phase === 'upcoming' ? `Next up · ${relativeDay}` : `Finished ${relativeDay}`;
+}
+
+/** An event that was kept when its series was shortened has a `weekNumber` above `weekCount`. */
+export function formatWeek({ weekNumber, weekCount }: EventHeader): string {
+  return weekNumber > weekCount ? `week ${weekNumber}` : `week ${weekNumber} of ${weekCount}`;
+}
 
 /** A weekday identifies a date only within the coming week. */
 export function formatHeadline(startsAt: string, currentTime: number): string {

@@ -1,7 +1,11 @@
 import type { AnswerTask, ApprovalTask, EventHeader, HomeTasks, ScoreTask } from '@/api';
 import type { ListRowProps } from '@/components';
+import type { OutboxItem, ResultCommand } from '@/store/outbox/types';
 import { formatEventShortDate } from '@/utils/eventTimes';
 import { formatCount } from '@/utils/numbers';
+import { preventScoreBreaks } from '@/utils/scores';
+
+export type UnsentScore = OutboxItem<ResultCommand>;
 
 interface TaskRow extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'iconTone'> {
   /** Relative to the group's route. */
@@ -24,7 +28,27 @@ function buildScoreRow({ event, assignmentId, rejectReason }: ScoreTask): TaskRo
   }
   return {
     title: 'Resubmit your score',
-    subtitle: `${describeEvent(event)} · Rejected: ${rejectReason}`,
+    subtitle: `${describeEvent(event)}\nRejected: ${rejectReason}`,
+    icon: 'alert-circle-outline',
+    iconTone: 'error',
+    path,
+  };
+}
+
+function buildUnsentScoreRow({ command, refusalMessage }: UnsentScore): TaskRow {
+  const path = `events/${command.eventId}`;
+  if (refusalMessage === null) {
+    return {
+      title: 'Score pending',
+      subtitle: 'We’ll send it once you’re connected',
+      icon: 'time-outline',
+      iconTone: 'warning',
+      path,
+    };
+  }
+  return {
+    title: 'Score not sent',
+    subtitle: preventScoreBreaks(refusalMessage),
     icon: 'alert-circle-outline',
     iconTone: 'error',
     path,
@@ -57,16 +81,21 @@ function buildAssignmentRow(event: EventHeader): TaskRow {
 
 function buildAnswerRow({ seriesId, seriesName, eventCount }: AnswerTask): TaskRow {
   return {
-    title: `Answer for ${formatCount(eventCount, 'more week')}`,
-    subtitle: `One tap for the rest of ${seriesName}`,
+    title: `Answer for ${formatCount(eventCount, 'week')}`,
+    subtitle: `The rest of ${seriesName}`,
     icon: 'calendar-outline',
     path: `answer-ahead?seriesId=${seriesId}`,
   };
 }
 
-export function buildTaskRows(tasks: HomeTasks): TaskRow[] {
+export function buildTaskRows(tasks: HomeTasks, unsentScores: UnsentScore[]): TaskRow[] {
+  const enteredIds = unsentScores.map(({ command }) => command.request.assignmentId);
+  const scoresToEnter = tasks.scoresToEnter.filter(
+    (task) => !enteredIds.includes(task.assignmentId),
+  );
   return [
-    ...tasks.scoresToEnter.map(buildScoreRow),
+    ...unsentScores.map(buildUnsentScoreRow),
+    ...scoresToEnter.map(buildScoreRow),
     ...buildApprovalRows(tasks.resultsToApprove),
     ...tasks.eventsToAssign.map(buildAssignmentRow),
     ...(tasks.seriesToAnswer ? [buildAnswerRow(tasks.seriesToAnswer)] : []),
