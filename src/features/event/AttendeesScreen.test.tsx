@@ -24,6 +24,27 @@ async function pressAnswer(server, name) {
   await pressRadio(name);
 }
 
+test('groups the members by answer', async () => {
+  const rsvps = [
+    { answer: 'in' },
+    { answer: 'in' },
+    { answer: 'in', waitlistPosition: 1 },
+    { answer: 'in', isStandby: true },
+    { answer: 'out' },
+  ];
+  const attendees = rsvps.map((rsvp, id) => ({ ...mia, id, rsvp: buildRsvp(rsvp) }));
+
+  await renderApp('/groups/1/events/1/players', createServer({ event: { attendees } }));
+
+  const headings = await screen.findAllByText(/ · \d$/);
+  expect(headings.map(({ children }) => children.join(''))).toEqual([
+    'In · 2',
+    'Waitlist · 1',
+    'On standby · 1',
+    'Out · 1',
+  ]);
+});
+
 test('sends a captain’s answer for a member', async () => {
   const server = createServer();
 
@@ -37,17 +58,17 @@ test('asks before answering Out for a member on a court', async () => {
 
   await pressAnswer(server, 'Mia is out');
 
-  expect(await screen.findByText('Give up this spot?')).toBeOnTheScreen();
+  await screen.findByText('Give up this spot?');
   expect(server.listRequests(answerRoute)).toEqual([]);
 });
 
-test('marks a refused answer as not sent', async () => {
+test('reverts a refused answer', async () => {
   await pressAnswer(
     createServer().setError(answerRoute, 409, { message: 'Too late.' }),
     'Mia is in',
   );
 
-  expect(await screen.findByText('Not sent')).toBeOnTheScreen();
+  await screen.findByText('Not sent');
   expect(screen.getByRole('radio', { name: 'Mia is in' })).not.toBeChecked();
 });
 

@@ -43,7 +43,7 @@ function AttendeeRow({ attendee, heading, isLast }: AttendeeItem): ReactNode {
       {heading && <SectionLabel style={{ paddingVertical: spacing.md }}>{heading}</SectionLabel>}
       <ListCardItem isFirst={heading !== null} isLast={isLast}>
         <ListRow
-          avatar={{ id, name: displayName, size: 32 }}
+          avatar={{ name: displayName, size: 32 }}
           title={formatMemberName(displayName, id === group.myMemberId)}
           subtitle={describeAttendee(attendee)}
           trailing={<PositionPill rsvp={rsvp} />}

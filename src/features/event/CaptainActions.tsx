@@ -1,13 +1,16 @@
 import { router } from 'expo-router';
 import { type ComponentProps, type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { EventDetail } from '@/api';
-import { Button, Card, Icon, Row, Text } from '@/components';
+import { Button, Card, Icon, Row, Text, TextLink } from '@/components';
 import { useEventMessages } from '@/hooks/useEventMessages';
-import { createStyles, spacing } from '@/theme';
+import { createStyles, maxFontScale, spacing } from '@/theme';
 import { CancelEventSheet } from '@/widgets/CancelEventSheet';
 
 import { type CaptainAction, getNextStep, listCaptainActions } from './captainSteps';
+
+const minButtonWidth = 110;
 
 interface CaptainActionsProps {
   event: EventDetail;
@@ -19,8 +22,10 @@ export function CaptainActions({ event, currentTime }: CaptainActionsProps): Rea
   const { callSubs, isCallingSubs, remindMembers, isReminding } = useEventMessages(event.id);
   const [isCancelling, setIsCancelling] = useState(false);
   const nextStep = getNextStep(event, currentTime);
-  const otherActions = listCaptainActions(event, currentTime).filter(
-    (action) => action !== nextStep.action,
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale.content);
+  const actions = listCaptainActions(event, currentTime);
+  const gridActions = actions.filter(
+    (action) => action !== nextStep.action && action !== 'change' && action !== 'cancel',
   );
 
   function openScreen(name: string): void {
@@ -47,7 +52,7 @@ export function CaptainActions({ event, currentTime }: CaptainActionsProps): Rea
       onPress: () => openScreen('results'),
     },
     change: { label: 'Change event', onPress: () => openScreen('edit') },
-    cancel: { label: 'Cancel event', variant: 'dangerTonal', onPress: () => setIsCancelling(true) },
+    cancel: { label: 'Cancel event', onPress: () => setIsCancelling(true) },
   };
 
   return (
@@ -59,18 +64,30 @@ export function CaptainActions({ event, currentTime }: CaptainActionsProps): Rea
         </Text>
       </Row>
       {nextStep.action && <Button {...buttons[nextStep.action]} />}
-      <Row wrap style={styles.grid}>
-        {otherActions.map((action) => (
-          <Button
-            key={action}
-            variant="tonal"
-            {...buttons[action]}
-            icon={undefined}
-            compact
-            style={[styles.gridButton, action === 'results' && styles.fullWidthButton]}
-          />
-        ))}
-      </Row>
+      {gridActions.length > 0 && (
+        <Row wrap style={styles.grid}>
+          {gridActions.map((action) => (
+            <Button
+              key={action}
+              {...buttons[action]}
+              variant="tonal"
+              icon={undefined}
+              compact
+              style={[
+                styles.gridButton,
+                action === 'results' && styles.fullWidthButton,
+                { minWidth: minButtonWidth * fontScale },
+              ]}
+            />
+          ))}
+        </Row>
+      )}
+      {actions.includes('cancel') && (
+        <Row justify={actions.includes('change') ? 'space-between' : 'center'} wrap>
+          {actions.includes('change') && <TextLink {...buttons.change} />}
+          <TextLink {...buttons.cancel} color="error" />
+        </Row>
+      )}
       <CancelEventSheet
         event={event}
         visible={isCancelling}

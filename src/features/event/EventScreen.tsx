@@ -8,7 +8,6 @@ import {
   Divider,
   IconButton,
   ListRow,
-  Pill,
   Row,
   ScrollScreen,
   Skeleton,
@@ -17,21 +16,21 @@ import {
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useGroup } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useShareText } from '@/hooks/useShareText';
-import { type EventPhase, getEventPhase, isEventPublished } from '@/utils/eventPhase';
+import { getEventPhase } from '@/utils/eventPhase';
 import { formatEventDateTime } from '@/utils/eventTimes';
 import { formatEventTitle } from '@/utils/labels';
 import { openInMaps } from '@/utils/maps';
-import { formatCount } from '@/utils/numbers';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 import { VenueMap } from '@/widgets/VenueMap';
 
 import { AddToCalendarRow } from './AddToCalendarRow';
 import { AnswersBar } from './AnswersBar';
-import { countOpenSpots } from './attendance';
 import { CaptainActions } from './CaptainActions';
 import { formatEventShareText } from './eventShareText';
+import { EventStatePill } from './EventStatePill';
 import { PublishedCourtList } from './PublishedCourtList';
 import { RsvpFooter } from './RsvpFooter';
 
@@ -43,33 +42,16 @@ const skeleton = (
   </>
 );
 
-function StatePill({ event, phase }: { event: EventDetail; phase: EventPhase }): ReactNode {
-  const isPublished = isEventPublished(event);
-  if (phase === 'cancelled') return <Pill label="Cancelled" />;
-  if (event.state === 'played') return <Pill label="Played" tone="success" />;
-  if (phase === 'inProgress') return <Pill label="On now" tone="success" />;
-  if (phase === 'ended') {
-    return isPublished ? (
-      <Pill label="Awaiting results" tone="warning" />
-    ) : (
-      <Pill label="Not played" />
-    );
-  }
-  if (isPublished) return <Pill label="Courts ready" tone="success" />;
-  const openSpotCount = countOpenSpots(event);
-  return <Pill label={openSpotCount > 0 ? `${formatCount(openSpotCount, 'spot')} left` : 'Full'} />;
-}
-
-function EventContent({
-  event,
-  onRefresh,
-}: {
+interface EventContentProps {
   event: EventDetail;
   onRefresh: () => unknown;
-}): ReactNode {
+}
+
+function EventContent({ event, onRefresh }: EventContentProps): ReactNode {
   const { myRole } = useGroup();
   const currentTime = useCurrentTime();
   const phase = getEventPhase(event, currentTime);
+  const isNarrow = useIsNarrowScreen();
   const shareText = useShareText();
   const { venue } = event;
   const shareButton = (
@@ -86,10 +68,10 @@ function EventContent({
       onRefresh={onRefresh}
     >
       <Row justify="space-between" wrap>
-        <Text role="heading" variant="headline">
+        <Text role="heading" variant={isNarrow ? 'title' : 'headline'}>
           {formatEventDateTime(event.startsAt)}
         </Text>
-        <StatePill event={event} phase={phase} />
+        <EventStatePill event={event} phase={phase} />
       </Row>
       {event.cancelReason ? (
         <Banner tone="warning" title="Why it’s off" message={event.cancelReason} />

@@ -36,7 +36,7 @@ export function MemberAnswerRow({
 
   return (
     <Row style={styles.row}>
-      <Avatar id={id} name={displayName} size={32} />
+      <Avatar name={displayName} size={32} />
       <View style={styles.text}>
         <Text weight="semibold" numberOfLines={2}>
           {formatMemberName(displayName, isSelf)}

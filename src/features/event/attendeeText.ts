@@ -1,6 +1,6 @@
 import type { Attendee, RsvpStatus } from '@/api';
 import { joinDetails } from '@/utils/labels';
-import { formatOrdinal } from '@/utils/numbers';
+import { formatWaitlistPosition } from '@/widgets/queueStatus';
 
 export const answeredByCaptainText = 'Answered by the captain';
 
@@ -15,6 +15,6 @@ export function describeAttendee({ isSub, isGuest, isAnsweredByCaptain }: Attend
 
 export function describePosition(rsvp: RsvpStatus): string | null {
   if (rsvp.courtNumber !== null) return `Court ${rsvp.courtNumber}`;
-  if (rsvp.waitlistPosition !== null) return `Waitlist · ${formatOrdinal(rsvp.waitlistPosition)}`;
+  if (rsvp.waitlistPosition !== null) return formatWaitlistPosition(rsvp.waitlistPosition);
   return rsvp.isStandby ? 'On standby' : null;
 }

@@ -32,3 +32,12 @@ test('offers neither a change nor a cancellation once a result is approved', () 
 
   expect(listCaptainActions(event, startTime)).toEqual(['results', 'assign']);
 });
+
+test.each([
+  [1, true],
+  [0, false],
+])('with %i unanswered members, offers a reminder: %s', (noAnswerCount, expected) => {
+  const actions = listCaptainActions(buildEventDetail({ noAnswerCount }), startTime - 1);
+
+  expect(actions.includes('remind')).toBe(expected);
+});

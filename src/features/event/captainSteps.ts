@@ -20,7 +20,9 @@ export function listCaptainActions(event: EventDetail, currentTime: number): Cap
   const resultStates = event.courts.map(({ result }) => result?.state);
   const hasApprovedResult = resultStates.includes('approved');
   const actions: CaptainAction[] = event.courts.length > 0 ? ['results', 'assign'] : ['assign'];
-  if (getEventPhase(event, currentTime) === 'upcoming') actions.push('callSubs', 'remind');
+  const isUpcoming = getEventPhase(event, currentTime) === 'upcoming';
+  if (isUpcoming) actions.push('callSubs');
+  if (isUpcoming && event.noAnswerCount > 0) actions.push('remind');
   if (!hasApprovedResult && !resultStates.includes('pending')) actions.push('change');
   if (!hasApprovedResult) actions.push('cancel');
   return actions;
@@ -31,7 +33,7 @@ function getStepBeforeStart(event: EventDetail, currentTime: number): NextStep {
   const missingCount = event.capacity - event.inCount;
   if (missingCount <= 0) {
     return hasCourts
-      ? { action: null, hint: 'Courts are published. You’re all set.' }
+      ? { action: null, hint: 'The courts are published.' }
       : { action: 'assign', hint: 'You have enough players for every court.' };
   }
 

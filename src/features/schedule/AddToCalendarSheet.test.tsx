@@ -1,23 +1,21 @@
+import { pressButton } from '@dev/testing/actions';
 import { buildEventSummary, buildRsvp } from '@dev/testing/builders/events';
-import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { createScheduleServer } from '@dev/testing/createScheduleServer';
+import { renderApp } from '@dev/testing/renderApp';
+import { screen } from '@testing-library/react-native';
 
 function buildWeek(weekNumber, answer, state = 'scheduled') {
   return buildEventSummary({ id: weekNumber, weekNumber, state, myRsvp: buildRsvp({ answer }) });
 }
 
 async function addEvents(...pages) {
-  const server = createServerWithGroup().setHandler('GET /groups/1/events', ({ params }) => {
-    const index = params.cursor ?? 0;
-    return { items: pages[index], nextCursor: pages[index + 1] ? index + 1 : null };
-  });
-  const { services } = await renderApp('/groups/1/schedule', server);
-  await userEvent.press(await screen.findByRole('button', { name: 'Add to calendar' }));
-  await userEvent.press(await screen.findByRole('button', { name: 'Add my events' }));
+  const { services } = await renderApp('/groups/1/schedule', createScheduleServer(...pages));
+  await pressButton('Add to calendar');
+  await pressButton('Add my events');
   return services.calendar;
 }
 
-test('adds only the events that the user is In for and that take place', async () => {
+test('adds only the events that the user is In for and that are not cancelled', async () => {
   const calendar = await addEvents([
     buildWeek(1, 'out'),
     buildWeek(2, 'in'),

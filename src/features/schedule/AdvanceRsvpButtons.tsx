@@ -25,7 +25,9 @@ export function AdvanceRsvpButtons({ events, onAnswered }: AdvanceRsvpButtonsPro
   function sendAnswer(answer: RsvpRequest['answer']): void {
     const eventIds = events.map(({ id }) => id);
     dispatch(commandQueued({ kind: 'advanceRsvp', groupId, eventIds, answer }));
-    showToast(`You’re ${answer} for ${formatCount(events.length, 'week')}`);
+    showToast(
+      `Answered ${answer === 'in' ? 'In' : 'Out'} for ${formatCount(events.length, 'week')}`,
+    );
     onAnswered();
   }
 

@@ -54,7 +54,12 @@ function useUnansweredIds(events: EventSummary[], seriesId: number): number[] {
   );
 }
 
-function AdvanceRsvpForm({ events }: { events: EventSummary[] }): ReactNode {
+interface AdvanceRsvpFormProps {
+  events: EventSummary[];
+  onRefresh: () => unknown;
+}
+
+function AdvanceRsvpForm({ events, onRefresh }: AdvanceRsvpFormProps): ReactNode {
   const currentTime = useCurrentTime();
   const linkedSeriesId = useIdParam('seriesId');
   const [chosenSeriesId, setChosenSeriesId] = useState(linkedSeriesId);
@@ -79,6 +84,7 @@ function AdvanceRsvpForm({ events }: { events: EventSummary[] }): ReactNode {
     <ScrollScreen
       header={header}
       footer={<AdvanceRsvpButtons events={selectedEvents} onAnswered={() => setChosenIds([])} />}
+      onRefresh={onRefresh}
     >
       <ChipGroup
         label="Series"
@@ -122,7 +128,9 @@ export function AdvanceRsvpScreen(): ReactNode {
 
   return (
     <QueryScreen query={query} header={header} skeleton={<ListSkeleton />}>
-      {({ pages }) => <AdvanceRsvpForm events={pages.flatMap(({ items }) => items)} />}
+      {({ pages }) => (
+        <AdvanceRsvpForm events={pages.flatMap(({ items }) => items)} onRefresh={query.refetch} />
+      )}
     </QueryScreen>
   );
 }

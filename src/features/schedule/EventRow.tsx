@@ -1,40 +1,22 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { EventSummary } from '@/api';
 import { Button, Card, Pill, Row, Text, Touchable } from '@/components';
 import { useRsvp } from '@/hooks/useRsvp';
 import { cardPadding, createStyles, maxFontScale, minTouchTarget, spacing } from '@/theme';
 import type { EventPhase } from '@/utils/eventPhase';
-import { formatEventDateTime, formatEventTime, getEventDayParts } from '@/utils/eventTimes';
+import { formatEventDateTime, formatEventTime } from '@/utils/eventTimes';
 import { OutboxStatus } from '@/widgets/OutboxStatus';
 
+import { DayTile } from './DayTile';
 import { getEventPill } from './statusPills';
 
 interface EventRowProps {
   event: EventSummary;
   phase: EventPhase;
   isNext: boolean;
-}
-
-function DayTile({ startsAt }: { startsAt: string }): ReactNode {
-  const styles = useStyles();
-  const { weekday, day } = getEventDayParts(startsAt);
-  return (
-    <View aria-hidden style={styles.day}>
-      <Text
-        variant="overline"
-        color="onSurfaceVariant"
-        maxFontSizeMultiplier={maxFontScale.compact}
-      >
-        {weekday}
-      </Text>
-      <Text variant="title" maxFontSizeMultiplier={maxFontScale.compact}>
-        {day}
-      </Text>
-    </View>
-  );
 }
 
 export const EventRow = memo(function EventRow({ event, phase, isNext }: EventRowProps): ReactNode {
@@ -45,10 +27,22 @@ export const EventRow = memo(function EventRow({ event, phase, isNext }: EventRo
   const status = getEventPill(event, phase, rsvp);
   const courtLabel = rsvp.courtNumber === null || isCancelled ? null : `Court ${rsvp.courtNumber}`;
   const dateTime = formatEventDateTime(event.startsAt);
+  const isStacked = useWindowDimensions().fontScale > maxFontScale.compact;
+  const statusStyle = isStacked ? styles.stackedStatus : [styles.status, styles.trailing];
+  const savedStatus = !needsAnswer && !unsentItem && (
+    <View style={statusStyle}>
+      <Pill {...status} />
+      {courtLabel && (
+        <Text variant="caption" weight="semibold">
+          {courtLabel}
+        </Text>
+      )}
+    </View>
+  );
 
   return (
     <Card padded={false} highlighted={isNext} testID="event-row">
-      <View style={[styles.row, !isNext && styles.withoutEdge]}>
+      <View style={[!isStacked && styles.row, !isNext && styles.withoutEdge]}>
         <Touchable
           style={styles.link}
           onPress={() => router.push(`/groups/${event.groupId}/events/${event.id}`)}
@@ -77,19 +71,11 @@ export const EventRow = memo(function EventRow({ event, phase, isNext }: EventRo
               </Text>
             )}
           </View>
-          {!needsAnswer && !unsentItem && (
-            <View style={[styles.status, styles.trailing]}>
-              <Pill {...status} />
-              {courtLabel && (
-                <Text variant="caption" weight="semibold">
-                  {courtLabel}
-                </Text>
-              )}
-            </View>
-          )}
+          {!isStacked && savedStatus}
         </Touchable>
+        {isStacked && savedStatus}
         {needsAnswer && (
-          <Row gap="xs" style={styles.trailing}>
+          <Row gap="xs" style={isStacked ? styles.stackedStatus : styles.trailing}>
             <Button
               label="In"
               aria-label={`In for ${dateTime}`}
@@ -109,7 +95,7 @@ export const EventRow = memo(function EventRow({ event, phase, isNext }: EventRo
           </Row>
         )}
         {unsentItem && (
-          <View style={[styles.status, styles.trailing]}>
+          <View style={statusStyle}>
             <Pill {...status} />
             <OutboxStatus key={unsentItem.id} item={unsentItem} />
           </View>
@@ -137,12 +123,19 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 10,
     paddingLeft: spacing.sm,
   },
-  day: { minWidth: 40, alignItems: 'center' },
   text: { flex: 1, paddingLeft: 10 },
   cancelledTitle: { textDecorationLine: 'line-through' },
   status: { maxWidth: '45%', alignItems: 'flex-end', gap: spacing.xs },
   trailing: { paddingLeft: spacing.xs, paddingRight: spacing.md },
-  answerButton: { minHeight: minTouchTarget, paddingHorizontal: spacing.sm },
+  stackedStatus: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingTop: 0,
+  },
+  answerButton: { flexGrow: 1, minHeight: minTouchTarget, paddingHorizontal: spacing.sm },
   refusal: {
     paddingHorizontal: cardPadding,
     paddingVertical: spacing.sm,

@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
-import { type ReactNode, useMemo, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { router, useScrollToTop } from 'expo-router';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 
 import { type EventPage, type EventPeriod, useListEventPagesInfiniteQuery } from '@/api';
 import {
@@ -10,12 +10,13 @@ import {
   ListSkeleton,
   Row,
   Screen,
-  ScreenContent,
+  ScrollScreen,
   SectionLabel,
   TextLink,
 } from '@/components';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useGroup } from '@/hooks/useGroup';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { type PagedQuery, usePagingProps } from '@/hooks/usePagingProps';
 import { createStyles, gutter, spacing } from '@/theme';
 import { NoUpcomingEvents } from '@/widgets/NoUpcomingEvents';
@@ -24,14 +25,14 @@ import { TabHeader } from '@/widgets/TabHeader';
 
 import { AddToCalendarSheet } from './AddToCalendarSheet';
 import { EventRow } from './EventRow';
-import { buildScheduleItems } from './scheduleItems';
-
-const minWidthForLinkIcon = 360;
+import { buildScheduleItems, type ScheduleItem } from './scheduleItems';
 
 const periodOptions = [
   { value: 'upcoming', label: 'Upcoming' },
   { value: 'past', label: 'Past' },
 ] as const;
+
+const skeleton = Array.from({ length: 5 }, (_, index) => <ListSkeleton key={index} rowCount={1} />);
 
 const emptyStates = {
   upcoming: <NoUpcomingEvents />,
@@ -54,6 +55,8 @@ interface EventListProps {
 function EventList({ query, pages, period, onAddToCalendar }: EventListProps): ReactNode {
   const styles = useStyles();
   const pagingProps = usePagingProps(query);
+  const listRef = useRef<FlashListRef<ScheduleItem>>(null);
+  useScrollToTop(listRef);
   const currentTime = useCurrentTime();
   const items = useMemo(() => {
     const events = pages.flatMap((page) => page.items);
@@ -63,6 +66,7 @@ function EventList({ query, pages, period, onAddToCalendar }: EventListProps): R
   return (
     <FlashList
       {...pagingProps}
+      ref={listRef}
       data={items}
       keyExtractor={(item) => (item.type === 'month' ? item.title : String(item.event.id))}
       getItemType={(item) => item.type}
@@ -70,7 +74,7 @@ function EventList({ query, pages, period, onAddToCalendar }: EventListProps): R
         <View style={styles.item}>
           {item.type === 'month' ? (
             <Row justify="space-between" wrap>
-              <SectionLabel>{item.title}</SectionLabel>
+              <SectionLabel style={styles.month}>{item.title}</SectionLabel>
               {period === 'upcoming' && index === 0 && (
                 <TextLink
                   label="Add to calendar"
@@ -95,7 +99,7 @@ function EventList({ query, pages, period, onAddToCalendar }: EventListProps): R
 export function ScheduleScreen(): ReactNode {
   const styles = useStyles();
   const groupId = useGroup().id;
-  const isNarrow = useWindowDimensions().width < minWidthForLinkIcon;
+  const isNarrow = useIsNarrowScreen();
   const [period, setPeriod] = useState<EventPeriod>('upcoming');
   const [isCalendarSheetOpen, setIsCalendarSheetOpen] = useState(false);
   const query = useListEventPagesInfiniteQuery({ groupId, period });
@@ -114,8 +118,8 @@ export function ScheduleScreen(): ReactNode {
       </Row>
       <QueryContent
         query={query}
-        skeleton={<ListSkeleton />}
-        renderFallback={(fallback) => <ScreenContent>{fallback}</ScreenContent>}
+        skeleton={skeleton}
+        renderFallback={(fallback) => <ScrollScreen>{fallback}</ScrollScreen>}
       >
         {({ pages }) => (
           <EventList
@@ -138,6 +142,12 @@ export function ScheduleScreen(): ReactNode {
 const useStyles = createStyles(() => ({
   toolbar: { padding: gutter, paddingBottom: spacing.xs },
   // The top padding keeps the touch target of the calendar link inside the list.
-  list: { paddingHorizontal: gutter, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  list: {
+    flexGrow: 1,
+    paddingHorizontal: gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  month: { marginTop: 0 },
   item: { paddingBottom: spacing.md },
 }));

@@ -2,7 +2,7 @@ import type { EventSummary } from '@/api';
 import { type EventPhase, getEventPhase } from '@/utils/eventPhase';
 import { formatEventMonth } from '@/utils/eventTimes';
 
-type ScheduleItem =
+export type ScheduleItem =
   | { type: 'month'; title: string }
   | { type: 'event'; event: EventSummary; phase: EventPhase; isNext: boolean };
 

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import type { EventSummary, RsvpStatus } from '@/api';
 import type { Pill } from '@/components';
 import { type EventPhase, isEventPublished } from '@/utils/eventPhase';
-import { formatOrdinal } from '@/utils/numbers';
+import { formatWaitlistPosition } from '@/widgets/queueStatus';
 
 type PillProps = ComponentProps<typeof Pill>;
 
@@ -12,7 +12,7 @@ export function getRsvpPill({ answer, isStandby, waitlistPosition }: RsvpStatus)
   if (answer === 'out') return { label: 'Out', tone: 'error', icon: 'close' };
   if (isStandby) return { label: 'On standby', tone: 'warning' };
   if (waitlistPosition === null) return { label: 'In', tone: 'success', icon: 'checkmark' };
-  return { label: `Waitlist · ${formatOrdinal(waitlistPosition)}`, tone: 'warning' };
+  return { label: formatWaitlistPosition(waitlistPosition), tone: 'warning' };
 }
 
 /** Returns the outcome of an event that is over, and otherwise the user's RSVP. */
