@@ -93,7 +93,7 @@ export function ChatScreen(): ReactNode {
 }
 
 const useStyles = createStyles(() => ({
-  content: { padding: gutter },
+  content: { flexGrow: 1, padding: gutter },
   header: { gap: spacing.lg, paddingBottom: spacing.sm },
   label: { marginTop: 0 },
 }));

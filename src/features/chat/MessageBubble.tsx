@@ -55,7 +55,7 @@ export function MessageBubble({
       <View style={[styles.row, isMine && styles.myRow]}>
         {sender && (
           <View style={styles.avatar}>
-            {endsRun && <Avatar id={sender.id} name={sender.displayName} size={avatarSize} />}
+            {endsRun && <Avatar name={sender.displayName} size={avatarSize} />}
           </View>
         )}
         <Pressable

@@ -13,6 +13,7 @@ import {
   Screen,
   SearchField,
   Spinner,
+  useRefreshControl,
 } from '@/components';
 import { useDirectThread } from '@/hooks/useDirectThread';
 import { useGroup } from '@/hooks/useGroup';
@@ -27,7 +28,13 @@ const noContactsText = {
   message: 'Players appear here once they join the group.',
 };
 
-function ContactList({ contacts }: { contacts: MemberSummary[] }): ReactNode {
+interface ContactListProps {
+  contacts: MemberSummary[];
+  onRefresh: () => unknown;
+}
+
+function ContactList({ contacts, onRefresh }: ContactListProps): ReactNode {
+  const refreshControl = useRefreshControl(onRefresh);
   const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const { openThread, pendingMemberId } = useDirectThread((path) => router.replace(path));
@@ -36,7 +43,9 @@ function ContactList({ contacts }: { contacts: MemberSummary[] }): ReactNode {
   return (
     <>
       <View style={{ padding: gutter }}>
-        <SearchField label="Search members" value={searchText} onChange={setSearchText} />
+        {contacts.length > 0 && (
+          <SearchField label="Search members" value={searchText} onChange={setSearchText} />
+        )}
       </View>
       <FlashList
         data={matches}
@@ -45,7 +54,7 @@ function ContactList({ contacts }: { contacts: MemberSummary[] }): ReactNode {
           <ListCardItem isFirst={index === 0} isLast={index === matches.length - 1}>
             <ListRow
               title={displayName}
-              avatar={{ id, name: displayName }}
+              avatar={{ name: displayName }}
               trailing={pendingMemberId === id && <Spinner />}
               onPress={() => openThread(id)}
             />
@@ -58,6 +67,7 @@ function ContactList({ contacts }: { contacts: MemberSummary[] }): ReactNode {
           />
         }
         maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingHorizontal: gutter, paddingBottom: gutter + insets.bottom }}
@@ -73,7 +83,7 @@ export function NewMessageScreen(): ReactNode {
     <QueryScreen query={query} header={header} skeleton={<ListSkeleton />}>
       {({ items }) => (
         <Screen header={header}>
-          <ContactList contacts={items} />
+          <ContactList contacts={items} onRefresh={query.refetch} />
         </Screen>
       )}
     </QueryScreen>

@@ -37,7 +37,7 @@ export function ThreadRow({ thread }: { thread: ThreadResponse }): ReactNode {
     <Touchable onPress={() => router.push(`/groups/${group.id}/threads/${thread.id}`)}>
       <Row gap="md" style={styles.row}>
         {otherMember ? (
-          <Avatar id={otherMember.id} name={title} size={avatarSize} />
+          <Avatar name={title} size={avatarSize} />
         ) : (
           <IconTile icon="people" size={avatarSize} />
         )}

@@ -2,16 +2,16 @@ import { Redirect, useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 
 import { type GroupListItem, useListGroupsQuery } from '@/api';
-import { EmptyState, ListSkeleton, ScrollScreen, SheetHost } from '@/components';
+import { ListSkeleton, SheetHost } from '@/components';
 import { GroupContext } from '@/hooks/useGroup';
 import { useIdParam } from '@/hooks/useIdParam';
 import { useIsQueryCurrent } from '@/hooks/useIsQueryCurrent';
 import { useAppDispatch } from '@/store/hooks';
 import { groupOpened } from '@/store/session';
-import { resetHistory } from '@/utils/navigation';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 
+import { MembershipEndedScreen } from './MembershipEndedScreen';
 import { StackLayout } from './StackLayout';
 
 function GroupScreens({ group }: { group: GroupListItem }): ReactNode {
@@ -29,20 +29,6 @@ function GroupScreens({ group }: { group: GroupListItem }): ReactNode {
         <StackLayout />
       </SheetHost>
     </GroupContext>
-  );
-}
-
-function MembershipEndedScreen(): ReactNode {
-  return (
-    <ScrollScreen header={<AppHeader title="Upcourt" left={null} />}>
-      <EmptyState
-        icon="exit-outline"
-        iconTone="neutral"
-        title="You are no longer in this group"
-        message="If that’s a surprise, ask a captain to invite you again."
-        action={{ label: 'Go to your groups', onPress: () => resetHistory('/groups') }}
-      />
-    </ScrollScreen>
   );
 }
 

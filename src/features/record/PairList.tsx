@@ -9,7 +9,7 @@ import { formatCount } from '@/utils/numbers';
 
 const collapsedRowCount = 3;
 
-function getBalanceTone({ won, lost }: PairRecord): Tone {
+function getRecordTone({ won, lost }: PairRecord): Tone {
   if (won === lost) return 'neutral';
   return won > lost ? 'success' : 'error';
 }
@@ -20,10 +20,10 @@ function PairRow({ pair }: { pair: PairRecord }): ReactNode {
   const isInGroup = groupId === group.id;
   return (
     <ListRow
-      avatar={{ id, name: displayName }}
+      avatar={{ name: displayName }}
       title={displayName}
       subtitle={formatCount(won + lost, 'match', 'matches')}
-      trailing={<Pill label={`${won}–${lost}`} tone={getBalanceTone(pair)} />}
+      trailing={<Pill label={`${won}–${lost}`} tone={getRecordTone(pair)} />}
       aria-label={`${displayName}: won ${won}, lost ${lost}`}
       onPress={isInGroup ? () => router.push(`/groups/${groupId}/members/${id}`) : undefined}
     />

@@ -18,7 +18,7 @@ export function ProfileRow({ member, subtitle }: ProfileRowProps): ReactNode {
   const { myMemberId } = useGroup();
   return (
     <Row gap="md">
-      <Avatar id={member.id} name={member.displayName} size={64} />
+      <Avatar name={member.displayName} size={64} />
       <View style={{ flex: 1 }}>
         <Text
           role="heading"

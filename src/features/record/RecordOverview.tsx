@@ -17,7 +17,7 @@ interface RecordOverviewProps {
 
 /** The statistics above the match history. */
 export function RecordOverview({ record, isOwn, memberActions }: RecordOverviewProps): ReactNode {
-  const ladder = record.ranks.find(({ ladderWeeks }) => ladderWeeks.length > 0);
+  const ladder = record.ranks.find(({ ladderWeeks }) => ladderWeeks.length > 1);
   const possessive = isOwn ? 'Your' : `${getFirstName(record.member.displayName)}’s`;
   return (
     <>

@@ -1,9 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type RecordPage, useListRecordPagesInfiniteQuery } from '@/api';
+import { type PlayedMatch, type RecordPage, useListRecordPagesInfiniteQuery } from '@/api';
 import { CardSkeleton, Screen, ScrollScreen } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
 import { usePagingProps } from '@/hooks/usePagingProps';
@@ -30,6 +31,8 @@ export function RecordScreen({ memberId, header, fallbackProfile }: RecordScreen
   const isOwn = useGroup().myMemberId === memberId;
   const query = useListRecordPagesInfiniteQuery({ memberId });
   const pagingProps = usePagingProps(query);
+  const listRef = useRef<FlashListRef<PlayedMatch>>(null);
+  useScrollToTop(listRef);
 
   function renderRecord({ pages }: { pages: RecordPage[] }): ReactNode {
     const record = pages[0]?.summary;
@@ -41,8 +44,8 @@ export function RecordScreen({ memberId, header, fallbackProfile }: RecordScreen
       return (
         <ScrollScreen header={header} onRefresh={query.refetch}>
           {profile}
-          <EmptyRecord isOwn={isOwn} />
           {memberActions}
+          <EmptyRecord isOwn={isOwn} />
         </ScrollScreen>
       );
     }
@@ -50,6 +53,7 @@ export function RecordScreen({ memberId, header, fallbackProfile }: RecordScreen
       <Screen header={header}>
         <FlashList
           {...pagingProps}
+          ref={listRef}
           data={pages.flatMap(({ items }) => items)}
           keyExtractor={({ result }) => String(result.id)}
           renderItem={({ item }) => (
@@ -63,6 +67,8 @@ export function RecordScreen({ memberId, header, fallbackProfile }: RecordScreen
               <RecordOverview record={record} isOwn={isOwn} memberActions={memberActions} />
             </View>
           }
+          // Otherwise a new match would scroll the list by the height of its card.
+          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ padding: gutter, paddingBottom: gutter + insets.bottom }}
         />
       </Screen>

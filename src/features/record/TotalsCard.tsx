@@ -8,9 +8,13 @@ import { createStyles, radii, spacing, toneColors, useTheme } from '@/theme';
 import { describeStreak } from './recordText';
 import { WinRing } from './WinRing';
 
-function FormBadge({ isWin }: { isWin: boolean }): ReactNode {
+const recentMatchCount = 5;
+
+/** `isWin` is undefined for a match that is still to be played. */
+function FormBadge({ isWin }: { isWin: boolean | undefined }): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  if (isWin === undefined) return <View style={styles.badge} />;
   const { background, foreground } = toneColors[isWin ? 'success' : 'error'];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
@@ -34,8 +38,8 @@ export function TotalsCard({ record }: { record: RecordSummary }): ReactNode {
             Last five
           </Text>
           <Row accessible role="img" aria-label={`Oldest first: ${formLabel}`} gap="xs">
-            {recentForm.map((isWin, index) => (
-              <FormBadge key={index} isWin={isWin} />
+            {Array.from({ length: recentMatchCount }, (_, index) => (
+              <FormBadge key={index} isWin={recentForm[index]} />
             ))}
           </Row>
           <Text variant="caption" color="onSurfaceVariant">
@@ -55,7 +59,7 @@ export function TotalsCard({ record }: { record: RecordSummary }): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
+const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md },
   form: { flex: 1, gap: spacing.sm },
   badge: {
@@ -65,5 +69,6 @@ const useStyles = createStyles(() => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,
+    backgroundColor: colors.surfaceVariant,
   },
 }));

@@ -2,27 +2,39 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { StandingResponse } from '@/api';
-import { Avatar, HeroCard, Text } from '@/components';
+import { Avatar, HeroCard, Icon, Text } from '@/components';
 import { createStyles, maxFontScale, radii, spacing } from '@/theme';
 import { getShortName } from '@/utils/names';
 import { formatCount } from '@/utils/numbers';
 
 const badgeSize = 22;
 
-function PodiumEntry({ standing }: { standing: StandingResponse | undefined }): ReactNode {
-  const styles = useStyles();
-  // A member without a match can outrank one who only lost, but has not earned the podium.
-  if (!standing?.played) return <View style={styles.entry} />;
+interface PodiumEntryProps {
+  rank: number;
+  standings: StandingResponse[];
+}
 
-  const isLeader = standing.rank === 1;
+function PodiumEntry({ rank, standings }: PodiumEntryProps): ReactNode {
+  const styles = useStyles();
+  // A member without a match can outrank one who only lost, and is left off the podium.
+  const standing = standings.find((other) => other.rank === rank && other.played > 0);
+  const isLeader = rank === 1;
+  const size = isLeader ? 60 : 46;
+
   return (
     <View style={styles.entry}>
       <View style={[styles.ring, isLeader && styles.leader]}>
-        <Avatar id={standing.memberId} name={standing.displayName} size={isLeader ? 60 : 46} />
+        {standing ? (
+          <Avatar name={standing.displayName} size={size} />
+        ) : (
+          <View style={[styles.placeholder, { width: size, height: size }]}>
+            <Icon name="person-outline" color="onHero" />
+          </View>
+        )}
       </View>
       <View style={[styles.badge, isLeader && styles.leader]}>
         <Text variant="caption" weight="bold" color="onHeroControl" allowFontScaling={false}>
-          {standing.rank}
+          {rank}
         </Text>
       </View>
       <Text
@@ -32,10 +44,10 @@ function PodiumEntry({ standing }: { standing: StandingResponse | undefined }): 
         numberOfLines={1}
         maxFontSizeMultiplier={maxFontScale.compact}
       >
-        {getShortName(standing.displayName)}
+        {standing ? getShortName(standing.displayName) : 'Open'}
       </Text>
       <Text variant="caption" color="onHero" maxFontSizeMultiplier={maxFontScale.compact}>
-        {formatCount(standing.points, 'pt')}
+        {standing ? formatCount(standing.points, 'pt') : '–'}
       </Text>
     </View>
   );
@@ -44,13 +56,12 @@ function PodiumEntry({ standing }: { standing: StandingResponse | undefined }): 
 /** The top three. Hidden from screen readers, because the table repeats them. */
 export function Podium({ standings }: { standings: StandingResponse[] }): ReactNode {
   const styles = useStyles();
-  const [first, second, third] = standings;
   return (
     <View aria-hidden>
       <HeroCard contentStyle={styles.podium}>
-        <PodiumEntry standing={second} />
-        <PodiumEntry standing={first} />
-        <PodiumEntry standing={third} />
+        {[2, 1, 3].map((rank) => (
+          <PodiumEntry key={rank} rank={rank} standings={standings} />
+        ))}
       </HeroCard>
     </View>
   );
@@ -60,6 +71,12 @@ const useStyles = createStyles(({ colors }) => ({
   podium: { flexDirection: 'row', alignItems: 'flex-end', padding: spacing.md },
   entry: { flex: 1, alignItems: 'center' },
   ring: { padding: 3, borderRadius: radii.pill, backgroundColor: colors.heroOutline },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.heroStart,
+  },
   badge: {
     width: badgeSize,
     height: badgeSize,

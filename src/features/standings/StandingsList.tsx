@@ -1,5 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { StandingResponse } from '@/api';
@@ -9,7 +10,10 @@ import { createStyles, gutter, spacing } from '@/theme';
 import { Podium } from './Podium';
 import { StandingRow } from './StandingRow';
 import { TableHeader } from './TableHeader';
-import { computeTableLayout } from './tableLayout';
+import { computeTableLayout, rowPadding } from './tableLayout';
+
+/** Only an item can be sticky, so the hero and the column titles are items too. */
+type StandingsItem = 'hero' | 'header' | StandingResponse;
 
 interface StandingsListProps {
   standings: StandingResponse[];
@@ -34,11 +38,13 @@ export function StandingsList({ standings, onRefresh }: StandingsListProps): Rea
   const refreshControl = useRefreshControl(onRefresh);
   const layout = computeTableLayout(standings, useWindowDimensions());
   const isRanked = standings.some((standing) => standing.played > 0);
-  // Only an item can be sticky, so the hero and the column titles are items too.
-  const items = ['hero' as const, 'header' as const, ...standings];
+  const items: StandingsItem[] = ['hero', 'header', ...standings];
+  const listRef = useRef<FlashListRef<StandingsItem>>(null);
+  useScrollToTop(listRef);
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={(item) => (typeof item === 'string' ? item : String(item.memberId))}
       getItemType={(item) => (typeof item === 'string' ? item : 'row')}
@@ -56,10 +62,17 @@ export function StandingsList({ standings, onRefresh }: StandingsListProps): Rea
           </View>
         );
       }}
+      ListFooterComponent={
+        <Text variant="caption" color="onSurfaceVariant" style={styles.footnote}>
+          Ranked by points, then set difference, then game difference. A sub’s match counts for them
+          only if a captain says so.
+        </Text>
+      }
     />
   );
 }
 
 const useStyles = createStyles(() => ({
   hero: { paddingHorizontal: gutter, paddingBottom: spacing.lg },
+  footnote: { padding: rowPadding },
 }));

@@ -1,6 +1,7 @@
+import { pressButton, pressRadio } from '@dev/testing/actions';
 import { buildStanding, buildStandingsSeries } from '@dev/testing/builders/standings';
 import { createServerWithGroup, renderApp } from '@dev/testing/renderApp';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { GroupStandings } from '@/api';
 
@@ -20,8 +21,8 @@ async function renderStandings(standings: Partial<GroupStandings> = {}) {
 }
 
 async function selectSeries(name: RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name: /switch series/ }));
-  await userEvent.press(await screen.findByRole('radio', { name }));
+  await pressButton(/switch series/);
+  await pressRadio(name);
 }
 
 test('shows rank, matches, sets, games, win percentage and points', async () => {
@@ -51,7 +52,7 @@ test.each([
 test('opens the record of a member from their row', async () => {
   const app = await renderStandings({ items: [buildStanding({ memberId: 7 })] });
 
-  await userEvent.press(await screen.findByRole('button', { name: /Ana Ruiz/ }));
+  await pressButton(/Ana Ruiz/);
 
   expect(app.getPathname()).toBe('/groups/1/members/7');
 });

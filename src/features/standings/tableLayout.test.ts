@@ -8,18 +8,18 @@ test.each([
   { width: 390, fontScale: 2, expected: true },
 ])(
   'isStacked is $expected at width $width and font scale $fontScale',
-  ({ expected, ...window }) => {
-    expect(computeTableLayout([buildStanding()], window).isStacked).toBe(expected);
+  ({ expected, ...dimensions }) => {
+    expect(computeTableLayout([buildStanding()], dimensions).isStacked).toBe(expected);
   },
 );
 
 test('widens a column for its longest value', () => {
-  const window = { width: 390, fontScale: 1 };
-  const narrow = computeTableLayout([buildStanding({ points: 2 })], window);
+  const dimensions = { width: 390, fontScale: 1 };
+  const narrow = computeTableLayout([buildStanding({ points: 2 })], dimensions);
 
   const wide = computeTableLayout(
     [buildStanding({ points: 104 }), buildStanding({ points: 2 })],
-    window,
+    dimensions,
   );
 
   expect(wide.pointsWidth).toBeGreaterThan(narrow.pointsWidth);

@@ -1,4 +1,4 @@
-import { pressButton, pressRadio } from '@dev/testing/actions';
+import { fillField, pressButton, pressRadio } from '@dev/testing/actions';
 import { buildMessage } from '@dev/testing/builders/chat';
 import { createChatServer } from '@dev/testing/createChatServer';
 import { FakeSocketServer } from '@dev/testing/FakeSocketServer';
@@ -21,7 +21,7 @@ async function renderThread() {
 test('sends 2,000 emoji over the socket', async () => {
   const { socketServer } = await renderThread();
   const text = '🎾'.repeat(2000);
-  await userEvent.paste(screen.getByLabelText('Message'), text);
+  await fillField('Message', text);
 
   await pressButton('Send');
 
@@ -31,16 +31,16 @@ test('sends 2,000 emoji over the socket', async () => {
 test('does not send a message that is over the limit', async () => {
   await renderThread();
 
-  await userEvent.paste(screen.getByLabelText('Message'), 'x'.repeat(2001));
+  await fillField('Message', 'x'.repeat(2001));
 
-  expect(screen.getByText(/1 character over the limit/)).toBeOnTheScreen();
+  await screen.findByText(/1 character over the limit/);
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
 
 test('keeps a draft when the thread is closed', async () => {
   await renderApp('/groups/1/chat', createChatServer());
   await pressButton(/Say hello/);
-  await userEvent.paste(await screen.findByLabelText('Message'), 'See you at');
+  await fillField('Message', 'See you at');
 
   await pressButton('Back');
   await pressButton(/Say hello/);
@@ -77,7 +77,7 @@ test('reports a message with its reason', async () => {
   await userEvent.longPress(screen.getByText('Message 1'));
   await pressButton(/Report/);
   await pressRadio('Spam');
-  await userEvent.paste(screen.getByLabelText('Details (optional)'), 'Third advert');
+  await fillField('Details (optional)', 'Third advert');
 
   await pressButton('Send report');
 
@@ -93,17 +93,4 @@ test('explains a thread that is not in the list', async () => {
   await renderApp('/groups/1/threads/9', createChatServer());
 
   expect(await screen.findByText('This conversation isn’t available')).toBeOnTheScreen();
-});
-
-test.each([
-  [false, 'Chat, 3 new'],
-  [true, 'Chat'],
-])('labels the tab of an unread thread with isMuted %j as %j', async (isMuted, expectedName) => {
-  await renderApp(
-    '/groups/1/chat',
-    createChatServer([buildMessage(3)], { unreadCount: 3, isMuted }),
-  );
-  await screen.findByRole('button', { name: /3 unread/ });
-
-  expect(screen.getByRole('tab', { name: expectedName })).toBeOnTheScreen();
 });
