@@ -19,7 +19,7 @@ test('Email confirmation keeps the session', async ({ server, openApp }) => {
   await expect(findText(page, 'Let’s get you on court')).toBeVisible();
 });
 
-test('a password reset signs in here and signs out elsewhere', async ({ server, openApp }) => {
+test('a password reset signs in', async ({ server, openApp }) => {
   const user = await server.createUser('Ana Ruiz');
   const { email } = user.session.user;
   const page = await openApp('/sign-in');
@@ -32,6 +32,16 @@ test('a password reset signs in here and signs out elsewhere', async ({ server, 
   await pressButton(page, 'Save and sign in');
 
   await expect(findText(page, 'Let’s get you on court')).toBeVisible();
+});
+
+test('a password reset signs out other devices', async ({ server, openApp }) => {
+  const user = await server.createUser('Ana Ruiz');
+  const { email } = user.session.user;
+  await server.anonymous.post('/auth/forgot-password', { email });
+  const code = await server.waitForCode(email, 2);
+
+  await server.anonymous.post('/auth/reset-password', { email, code, password: 'battery staple' });
+
   await expect(await openApp('/', user)).toHaveURL('/sign-in');
 });
 

@@ -1,4 +1,4 @@
-import { findText, pressButton } from './support/actions';
+import { findText, pressButton, pressRadio } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { listPushTitles, runJobsBefore, waitForEmail } from './support/notifications';
 
@@ -26,7 +26,7 @@ test('Last call to subs: the first sub to answer In is placed', async ({
   await waitForEmail(server, secondSub, 'Last call');
   await pressButton(page, 'Notifications, 1 new');
   await pressButton(page, /^New, Last call/);
-  await page.getByRole('radio', { name: 'In', exact: true }).click();
+  await pressRadio(page, 'In');
   await expect(
     page.getByRole('group', { name: 'Court 3' }).getByText('You', { exact: true }),
   ).toBeVisible();

@@ -1,4 +1,11 @@
-import { findText, openTab, pressButton, setOffline, waitForStoredText } from './support/actions';
+import {
+  findText,
+  openTab,
+  pressButton,
+  pressRadio,
+  setOffline,
+  waitForStoredText,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('Advance RSVP answers exactly the selected events', async ({ club, openApp }) => {
@@ -31,7 +38,7 @@ test('Offline RSVP is pending until the phone reconnects', async ({ club, openAp
   await expect(findText(page, 'Are you playing?')).toBeVisible();
   await setOffline(page, true);
 
-  await page.getByRole('radio', { name: 'In', exact: true }).click();
+  await pressRadio(page, 'In');
   await expect(findText(page, 'Pending')).toBeVisible();
   expect(await getStoredAnswer()).toBe('none');
   await setOffline(page, false);
@@ -61,16 +68,28 @@ test('a player who gives up a published spot is replaced from the waitlist', asy
   club,
   openApp,
 }) => {
-  const [opponent, reserve] = await club.addPlayers(['Ana Ruiz', 'Ben Carter']);
+  const [opponent, waitlistedPlayer] = await club.addPlayers(['Ana Ruiz', 'Ben Carter']);
   const [event] = await club.createEvents({ playType: 'singles' });
-  await club.publishCourts(event, [club.captain, opponent, reserve]);
+  await club.publishCourts(event, [club.captain, opponent, waitlistedPlayer]);
   const page = await openApp(club.path, club.captain);
   await openTab(page, 'Schedule');
   await page.getByTestId('event-row').first().click();
 
-  await page.getByRole('radio', { name: 'Out' }).click();
+  await pressRadio(page, 'Out');
   await pressButton(page, 'Yes, I’m out');
 
   await expect(page.getByRole('group', { name: 'Court 1' })).toContainText('Ben C.');
   await expect(findText(page, 'Your court')).toBeHidden();
+});
+
+test('an RSVP updates the count in a second browser', async ({ club, openApp }) => {
+  const [sam] = await club.addPlayers(['Sam Okafor']);
+  await club.createEvents();
+  const captainPage = await openApp(club.path, club.captain);
+  await expect(findText(captainPage, '0 of 4 spots taken')).toBeVisible();
+  const samPage = await openApp(club.path, sam);
+
+  await pressRadio(samPage, 'In');
+
+  await expect(findText(captainPage, '1 of 4 spots taken')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { submitSignUp } from '../support/accounts';
 import { fillField, findText, pressButton, setOffline } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { captureScreen } from '../support/screenshots';
+import { captureScreen, longName } from '../support/screenshots';
 import { generateEmail, password } from '../support/server';
 
 test('welcome, sign-up and confirmation', async ({ server, openApp }) => {
@@ -13,14 +13,22 @@ test('welcome, sign-up and confirmation', async ({ server, openApp }) => {
   await expect(findText(page, 'Create your account')).toBeVisible();
   await captureScreen(page, 'sign-up');
 
-  const email = generateEmail();
-  await submitSignUp(page, 'Maximiliana Featherstonehaugh-Montgomery', email);
+  await pressButton(page, 'Create account');
+  await expect(findText(page, 'Enter your name.')).toBeVisible();
+  await captureScreen(page, 'sign-up-invalid');
+
+  const email = 'maximiliana.featherstonehaugh@villalobos.example.com';
+  await submitSignUp(page, longName, email);
   await expect(findText(page, 'Check your email')).toBeVisible();
   await captureScreen(page, 'confirm-email');
 
   await fillField(page, 'Code', '000000');
   await expect(findText(page, 'That code is wrong or has expired.')).toBeVisible();
   await captureScreen(page, 'confirm-email-invalid');
+
+  await pressButton(page, 'Delete account');
+  await captureScreen(page, 'confirm-email-delete-account');
+  await pressButton(page, 'Keep my account');
 
   await pressButton(page, 'Wrong address? Change it');
   await captureScreen(page, 'correct-email');
@@ -51,4 +59,12 @@ test('sign-in and password reset', async ({ openApp }) => {
   await pressButton(page, 'Send code');
   await expect(findText(page, 'Check your email')).toBeVisible();
   await captureScreen(page, 'reset-password-code');
+});
+
+test('revoked session', async ({ server, openApp }) => {
+  const user = await server.signInDemoUser('player');
+  await user.post('/auth/logout');
+  const page = await openApp('/', user);
+  await expect(findText(page, /You’ve been signed out/)).toBeVisible();
+  await captureScreen(page, 'sign-in-revoked');
 });

@@ -1,14 +1,23 @@
-import { fillField, findText, pressButton, setOffline } from '../support/actions';
+import { fillField, findText, pressButton, pressRadio, setOffline } from '../support/actions';
 import { getGroupThread, longPressMessage, postMessage, sendFromComposer } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import { captureDataStates, captureScreen } from '../support/screenshots';
-
-const longName = 'Maximiliana Wolfeschlegelsteinhausen-Roy';
+import { captureDataStates, captureScreen, longName } from '../support/screenshots';
 
 test('new message', async ({ server, openApp }) => {
   const page = await openApp('/groups/1/threads/new', await server.signInDemoUser('captain'));
   await expect(findText(page, 'Ben Carter')).toBeVisible();
   await captureDataStates(page, 'chat-new-message', '/groups/1/contacts');
+});
+
+test('new message without a match', async ({ club, openApp }) => {
+  const page = await openApp(`${club.path}/threads/new`, club.captain);
+  await expect(findText(page, 'No one to message yet')).toBeVisible();
+  await captureScreen(page, 'chat-new-message-empty');
+
+  await club.addPlayers([longName]);
+  await page.reload();
+  await fillField(page, 'Search members', 'Rafa');
+  await captureScreen(page, 'chat-new-message-no-match');
 });
 
 test('chat tab', async ({ server, openApp }) => {
@@ -73,6 +82,8 @@ test('direct thread', async ({ club, openApp }) => {
   await pressButton(page, 'Conversation options');
   await captureScreen(page, 'thread-direct-options');
   await pressButton(page, /View profile/);
+  await expect(findText(page, 'No matches yet')).toBeVisible();
+  await captureScreen(page, 'player-record-empty');
   await pressButton(page, 'Report');
   await captureScreen(page, 'member-report');
 });
@@ -105,7 +116,7 @@ test('reports', async ({ club, openApp }) => {
   await pressButton(page, 'Remove message');
   await captureScreen(page, 'reports-remove');
   await pressButton(page, 'Remove');
-  await page.getByRole('radio', { name: 'Closed' }).click();
+  await pressRadio(page, 'Closed');
   await expect(findText(page, 'Message removed')).toBeVisible();
   await captureDataStates(page, 'reports-closed', `${club.path}/reports`);
 });

@@ -1,9 +1,7 @@
 import { findText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { runJobsBefore, waitForEmail } from '../support/notifications';
-import { captureDataStates, captureScreen } from '../support/screenshots';
-
-const longName = 'Maximiliana Wolfeschlegelsteinhausen-Lee';
+import { captureDataStates, captureScreen, longName } from '../support/screenshots';
 
 test('notifications', async ({ server, openApp }) => {
   const page = await openApp('/groups', await server.signInDemoUser('captain'));

@@ -1,16 +1,17 @@
-import { findText, pressButton, setOffline } from '../support/actions';
+import { findText, pressButton, pressRadio, setOffline } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { publishDoublesCourt, typeScore } from '../support/results';
-import { captureDataStates, captureScreen } from '../support/screenshots';
+import { captureDataStates, captureScreen, longName } from '../support/screenshots';
 
-const longNames = [
-  'Maximiliana Featherstonehaugh-Cholmondel',
-  'Wolfeschlegelsteinhausenbergerdorffvoral',
-];
+const longSingleWordName = 'Wolfeschlegelsteinhausenbergerdorffvoral';
 
 test('result entry', async ({ club, openApp }) => {
-  const { players, entryPath } = await publishDoublesCourt(club);
+  const { players, eventPath, entryPath } = await publishDoublesCourt(club);
   const page = await openApp(entryPath, players[0]);
+  await expect(findText(page, 'Submit score')).toBeVisible();
+  await captureDataStates(page, 'result-entry-empty', eventPath.replace(club.path, ''));
+  await pressButton(page, 'Retry');
+
   await typeScore(page, '6-6');
   await captureScreen(page, 'result-entry-tied');
 
@@ -23,12 +24,13 @@ test('result entry', async ({ club, openApp }) => {
   await typeScore(page, '10-8');
   await captureScreen(page, 'result-entry-tiebreak');
 
-  await page.getByRole('radio', { name: 'Retired' }).click();
-  await page.getByRole('radio', { name: 'You & Marco' }).click();
+  await pressRadio(page, 'Retired');
+  await captureScreen(page, 'result-entry-forfeit');
+  await pressRadio(page, 'You & Marco B.');
   await captureScreen(page, 'result-entry-retired');
 
-  await page.getByRole('radio', { name: 'Walkover' }).click();
-  await page.getByRole('radio', { name: 'Jonas & Lucía' }).click();
+  await pressRadio(page, 'Walkover');
+  await pressRadio(page, 'Jonas K. & Lucía F.');
   await captureScreen(page, 'result-entry-walkover');
 });
 
@@ -46,11 +48,32 @@ test('unsent result', async ({ club, openApp }) => {
   await setOffline(page, false);
   await expect(findText(page, 'Pending approval')).toBeVisible();
   await captureScreen(page, 'court-result-conflict');
+
+  await page.goto(club.path);
+  await expect(findText(page, 'Score not sent')).toBeVisible();
+  await captureScreen(page, 'home-score-not-sent');
+});
+
+test('restricted and rejected scores', async ({ club, openApp }) => {
+  const { players, court, eventPath, entryPath } = await publishDoublesCourt(club);
+  const result = await club.submitResult(court, '6-3 6-4', players[1]);
+  const page = await openApp(entryPath, players[0]);
+  await expect(findText(page, 'Pending approval')).toBeVisible();
+  await captureScreen(page, 'result-entry-read-only');
+
+  await club.captain.post(`/results/${result.id}/reject`, { reason: 'The second set was 6–2' });
+  await expect(findText(page, 'Submit score')).toBeVisible();
+  await captureScreen(page, 'result-entry-rejected');
+
+  await page.goto(`${eventPath}/score/${court.id + 1}`);
+  await expect(findText(page, 'No score to enter')).toBeVisible();
+  await captureScreen(page, 'result-entry-unavailable');
 });
 
 test('event results', async ({ club, openApp }) => {
   const players = await club.addPlayers([
-    ...longNames,
+    longName,
+    longSingleWordName,
     'Ana Ruiz',
     'Ben Carter',
     'Mei Lin',
@@ -70,7 +93,7 @@ test('event results', async ({ club, openApp }) => {
   await captureScreen(page, 'result-correction');
 
   await page.goto(`${club.path}/members/${players[0].memberId}`);
-  await expect(findText(page, longNames[0])).toBeVisible();
+  await expect(findText(page, longName)).toBeVisible();
   await captureScreen(page, 'player-record');
 });
 
@@ -100,4 +123,9 @@ test('empty results and record', async ({ club, openApp }) => {
   await page.goto(`${club.path}/results`);
   await expect(findText(page, 'All caught up')).toBeVisible();
   await captureScreen(page, 'result-approval-empty');
+
+  const [event] = await club.createEvents();
+  await page.goto(`${club.path}/events/${event.id}/results`);
+  await expect(findText(page, 'No full courts yet')).toBeVisible();
+  await captureScreen(page, 'event-results-empty');
 });

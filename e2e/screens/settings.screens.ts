@@ -1,9 +1,9 @@
 import { fillField, findText, pressButton } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { captureDataStates, captureScreen } from '../support/screenshots';
+import { captureDataStates, captureScreen, longName } from '../support/screenshots';
 
 test('settings', async ({ server, openApp }) => {
-  const user = await server.createUser('Maximiliana Featherstonehaugh-Montgomery');
+  const user = await server.createUser(longName, 'maximiliana.villalobos@riverside.example.com');
   const page = await openApp('/settings', user);
   await expect(findText(page, 'Change name')).toBeVisible();
   await captureScreen(page, 'settings');
@@ -22,6 +22,21 @@ test('settings', async ({ server, openApp }) => {
   await pressButton(page, 'Save password');
   await expect(findText(page, 'That isn’t your current password.')).toBeVisible();
   await captureScreen(page, 'change-password-invalid');
+});
+
+test('render error', async ({ club, openApp }) => {
+  const page = await openApp('/settings', club.captain);
+  // The fixture fails a test on any reported crash, and this one is deliberate.
+  page.removeAllListeners('console');
+  await page.route('**/me/deletion-preview', (route) =>
+    route.fulfill({
+      json: { groupsToDelete: null },
+      headers: { 'Access-Control-Allow-Origin': '*' },
+    }),
+  );
+  await pressButton(page, 'Delete account');
+  await expect(findText(page, 'Something went wrong')).toBeVisible();
+  await captureScreen(page, 'crash');
 });
 
 test('account deletion', async ({ club, openApp }) => {

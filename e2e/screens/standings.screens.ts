@@ -1,6 +1,6 @@
-import { findText, pressButton } from '../support/actions';
+import { findText, pressButton, pressRadio } from '../support/actions';
 import { expect, test } from '../support/fixtures';
-import { captureDataStates, captureScreen } from '../support/screenshots';
+import { captureDataStates, captureScreen, longName } from '../support/screenshots';
 
 test('ladder standings', async ({ server, openApp }) => {
   const captain = await server.signInDemoUser('captain');
@@ -10,7 +10,7 @@ test('ladder standings', async ({ server, openApp }) => {
 
   await pressButton(page, /switch series/);
   await captureScreen(page, 'standings-picker');
-  await page.getByRole('radio', { name: /Club Ladder/ }).click();
+  await pressRadio(page, /Club Ladder/);
   await expect(findText(page, 'After week 4')).toBeVisible();
   await captureDataStates(page, 'standings', path);
 });
@@ -20,7 +20,7 @@ test('standings of a new group', async ({ club, openApp }) => {
   await expect(findText(page, 'No standings yet')).toBeVisible();
   await captureScreen(page, 'standings-no-series');
 
-  const players = await club.addPlayers(['Maximiliana Featherstonehaugh-Villalobos', 'Tom Walsh']);
+  const players = await club.addPlayers([longName, 'Tom Walsh']);
   const [event] = await club.createEvents({
     name: 'Tuesday Evening Intermediate Singles Ladder',
     format: 'ladder',

@@ -4,6 +4,10 @@ export function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true }).click();
 }
 
+export function pressRadio(page: Page, name: string | RegExp) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', { name: new RegExp(`^${name}`) }).click();
 }
