@@ -2,7 +2,8 @@
 
 from datetime import timedelta
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, insert, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import joinedload
 
 from upcourt.models.chat import Message, Thread, ThreadType
@@ -12,7 +13,7 @@ from upcourt.schemas.chat import MessagePage, MessageQuery, MessageResponse, Sen
 from upcourt.schemas.frames import NewMessageFrame
 from upcourt.services.chat.blocks import hide_sender_from_blockers, require_reachable
 from upcourt.services.chat.recipients import load_recipients, queue_frame
-from upcourt.services.chat.threads import load_other_members, lock_thread
+from upcourt.services.chat.threads import load_other_member, lock_thread
 from upcourt.services.chat.visibility import IS_MESSAGE_VISIBLE
 from upcourt.services.context import Context
 from upcourt.services.notifications.queue import queue_chat_pushes
@@ -25,6 +26,8 @@ MESSAGE_LIMIT = RateLimit(
     window=timedelta(minutes=1),
     message="You can send up to 120 messages a minute. Wait a moment, then try again.",
 )
+
+MESSAGE_INSERT = insert(Message)
 
 STORED_MESSAGE_QUERY = (
     select(Message)
@@ -56,36 +59,34 @@ async def send_message(
 ) -> MessageResponse:
     """Store and announce a message. A repeated `client_id` returns the stored one."""
     await lock_thread(context, thread)
-    stored_message = await context.db.scalar(
-        STORED_MESSAGE_QUERY,
-        {"sender_id": sender.id, "thread_id": thread.id, "client_id": request.client_id},
-    )
-    if stored_message:
-        return MessageResponse.model_validate(stored_message)
+    values = {
+        "thread_id": thread.id,
+        "sender_id": sender.id,
+        "sequence": thread.last_sequence + 1,
+        "client_id": request.client_id,
+        "text": request.text,
+        "sent_at": context.get_current_time(),
+    }
+    connection = await context.db.connection()
+    try:
+        message_id = (await connection.execute(MESSAGE_INSERT, values)).lastrowid
+    except IntegrityError:
+        # MySQL rolls back only the failed statement.
+        stored_messages = await context.db.scalars(STORED_MESSAGE_QUERY, values)
+        return MessageResponse.model_validate(stored_messages.one())
+    thread.last_sequence += 1
 
+    # A refusal rolls the message back.
     if thread.type is ThreadType.DIRECT:
-        other_members = await load_other_members(context, sender, [thread.id])
-        await require_reachable(context, sender, other_members[thread.id])
+        await require_reachable(context, sender, await load_other_member(context, thread, sender))
     await consume_attempt_on_commit(context, MESSAGE_LIMIT, str(sender.id))
     await hide_sender_from_blockers(context, sender.user_id)
 
-    thread.last_sequence += 1
-    message = Message(
-        thread_id=thread.id,
-        sender=sender,
-        sequence=thread.last_sequence,
-        client_id=request.client_id,
-        text=request.text,
-        sent_at=context.get_current_time(),
-    )
-    context.db.add(message)
-    await context.db.flush()
-
-    response = MessageResponse.model_validate(message)
+    response = MessageResponse(id=message_id, sender=sender, **values)
     recipients = await load_recipients(context, thread, sender.user_id)
     queue_frame(context, recipients, NewMessageFrame(group_id=thread.group_id, message=response))
     push_ids = {recipient.member_id for recipient in recipients if recipient.needs_push}
-    await queue_chat_pushes(context, message.id, push_ids - {sender.id})
+    await queue_chat_pushes(context, message_id, push_ids - {sender.id})
     return response
 
 

@@ -14,11 +14,11 @@ from upcourt.services.chat.blocks import require_reachable
 from upcourt.services.context import Context
 from upcourt.services.locks import lock_and_reload
 
-OTHER_MEMBERS_QUERY = (
-    select(ThreadMember.thread_id, Membership)
-    .join_from(ThreadMember, Membership)
+OTHER_MEMBER_QUERY = (
+    select(Membership)
+    .join(ThreadMember)
     .where(
-        ThreadMember.thread_id.in_(bindparam("thread_ids")), Membership.id != bindparam("member_id")
+        ThreadMember.thread_id == bindparam("thread_id"), Membership.id != bindparam("member_id")
     )
 )
 
@@ -71,16 +71,13 @@ async def open_direct_thread(
     return DirectThreadResponse(id=thread.id)
 
 
-async def load_other_members(
-    context: Context, member: Membership, direct_thread_ids: Sequence[int]
-) -> dict[int, Membership]:
-    """Map each of `direct_thread_ids` to its participant other than `member`."""
-    if not direct_thread_ids:
-        return {}
-    rows = await context.db.execute(
-        OTHER_MEMBERS_QUERY, {"thread_ids": direct_thread_ids, "member_id": member.id}
+async def load_other_member(
+    context: Context, direct_thread: Thread, member: Membership
+) -> Membership:
+    members = await context.db.scalars(
+        OTHER_MEMBER_QUERY, {"thread_id": direct_thread.id, "member_id": member.id}
     )
-    return dict(rows.all())
+    return members.one()
 
 
 async def mark_thread_read(

@@ -2,10 +2,13 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 
-from sqlalchemy import insert
+from sqlalchemy import Insert, insert
 
 from upcourt.models.notifications import Delivery, DeliveryQueue, Notification, NotificationKind
 from upcourt.services.context import Context
+
+NOTIFICATION_INSERT = insert(Notification)
+DELIVERY_INSERT = insert(Delivery)
 
 
 async def notify_members(
@@ -29,7 +32,7 @@ async def notify_members(
         }
         for member_id in member_ids
     ]
-    await _insert_rows(context, Notification, rows)
+    await _insert_rows(context, NOTIFICATION_INSERT, rows)
     await _insert_deliveries(context, DeliveryQueue.PUSH, rows)
 
 
@@ -67,14 +70,14 @@ async def _insert_deliveries(
 ) -> None:
     current_time = context.get_current_time()
     schedule = {"queue": queue, "created_at": current_time, "next_attempt_at": current_time}
-    await _insert_rows(context, Delivery, [{**row, **schedule} for row in rows])
+    await _insert_rows(context, DELIVERY_INSERT, [{**row, **schedule} for row in rows])
 
 
 async def _insert_rows(
-    context: Context, model: type[Notification | Delivery], rows: Sequence[Mapping[str, object]]
+    context: Context, statement: Insert, rows: Sequence[Mapping[str, object]]
 ) -> None:
     if rows:
         # The rows may reference unflushed ones.
         await context.db.flush()
         connection = await context.db.connection()
-        await connection.execute(insert(model), rows)
+        await connection.execute(statement, rows)
