@@ -32,7 +32,7 @@ const config: ExpoConfig = {
   name: 'Upcourt',
   slug: 'upcourt',
   scheme: 'upcourt',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

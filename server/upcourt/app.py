@@ -11,7 +11,7 @@ from upcourt.jobs.scheduler import run_background_jobs
 from upcourt.services.runtime import Runtime
 
 API_TITLE = "Upcourt API"
-API_VERSION = "1.0.0"
+API_VERSION = "1.1.0"
 
 
 def create_app(runtime: Runtime) -> FastAPI:
