@@ -1,11 +1,11 @@
-import { pressButton, waitForStoredText } from './support/actions';
+import { pressButton, pressRadio, waitForStoredText } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('a returning user opens on the group that they switched to', async ({ server, openApp }) => {
   const page = await openApp('/', await server.signInDemoUser('captain'));
   await pressButton(page, /Riverside Padel/);
   await pressButton(page, /switch group/);
-  await page.getByRole('radio', { name: /Oak Hill Tennis/ }).click();
+  await pressRadio(page, /Oak Hill Tennis/);
   const switcher = page.getByRole('button', { name: 'Oak Hill Tennis, switch group' });
   await expect(switcher).toBeVisible();
   await waitForStoredText(page, 'session', '"lastGroupId":"2"');

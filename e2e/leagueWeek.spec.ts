@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { submitSignUp } from './support/accounts';
-import { fillField, findText, openTab, pressButton } from './support/actions';
+import { fillField, findText, openTab, pressButton, pressRadio } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { typeScore } from './support/results';
 import { generateEmail, type TestServer } from './support/server';
@@ -43,7 +43,7 @@ test('a new captain and three new players get from sign-up to standings', async 
   const captain = await openApp('/');
   await createAccount(captain, server, 'Zoe Quinn');
   const inviteCode = await setUpLeague(captain);
-  await captain.getByRole('radio', { name: 'In', exact: true }).click();
+  await pressRadio(captain, 'In');
 
   const players: Page[] = [];
   for (const displayName of ['Ana Ruiz', 'Ben Carter', 'Cleo Dunn']) {
@@ -52,7 +52,7 @@ test('a new captain and three new players get from sign-up to standings', async 
     await pressButton(player, 'Join with code');
     await fillField(player, 'Invite code', inviteCode);
     await pressButton(player, 'Join group');
-    await player.getByRole('radio', { name: 'In', exact: true }).click();
+    await pressRadio(player, 'In');
     players.push(player);
   }
 

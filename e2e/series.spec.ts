@@ -1,13 +1,13 @@
 import { addDays, format } from 'date-fns';
 
-import { fillField, findText, pressButton } from './support/actions';
+import { fillField, findText, pressButton, pressRadio } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('Series generates events: ten weeks share a weekday and a time', async ({ club, openApp }) => {
   const page = await openApp(`${club.path}/series`, club.captain);
   await pressButton(page, 'New series');
   await fillField(page, 'Series name', 'Spring Doubles');
-  await page.getByRole('radio', { name: 'Thursday' }).click();
+  await pressRadio(page, 'Thursday');
   await fillField(page, 'Start time', '18:30');
   await fillField(page, 'Number of weeks', '10');
   await fillField(page, 'Number of courts', '3');

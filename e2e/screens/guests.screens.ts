@@ -1,4 +1,4 @@
-import { fillField, findText, pressButton, setOffline } from '../support/actions';
+import { fillField, findText, pressButton, pressRadio, setOffline } from '../support/actions';
 import { Mailbox } from '../support/emailMembers';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, longName } from '../support/screenshots';
@@ -35,19 +35,19 @@ test('answering for players', async ({ club, openApp }) => {
     `${longName} is in`,
     'Cleo Dunn is out',
   ]) {
-    await page.getByRole('radio', { name }).click();
+    await pressRadio(page, name);
   }
   await expect(findText(page, /^3 in · 1 out/)).toBeVisible();
   await club.publishCourts(event);
   await expect(findText(page, /^Court 1/)).toHaveCount(2);
   await captureScreen(page, 'answer-for-players');
 
-  await page.getByRole('radio', { name: 'Ana Ruiz is out' }).click();
+  await pressRadio(page, 'Ana Ruiz is out');
   await captureScreen(page, 'answer-for-players-release');
   await pressButton(page, 'Keep the spot');
 
   await setOffline(page, true);
-  await page.getByRole('radio', { name: 'Hugo Lind is out' }).click();
+  await pressRadio(page, 'Hugo Lind is out');
   await captureScreen(page, 'answer-for-players-offline');
 
   await setOffline(page, false);

@@ -1,4 +1,4 @@
-import { fillField, findText, pressButton, setOffline } from '../support/actions';
+import { fillField, findText, pressButton, pressRadio, setOffline } from '../support/actions';
 import { previewText } from '../support/addPlayers';
 import { expect, test } from '../support/fixtures';
 import { captureDataStates, captureScreen, longName } from '../support/screenshots';
@@ -58,17 +58,17 @@ test('only captain', async ({ club, openApp }) => {
 test('invitations', async ({ club, openApp }) => {
   await club.addPlayers([longName]);
   const page = await openApp(`${club.path}/roster`, club.captain);
-  await page.getByRole('radio', { name: 'Invited' }).click();
+  await pressRadio(page, 'Invited');
   await captureScreen(page, 'roster-empty');
 
-  await page.getByRole('radio', { name: 'Subs' }).click();
+  await pressRadio(page, 'Subs');
   await captureScreen(page, 'roster-no-subs');
 
   await fillField(page, 'Search the roster', 'Rafa');
   await captureScreen(page, 'roster-no-match');
   await pressButton(page, 'Clear');
 
-  await page.getByRole('radio', { name: 'All' }).click();
+  await pressRadio(page, 'All');
   await pressButton(page, 'Add players');
   await previewText(page, 'mia@example.com, leopold.vanderbilt@club.example.com');
   await pressButton(page, 'Add 2 players');

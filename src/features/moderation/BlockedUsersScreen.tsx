@@ -30,7 +30,7 @@ function BlockedUserRow({ user: { id, displayName } }: { user: BlockedUser }): R
     <ListRow
       title={displayName}
       titleLineCount={2}
-      avatar={{ id, name: displayName }}
+      avatar={{ name: displayName }}
       trailing={
         <Button
           label="Unblock"

@@ -18,7 +18,7 @@ export function ReportCard({ report }: { report: ReportResponse }): ReactNode {
   return (
     <Card highlighted={state === 'open'} style={styles.card}>
       <Row gap="md">
-        <Avatar id={reportedMember.id} name={reportedMember.displayName} />
+        <Avatar name={reportedMember.displayName} />
         <View style={styles.text}>
           <Text weight="semibold">{reportedMember.displayName}</Text>
           <Text variant="caption" color="onSurfaceVariant">

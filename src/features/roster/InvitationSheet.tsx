@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import {
   getErrorMessage,
@@ -9,6 +10,7 @@ import {
 import { Banner, BottomSheet, Button, Text, useToast } from '@/components';
 import { formatDate } from '@/utils/dates';
 import { playErrorHaptic } from '@/utils/haptics';
+import { EmailAddress } from '@/widgets/EmailAddress';
 
 interface InvitationActionsProps {
   invitation: SentInvitation;
@@ -34,10 +36,12 @@ function InvitationActions({ invitation, onDone }: InvitationActionsProps): Reac
 
   return (
     <>
-      <Text color="onSurfaceVariant">
-        <Text weight="semibold">{invitation.email}</Text> was invited on{' '}
-        {formatDate(invitation.sentAt)} and hasn’t joined yet.
-      </Text>
+      <View>
+        <EmailAddress email={invitation.email} weight="semibold" />
+        <Text color="onSurfaceVariant">
+          Invited on {formatDate(invitation.sentAt)}, and hasn’t joined yet.
+        </Text>
+      </View>
       {errorMessage !== null && <Banner tone="error" message={errorMessage} />}
       <Button
         label="Resend invitation"

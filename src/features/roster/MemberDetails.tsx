@@ -46,7 +46,7 @@ export function MemberDetails({
   return (
     <>
       <Row gap="md">
-        <Avatar id={member.id} name={member.displayName} size={56} />
+        <Avatar name={member.displayName} size={56} />
         <View style={styles.summary}>
           {member.email !== null && (
             <Text selectable variant="bodySmall">

@@ -58,7 +58,7 @@ export function RosterList({
       <ListCardItem isFirst={row.isFirst} isLast={row.isLast}>
         {row.type === 'member' ? (
           <ListRow
-            avatar={{ id: row.member.id, name: row.member.displayName }}
+            avatar={{ name: row.member.displayName }}
             title={formatMemberName(row.member.displayName, row.member.id === myMemberId)}
             titleLineCount={2}
             subtitle={row.member.email ?? undefined}
