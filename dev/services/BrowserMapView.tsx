@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import Svg, { Circle, Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import type { MapViewProps } from '@/services/map';
+import { useTheme } from '@/theme';
 
 const palettes = {
   light: { land: '#eeece6', park: '#c9e7c2', water: '#a9d5f2', street: '#fff', road: '#fbdf94' },
@@ -17,7 +17,7 @@ const streets = [
 
 /** Draws an invented street map. The coordinates set its rotation, so that venues differ. */
 export function BrowserMapView({ latitude, longitude }: MapViewProps): ReactNode {
-  const palette = palettes[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const palette = palettes[useTheme().scheme];
   const rotationDegrees = ((Math.abs(latitude + longitude) * 1000) % 50) - 25;
   return (
     <Svg width="100%" height="100%" viewBox="-190 -80 380 150" preserveAspectRatio="xMidYMid slice">
