@@ -101,6 +101,11 @@ test('group without events', async ({ club, openApp }) => {
   const page = await openApp(`${club.path}?pushPermission=blocked`, player);
   await expect(findText(page, 'Nothing scheduled')).toBeVisible();
   await captureScreen(page, 'home-empty');
+
+  await player.delete(`/members/${player.memberId}`);
+  await page.goto(club.path);
+  await expect(findText(page, 'Go to your groups')).toBeVisible();
+  await captureScreen(page, 'membership-ended');
 });
 
 test('RSVP states with long names', async ({ club, openApp }) => {
@@ -118,6 +123,10 @@ test('RSVP states with long names', async ({ club, openApp }) => {
   await setOffline(playerPage, true);
   await pressButton(playerPage, 'Yes, I’m out');
   await captureScreen(playerPage, 'home-pending');
+  await openTab(playerPage, 'Me');
+  await pressButton(playerPage, 'Settings');
+  await pressButton(playerPage, 'Sign out');
+  await captureScreen(playerPage, 'sign-out-unsent');
 
   const page = await openApp(club.path, club.captain);
   await expect(findText(page, 'Waitlisted')).toBeVisible();
@@ -125,6 +134,9 @@ test('RSVP states with long names', async ({ club, openApp }) => {
   await pressButton(page, /week 1 of 5/);
   await expect(findText(page, 'Courts ready')).toBeVisible();
   await captureScreen(page, 'event-waitlist');
+  await pressButton(page, /No answer/);
+  await expect(findText(page, longName)).toBeVisible();
+  await captureScreen(page, 'event-answers-long-names');
 
   await page.goto(`${club.path}/events/${events[1].id}`);
   await expect(findText(page, 'Cancelled')).toBeVisible();
@@ -138,6 +150,9 @@ test('RSVP states with long names', async ({ club, openApp }) => {
     .first()
     .click();
   await captureScreen(page, 'schedule-pending');
+  await pressButton(page, 'Answer ahead');
+  await captureScreen(page, 'answer-ahead-pending');
+  await pressButton(page, 'Back');
   await club.captain.post(`/events/${events[2].id}/cancel`, {});
   await setOffline(page, false);
   await expect(findText(page, 'Not sent')).toBeVisible();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { createStyles, spacing } from '@/theme';
+import { createStyles, maxFontScale, spacing } from '@/theme';
 
 import { Text } from '../display/Text';
 
@@ -21,7 +21,13 @@ export function StatRow({ stats }: StatRowProps): ReactNode {
           aria-label={`${label}: ${value}`}
           style={styles.stat}
         >
-          <Text variant="title" tabular numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="title"
+            tabular
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {value}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" align="center">

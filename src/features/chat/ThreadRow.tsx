@@ -9,7 +9,7 @@ import { useAppSelector } from '@/store/hooks';
 import { isMessageItem } from '@/store/outbox/messages';
 import { selectOutboxItems } from '@/store/outbox/slice';
 import type { RootState } from '@/store/types';
-import { cardPadding, createStyles } from '@/theme';
+import { cardPadding, createStyles, maxFontScale } from '@/theme';
 import { formatTimestamp } from '@/utils/dates';
 import { getShortName } from '@/utils/names';
 
@@ -52,7 +52,11 @@ export function ThreadRow({ thread }: { thread: ThreadResponse }): ReactNode {
               {title}
             </Text>
             {lastMessage && (
-              <Text variant="caption" color={isUnread ? 'primary' : 'onSurfaceVariant'}>
+              <Text
+                variant="caption"
+                color={isUnread ? 'primary' : 'onSurfaceVariant'}
+                maxFontSizeMultiplier={maxFontScale.compact}
+              >
                 {formatTimestamp(lastMessage.sentAt)}
               </Text>
             )}

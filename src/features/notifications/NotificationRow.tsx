@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { NotificationKind, NotificationResponse } from '@/api';
 import { type IconName, IconTile, Row, Text, Touchable } from '@/components';
-import { cardPadding, createStyles, radii, spacing, type Tone } from '@/theme';
+import { cardPadding, createStyles, maxFontScale, radii, spacing, type Tone } from '@/theme';
 import { formatTime } from '@/utils/dates';
 import { formatEventDateTime } from '@/utils/eventTimes';
 import { preventScoreBreaks } from '@/utils/scores';
@@ -53,7 +53,11 @@ export function NotificationRow({ notification, isNew }: NotificationRowProps): 
             {title}
           </Text>
           <Row gap="xs" style={styles.time}>
-            <Text variant="caption" color={isNew ? 'primary' : 'onSurfaceVariant'}>
+            <Text
+              variant="caption"
+              color={isNew ? 'primary' : 'onSurfaceVariant'}
+              maxFontSizeMultiplier={maxFontScale.compact}
+            >
               {timeLabel}
             </Text>
             {isNew && <View style={styles.dot} />}

@@ -47,5 +47,10 @@ export function AdvanceRsvpRow({ event, isSelected, onChange }: AdvanceRsvpRowPr
 const useStyles = createStyles(() => ({
   row: { flexDirection: 'row', alignItems: 'center' },
   checkbox: { flex: 1 },
-  unsent: { alignItems: 'flex-end', gap: spacing.xs, paddingRight: cardPadding },
+  unsent: {
+    alignItems: 'flex-end',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingRight: cardPadding,
+  },
 }));

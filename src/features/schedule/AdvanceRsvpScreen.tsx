@@ -86,12 +86,18 @@ function AdvanceRsvpForm({ events, onRefresh }: AdvanceRsvpFormProps): ReactNode
       footer={<AdvanceRsvpButtons events={selectedEvents} onAnswered={() => setChosenIds([])} />}
       onRefresh={onRefresh}
     >
-      <ChipGroup
-        label="Series"
-        options={seriesOptions}
-        value={series.value}
-        onChange={setChosenSeriesId}
-      />
+      {seriesOptions.length > 1 ? (
+        <ChipGroup
+          label="Series"
+          options={seriesOptions}
+          value={series.value}
+          onChange={setChosenSeriesId}
+        />
+      ) : (
+        <Text role="heading" variant="title">
+          {series.label}
+        </Text>
+      )}
       <Text variant="bodySmall" color="onSurfaceVariant">
         Tick the weeks, then answer them in one go. You can still change any week later.
       </Text>

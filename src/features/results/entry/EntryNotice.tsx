@@ -26,6 +26,6 @@ export function EntryNotice({ refusalMessage, result, topSide }: EntryNoticeProp
     return <Banner tone="warning" title={`${score} was rejected`} message={result.rejectReason} />;
   }
   const { id, displayName } = result.submittedBy;
-  const submitter = id === myMemberId ? 'you' : getShortName(displayName);
-  return <Banner message={`Replaces ${score} from ${submitter}`} />;
+  if (id === myMemberId) return <Banner message={`Replaces the ${score} you entered`} />;
+  return <Banner message={`Replaces ${score} from ${getShortName(displayName)}`} />;
 }

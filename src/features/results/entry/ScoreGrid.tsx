@@ -34,7 +34,13 @@ function SideRow({
     <View style={styles.row}>
       <View style={styles.names}>
         {names.map((name, index) => (
-          <Text key={index} variant="bodySmall" weight="semibold" numberOfLines={1}>
+          <Text
+            key={index}
+            variant="bodySmall"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale.compact}
+          >
             {name}
           </Text>
         ))}
