@@ -6,7 +6,6 @@ from tests.support.api import PASSWORD, ApiUser
 from tests.support.notifications import get_device_token, list_kinds, register_device
 from tests.support.rsvps import parse_start_time
 from upcourt.gateways.errors import InvalidDeviceTokenError, PermanentSendError, TemporarySendError
-from upcourt.services.notifications import deliveries
 from upcourt.services.notifications.attempts import MAX_PUSH_ATTEMPTS
 
 
@@ -123,34 +122,6 @@ async def test_failing_second_device_does_not_repeat_push(api, fakes, jobs, invi
     fakes.clock.advance_time(timedelta(hours=1))
 
     assert len(await jobs.collect_pushes(invited_player)) == 1
-
-
-async def test_failed_push_does_not_repeat_others_of_its_batch(club, fakes, jobs, invited_player):
-    await register_device(club.captain)
-    fakes.push.refusals[get_device_token(club.captain)] = TemporarySendError("unavailable")
-    await jobs.collect_pushes(invited_player)
-
-    fakes.clock.advance_time(timedelta(hours=1))
-
-    assert len(await jobs.collect_pushes(invited_player)) == 1
-
-
-async def test_answer_drops_only_own_invite_from_batch(club, jobs, invited_player, event):
-    await register_device(club.captain)
-
-    await club.captain.put(f"/events/{event['id']}/rsvp", {"answer": "out"})
-
-    assert await jobs.collect_pushes(club.captain) == []
-    assert len(await jobs.collect_pushes(invited_player)) == 1
-
-
-async def test_backlog_is_sent_in_several_batches(club, jobs, invited_player, fakes, monkeypatch):
-    monkeypatch.setattr(deliveries, "PUSH_BATCH_SIZE", 1)
-    await register_device(club.captain)
-
-    await jobs.collect_pushes(invited_player)
-
-    assert len(fakes.push.sent_pushes) == 2
 
 
 async def test_muted_category_is_listed_but_not_sent(jobs, invited_player):

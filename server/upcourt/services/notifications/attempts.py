@@ -9,7 +9,7 @@ from collections.abc import Sequence
 from datetime import timedelta
 
 import structlog
-from sqlalchemy import ColumnElement, bindparam, delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from upcourt.models.notifications import Delivery, DeliveryQueue
 from upcourt.services.context import Context, open_transaction
@@ -36,6 +36,9 @@ DUE_DELIVERIES_QUERY = (
     .with_for_update(skip_locked=True)
 )
 
+# Given a list of ids, MySQL scans a short table and deadlocks on the rows of another worker.
+DELIVERY_DELETE = delete(Delivery).where(Delivery.id == bindparam("delivery_id"))
+
 
 async def lease_deliveries(
     runtime: Runtime, queue: DeliveryQueue, limit: int
@@ -54,7 +57,10 @@ async def lease_deliveries(
 
 async def delete_deliveries(context: Context, deliveries: Sequence[Delivery]) -> None:
     if deliveries:
-        await context.db.execute(delete(Delivery).where(_is_among(deliveries)))
+        connection = await context.db.connection()
+        await connection.execute(
+            DELIVERY_DELETE, [{"delivery_id": delivery.id} for delivery in deliveries]
+        )
 
 
 async def schedule_retry(context: Context, delivery: Delivery, min_delay: timedelta) -> None:
@@ -93,10 +99,6 @@ async def _reschedule_deliveries(
     if deliveries:
         await context.db.execute(
             update(Delivery)
-            .where(_is_among(deliveries))
+            .where(Delivery.id.in_([delivery.id for delivery in deliveries]))
             .values(next_attempt_at=context.get_current_time() + delay, **column_values)
         )
-
-
-def _is_among(deliveries: Sequence[Delivery]) -> ColumnElement[bool]:
-    return Delivery.id.in_([delivery.id for delivery in deliveries])

@@ -24,6 +24,8 @@ from upcourt.services.runtime import Runtime
 
 # The pushes of a batch share their queries, and are sent at the same time.
 PUSH_BATCH_SIZE = 50
+# Well below LEASE_DURATION, after which another worker would send the whole batch again.
+PUSH_TIMEOUT_SECONDS = 60
 
 # None if the delivery was sent, or needs no sending.
 SendError = BaseException | None
@@ -59,7 +61,7 @@ async def attempt_next_batch(runtime: Runtime, queue: DeliveryQueue) -> bool:
 
 
 async def _end_attempts(context: Context, errors: dict[Delivery, SendError]) -> None:
-    sent_deliveries, undeliverable = [], []
+    completed, undeliverable = [], []
     for delivery, error in errors.items():
         fields = {
             "delivery_id": delivery.id,
@@ -68,7 +70,7 @@ async def _end_attempts(context: Context, errors: dict[Delivery, SendError]) -> 
         }
         match error:
             case None:
-                sent_deliveries.append(delivery)
+                completed.append(delivery)
             case NoDeviceError():
                 undeliverable.append(delivery)
             case PermanentSendError():
@@ -80,7 +82,7 @@ async def _end_attempts(context: Context, errors: dict[Delivery, SendError]) -> 
             case _:
                 logger.error("delivery_failed", exc_info=error, **fields)
                 await schedule_retry(context, delivery, timedelta())
-    await delete_deliveries(context, sent_deliveries)
+    await delete_deliveries(context, completed)
     await fall_back_or_delete(context, undeliverable)
 
 
@@ -127,7 +129,10 @@ async def _send_to_devices(runtime: Runtime, tokens: list[DeviceToken], push: Pu
 
 async def _send_to_device(runtime: Runtime, token: DeviceToken, push: Push) -> None:
     try:
-        await runtime.gateways.push.send(token, push)
+        async with asyncio.timeout(PUSH_TIMEOUT_SECONDS):
+            await runtime.gateways.push.send(token, push)
+    except TimeoutError as error:
+        raise TemporarySendError(f"push timed out after {PUSH_TIMEOUT_SECONDS} seconds") from error
     except InvalidDeviceTokenError:
         async with open_transaction(runtime) as context:
             await delete_device_token(context, token)
