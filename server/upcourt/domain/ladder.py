@@ -48,18 +48,19 @@ def compute_ladder_positions(
         return {}
     scored_events = list_scored_events(events)
     positions: dict[MemberId, LadderPosition] = {}
-    later_member_ids: set[MemberId] = set()
+    # Events are visited latest first, so a member's first slot decides.
+    seen_member_ids: set[MemberId] = set()
     for event in reversed(scored_events):
         is_latest_event = event is scored_events[-1]
         for match in event.matches:
-            if later_member_ids.issuperset(match.court.member_ids):
+            if seen_member_ids.issuperset(match.court.member_ids):
                 continue
             for member_id, score in iterate_counted_scores(match):
-                if member_id not in later_member_ids:
+                if member_id not in seen_member_ids:
                     positions[member_id] = _build_position(
                         match.court_number, event.court_count, score, is_latest_event
                     )
-            later_member_ids.update(match.court.member_ids)
+            seen_member_ids.update(match.court.member_ids)
     return positions
 
 

@@ -17,6 +17,7 @@ router = APIRouter(tags=["moderation"])
 async def authorize_message(
     message_id: RowId, caller: ConfirmedCaller, context: RequestContext
 ) -> Access[Message]:
+    # The message is looked up before its thread's access query, so `caller` checks the token first.
     return await threads.load_message_access(context, message_id, caller.token_id)
 
 

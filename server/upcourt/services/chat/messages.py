@@ -71,7 +71,7 @@ async def send_message(
     try:
         message_id = (await connection.execute(MESSAGE_INSERT, values)).lastrowid
     except IntegrityError:
-        # MySQL rolls back only the failed statement.
+        # `client_id` is a duplicate. MySQL rolls back only the failed statement.
         stored_messages = await context.db.scalars(STORED_MESSAGE_QUERY, values)
         return MessageResponse.model_validate(stored_messages.one())
     thread.last_sequence += 1

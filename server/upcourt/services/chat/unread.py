@@ -98,7 +98,7 @@ async def count_unread_by_group(context: Context, user_id: int) -> Counter[int]:
 
 @lru_cache(maxsize=16)
 def _build_unread_counts_query(thread_count: int) -> Select[int, int]:
-    """MySQL reads only a range of a thread if its bounds are parameters, and not joined columns."""
+    """The bounds are parameters, because with joined columns MySQL reads each whole thread."""
     return (
         select(Message.thread_id, func.count())
         .where(IS_MESSAGE_VISIBLE, or_(*map(_is_unread, range(thread_count))))

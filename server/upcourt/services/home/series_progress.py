@@ -12,6 +12,7 @@ from upcourt.models.series import Series
 from upcourt.schemas.home import AnswerTask, HomeStanding, NextEvent
 from upcourt.services.context import Context
 
+# Empty if `next_event_id` is null: without a next event, there is no later one.
 UNANSWERED_EVENTS = (
     select(
         Event.series_id,
@@ -71,13 +72,15 @@ async def load_series_progress(
         },
     )
     rows = [dict(row) for row in result.mappings()]
-    played = next((row for row in rows if row["played"]), None)
-    unanswered = min(
+    standing_row = next((row for row in rows if row["played"]), None)
+    unanswered_row = min(
         (row for row in rows if row["event_count"]),
         key=lambda row: row["first_starts_at"],
         default=None,
     )
     return SeriesProgress(
-        standing=HomeStanding(**played) if played else None,
-        series_to_answer=AnswerTask(**unanswered) if unanswered and not member.is_sub else None,
+        standing=HomeStanding(**standing_row) if standing_row else None,
+        series_to_answer=(
+            AnswerTask(**unanswered_row) if unanswered_row and not member.is_sub else None
+        ),
     )

@@ -82,6 +82,6 @@ def _is_relevant(
         return False
     if details.kind in SPOT_KINDS:
         lineup = lineups[event.id]
-        has_spot = details.kind is NotificationKind.SPOT_GIVEN
-        return details.member_id in (lineup.playing if has_spot else lineup.waitlisted)
+        announces_spot = details.kind is NotificationKind.SPOT_GIVEN
+        return details.member_id in (lineup.playing if announces_spot else lineup.waitlisted)
     return details.kind is not NotificationKind.COURTS_PUBLISHED or details.matchup is not None

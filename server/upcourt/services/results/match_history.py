@@ -66,7 +66,7 @@ LATEST_MATCHES_QUERY = _select_matches(LATEST_SLOTS_QUERY.subquery())
 
 
 def get_visible_scope(member: Membership, viewer: Membership) -> RecordScope:
-    """Only their owner sees the matches of other groups."""
+    """Include the matches of other groups only if `viewer` is `member`."""
     return RecordScope(
         member_id=member.id, user_id=viewer.user_id if member.id == viewer.id else None
     )

@@ -47,7 +47,8 @@ async def rebuild_standings(context: Context, series: Series) -> None:
                 Standing.series_id == series.id, Standing.member_id.in_(unlisted_ids)
             )
         )
-    if changed_rows := [row for key, row in rows.items() if row != stored_rows.get(key)]:
+    changed_rows = [row for member_id, row in rows.items() if row != stored_rows.get(member_id)]
+    if changed_rows:
         await connection.execute(STANDING_UPSERT, changed_rows)
 
 
@@ -70,9 +71,10 @@ async def _load_roster(
     is_active = series.status is SeriesStatus.ACTIVE
     roster, stored_rows = [], {}
     for member_id, display_name, is_regular, *values in rows:
-        is_listed = any(values)
+        stored_row = dict(zip(COLUMN_NAMES, values, strict=True))
+        is_listed = stored_row["member_id"] is not None
         if is_listed:
-            stored_rows[member_id] = dict(zip(COLUMN_NAMES, values, strict=True))
+            stored_rows[member_id] = stored_row
         # Members who joined after a series finished stay out of its final table.
         roster.append(
             RosterMember(member_id, display_name, is_regular and (is_active or is_listed))
