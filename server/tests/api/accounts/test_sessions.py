@@ -92,6 +92,22 @@ async def test_request_extends_token_lifetime(fakes, user):
     assert (await user.get("/me"))["id"] == user.user_id
 
 
+async def test_group_request_rejects_expired_token(fakes, club):
+    fakes.clock.advance_time(timedelta(days=180))
+
+    error = await club.captain.get(f"/groups/{club.group_id}/home", expected_status=401)
+
+    assert error["code"] == "invalid_token"
+
+
+async def test_group_request_extends_token_lifetime(fakes, club):
+    fakes.clock.advance_time(timedelta(days=179))
+    await club.captain.get(f"/groups/{club.group_id}/home")
+    fakes.clock.advance_time(timedelta(days=179))
+
+    assert (await club.captain.get("/me"))["id"] == club.captain.user_id
+
+
 async def test_malformed_token_is_rejected(api):
     error = await ApiUser(api.client, "not-a-token").get("/me", expected_status=401)
 

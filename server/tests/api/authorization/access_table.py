@@ -1,7 +1,7 @@
 """Who may call each operation. A rule maps each caller that it refuses to the expected status."""
 
 ANYONE = {}
-SIGNED_IN = {"anonymous": 401}
+SIGNED_IN = {"anonymous": 401, "signed_out": 401}
 CONFIRMED = SIGNED_IN | {"unconfirmed": 403}
 MEMBER = CONFIRMED | {"outsider": 404, "removed": 403}
 CAPTAIN = MEMBER | {"player": 403}

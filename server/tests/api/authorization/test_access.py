@@ -12,6 +12,10 @@ async def create_caller(club, caller_kind, operation):
     match caller_kind:
         case "anonymous":
             return club.api.anonymous
+        case "signed_out":
+            captain = await club.add_player(role="captain")
+            await captain.post("/auth/logout")
+            return captain
         case "unconfirmed":
             return await club.api.sign_up(f"{operation.id}@example.com")
         case "outsider":
@@ -43,7 +47,7 @@ def test_access_table_lists_every_operation():
 
 
 @pytest.mark.parametrize(
-    "caller_kind", ["anonymous", "unconfirmed", "outsider", "removed", "player"]
+    "caller_kind", ["anonymous", "signed_out", "unconfirmed", "outsider", "removed", "player"]
 )
 async def test_every_operation_follows_access_table(club, caller_kind):
     resources = await create_resources(club)

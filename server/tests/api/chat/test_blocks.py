@@ -74,6 +74,12 @@ async def test_neither_side_can_send_in_existing_thread(direct_thread, ana, ben)
     assert blocker_error["code"] == blocked_error["code"] == "member_unreachable"
 
 
+async def test_refused_message_is_not_stored(direct_thread, ben):
+    await send_message(ben, direct_thread, expected_status=403)
+
+    assert await list_texts(ben, direct_thread) == []
+
+
 async def test_refusal_does_not_mention_block(direct_thread, ben):
     error = await send_message(ben, direct_thread, expected_status=403)
 

@@ -96,3 +96,20 @@ async def test_contacts_are_the_other_members_by_name(club, ben, ana):
     contacts = await club.captain.get(f"/groups/{club.group_id}/contacts")
 
     assert [contact["displayName"] for contact in contacts["items"]] == ["Ana", "Ben"]
+
+
+async def test_direct_threads_are_listed_in_order_of_creation(club, ana, ben):
+    first_thread = await open_direct_thread(ben, ana)
+    second_thread = await open_direct_thread(ben, club.captain)
+
+    _, *direct_threads = await list_threads(club, ben)
+
+    assert [thread["id"] for thread in direct_threads] == [first_thread["id"], second_thread["id"]]
+
+
+async def test_each_thread_has_its_own_unread_count(club, thread, ana, ben):
+    direct_thread = await open_direct_thread(ana, ben)
+    for target_thread in (thread, thread, direct_thread):
+        await send_message(ana, target_thread)
+
+    assert [item["unreadCount"] for item in await list_threads(club, ben)] == [2, 1]

@@ -79,6 +79,13 @@ async def test_only_a_captain_is_asked_to_approve_results(club, player, court):
     assert (await get_tasks(club, player))["resultsToApprove"] == []
 
 
+async def test_approval_task_does_not_expire(club, fakes, events, court):
+    await club.submit_result(court)
+    fakes.clock.set_current_time(parse_start_time(events[0]) + timedelta(weeks=10))
+
+    assert len((await get_tasks(club, club.captain))["resultsToApprove"]) == 1
+
+
 @pytest.mark.parametrize(
     ("player_names", "days_before", "expected_count"),
     [("ABCD", 8, 0), ("ABCD", 5, 1), ("AB", 5, 0), ("AB", 1, 1), ("A", 1, 0)],
@@ -102,6 +109,12 @@ async def test_score_is_requested_after_the_start(club, fakes, events, player, c
     [task] = (await get_tasks(club, player))["scoresToEnter"]
 
     assert (task["assignmentId"], task["rejectReason"]) == (court["id"], None)
+
+
+async def test_no_score_is_requested_after_two_weeks(club, fakes, events, player, court):
+    fakes.clock.set_current_time(parse_start_time(events[0]) + timedelta(weeks=2))
+
+    assert (await get_tasks(club, player))["scoresToEnter"] == []
 
 
 async def test_no_score_is_requested_for_a_partial_court(club, fakes, events, player, court):

@@ -1,6 +1,8 @@
 from datetime import timedelta
 
 from tests.support.club import create_club
+from tests.support.results import build_correction_body
+from tests.support.schedule_changes import finish_series
 from upcourt.services.schedule.series_status import finish_ended_series
 
 
@@ -123,3 +125,15 @@ async def test_approved_result_ranks_winners_first(club):
 
     standings = await club.get_standings(event)
     assert [(row["displayName"], row["points"]) for row in standings[:2]] == [("A", 2), ("D", 2)]
+
+
+async def test_correction_keeps_later_member_out_of_final_table(club):
+    event = await club.create_event(playType="singles")
+    [court] = await club.publish_courts(event, await club.add_players("AB"))
+    result = await club.record_result(court)
+    await finish_series(club, event)
+    await club.add_player("Newcomer")
+
+    await club.captain.post(f"/results/{result['id']}/correct", build_correction_body("3-6"))
+
+    assert set(await get_rows_by_name(club, event)) == {"A", "B", "Zoe Captain"}

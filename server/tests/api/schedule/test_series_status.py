@@ -35,6 +35,17 @@ async def test_series_stays_active_until_pending_result_is_approved(club, fakes,
     assert await get_series_status(club, event) == "finished"
 
 
+async def test_late_result_reopens_finished_series(club, fakes, runtime):
+    event = await club.create_event(weeks=1, playType="singles")
+    [court] = await club.publish_courts(event, await club.add_players("AB"))
+    fakes.clock.set_current_time(AFTER_FIRST_EVENT)
+    await finish_ended_series(runtime)
+
+    await club.submit_result(court)
+
+    assert await get_series_status(club, event) == "active"
+
+
 async def test_captain_finishes_series_early(club, fakes):
     event = await club.create_event(weeks=2)
     fakes.clock.set_current_time(AFTER_FIRST_EVENT)
