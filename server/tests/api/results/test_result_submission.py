@@ -113,14 +113,14 @@ async def test_same_score_from_another_player_adds_nothing(club, match):
     assert second == first
 
 
-async def test_different_score_from_another_player_shows_stored_score(match):
+async def test_different_score_shows_stored_score_from_own_side(match):
     first_body = build_result_body(match.court, "6-4 3-6 1-0", tiebreak={"a": 10, "b": 8})
     await match.players["A"].post("/results", first_body)
 
     body = build_result_body(match.court, "3-6")
     error = await match.players["B"].post("/results", body, expected_status=409)
 
-    assert error["message"] == "A already entered 6–4 3–6 [10–8] for this court."
+    assert error["message"] == "A already entered 4–6 6–3 [8–10] for this court."
 
 
 async def test_one_of_simultaneous_different_scores_is_stored(match):

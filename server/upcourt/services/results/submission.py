@@ -4,7 +4,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.domain.courts import Court
-from upcourt.domain.enums import ResultState, SeriesStatus
+from upcourt.domain.enums import CourtSide, ResultState, SeriesStatus
 from upcourt.domain.score import ScoreError, format_score, validate_score
 from upcourt.errors import ConflictError, ForbiddenError, InvalidFieldError
 from upcourt.models.courts import CourtAssignment, CourtSlot
@@ -42,14 +42,15 @@ async def submit_result(
             return ResultResponse.model_validate(stored)
 
     check_not_cancelled(event)
-    _check_court(await load_court(context, assignment.id), event, member, request)
+    court = await load_court(context, assignment.id)
+    _check_court(court, event, member, request)
     result = build_pending_result(context, assignment, member, request)
     for stored in stored_results:
         if stored.state is ResultState.REJECTED:
             continue
         if stored.has_same_score(result):
             return ResultResponse.model_validate(stored)
-        _replace_result(context, stored, member)
+        _replace_result(stored, member, court)
 
     context.db.add(result)
     await context.db.flush()
@@ -113,9 +114,10 @@ def _check_court(
         )
 
 
-def _replace_result(context: Context, stored: Result, member: Membership) -> None:
+def _replace_result(stored: Result, member: Membership, court: Court) -> None:
     """Reject `stored` in favor of a new score, which only its submitter may do while pending."""
-    score = format_score(stored.set_scores, stored.tiebreak_points)
+    own_side = CourtSide.B if member.id in court.side_b else CourtSide.A
+    score = format_score(stored.set_scores, stored.tiebreak_points, own_side)
     if stored.state is ResultState.APPROVED:
         message = f"{score} is already approved for this court. A captain can correct it."
         raise ConflictError("result_exists", message)
