@@ -40,6 +40,7 @@ export function buildEventSummary(overrides: Partial<EventSummary> = {}): EventS
     courtCount: 3,
     capacity: 12,
     cancelReason: null,
+    isSurplus: false,
     myRsvp: buildRsvp(),
     ...overrides,
   };

@@ -48,6 +48,11 @@ class Event(GroupEntity):
     def capacity(self) -> int:
         return self.court_count * self.series.play_type.court_size
 
+    @property
+    def is_surplus(self) -> bool:
+        """Whether shortening or finishing the series cancelled this event."""
+        return self.state is EventState.CANCELLED and not self.is_customized
+
     def is_open(self, current_time: datetime) -> bool:
         """Whether spots can still be freed and filled."""
         return self.state is not EventState.CANCELLED and current_time < self.starts_at

@@ -19,6 +19,7 @@ class EventSummary(EventHeader):
     court_count: int
     capacity: int
     cancel_reason: str | None
+    is_surplus: bool = Field(description="Cancelled by shortening or finishing its series.")
     my_rsvp: RsvpStatus
 
 

@@ -39,3 +39,11 @@ test('renders only the answered row again', async () => {
 
   expect(new Set(getEventPill.mock.calls.map(([event]) => event.id))).toEqual(new Set([2]));
 });
+
+test('omits the weeks that were cut from a series', async () => {
+  const surplusEvent = { ...februaryEvent, state: 'cancelled', isSurplus: true };
+
+  await renderApp('/groups/1/schedule', createScheduleServer([januaryEvent, surplusEvent]));
+
+  expect(await screen.findAllByTestId('event-row')).toHaveLength(1);
+});

@@ -59,7 +59,7 @@ function EventList({ query, pages, period, onAddToCalendar }: EventListProps): R
   useScrollToTop(listRef);
   const currentTime = useCurrentTime();
   const items = useMemo(() => {
-    const events = pages.flatMap((page) => page.items);
+    const events = pages.flatMap((page) => page.items).filter((event) => !event.isSurplus);
     return buildScheduleItems(events, currentTime);
   }, [pages, currentTime]);
 
@@ -103,7 +103,8 @@ export function ScheduleScreen(): ReactNode {
   const [period, setPeriod] = useState<EventPeriod>('upcoming');
   const [isCalendarSheetOpen, setIsCalendarSheetOpen] = useState(false);
   const query = useListEventPagesInfiniteQuery({ groupId, period });
-  const canAnswerAhead = period === 'upcoming' && query.currentData?.pages[0]?.items.length !== 0;
+  const canAnswerAhead =
+    period === 'upcoming' && !query.currentData?.pages[0]?.items.every((event) => event.isSurplus);
   return (
     <Screen header={<TabHeader />}>
       <Row gap="xs" justify="space-between" wrap style={styles.toolbar}>

@@ -112,6 +112,15 @@ async def test_shortening_cancels_surplus_events(club):
     assert (reply["changedEventCount"], reply["unchangedEventCount"]) == (2, 1)
 
 
+async def test_only_events_that_shortening_cancels_are_surplus(club):
+    first_event, second_event, _ = await club.create_events(weeks=3)
+    await cancel_event(club, second_event)
+
+    await edit_series(club, first_event, weeks=2)
+
+    assert await list_event_values(club, first_event, "isSurplus") == [False, False, True]
+
+
 async def test_shortening_notifies_each_member_once(club):
     first_event, second_event, _ = await club.create_events(weeks=3)
 

@@ -161,5 +161,6 @@ def build_event_summary(event: Event, my_rsvp: RsvpStatus) -> EventSummary:
         court_count=event.court_count,
         capacity=event.capacity,
         cancel_reason=event.cancel_reason,
+        is_surplus=event.is_surplus,
         my_rsvp=my_rsvp,
     )

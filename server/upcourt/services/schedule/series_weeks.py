@@ -114,8 +114,7 @@ def _is_editable(event: Event, current_time: datetime) -> bool:
 def _is_restorable(event: Event, plan: WeekPlan, current_time: datetime) -> bool:
     """Whether shortening the series cancelled `event`, and its week is still to come."""
     return (
-        event.state is EventState.CANCELLED
-        and not event.is_customized
+        event.is_surplus
         and not event.series.is_finished_by_captain
         and plan.starts_at > current_time
     )
