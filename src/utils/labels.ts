@@ -38,3 +38,8 @@ export function formatMemberName(displayName: string, isCurrentUser: boolean): s
 export function joinDetails(...details: (string | false | null)[]): string {
   return details.filter(Boolean).join(' · ');
 }
+
+/** An event that was kept when its series was shortened has a `weekNumber` above `weekCount`. */
+export function formatWeekNumber(weekNumber: number, weekCount: number): string {
+  return weekNumber > weekCount ? `${weekNumber}` : `${weekNumber} of ${weekCount}`;
+}

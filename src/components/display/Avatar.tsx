@@ -7,7 +7,6 @@ import { getInitials } from '@/utils/names';
 import { Text } from './Text';
 
 export interface AvatarProps {
-  id?: number;
   /** Also selects the colour. Unlike a member id, it is the same in every group and in Settings. */
   name: string;
   size?: number;

@@ -4,6 +4,7 @@ import {
   type ReactNode,
   use,
   useCallback,
+  useEffect,
   useState,
 } from 'react';
 import { View } from 'react-native';
@@ -20,7 +21,7 @@ import { Text } from '../display/Text';
 import { SheetHost } from '../sheets/SheetHost';
 
 /** Keeps the toast above the tab bar and pinned footers. */
-const bottomBarClearance = 72;
+const bottomBarClearance = 96;
 
 const toastKinds = {
   success: { icon: 'checkmark-circle', durationMs: 3000, playHaptic: playSuccessHaptic },
@@ -41,6 +42,7 @@ interface ToastContent extends ToastOptions {
 type ShowToast = (message: string, options?: ToastOptions) => void;
 
 const ToastContext = createContext<ShowToast | null>(null);
+const HideToastContext = createContext<(() => void) | null>(null);
 
 /** Returns a stable `showToast`. The `success` (default) and `error` tones play their haptic. */
 export function useToast(): ShowToast {
@@ -49,17 +51,28 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
+/** Hides the current toast when `isOpen` becomes true, because it would cover a sheet's buttons. */
+export function useToastDismissal(isOpen: boolean): void {
+  const hideToast = use(HideToastContext);
+  useEffect(() => {
+    if (isOpen) hideToast?.();
+  }, [isOpen, hideToast]);
+}
+
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<ToastContent | null>(null);
   const showToast = useCallback<ShowToast>((message, { tone = 'success', action } = {}) => {
     toastKinds[tone].playHaptic?.();
     setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, tone, action }));
   }, []);
+  const hideToast = useCallback(() => setToast(null), []);
 
   return (
     <ToastContext value={showToast}>
-      {/* Sheets mount inside this host, so they can show toasts and never cover one. */}
-      <SheetHost>{children}</SheetHost>
+      <HideToastContext value={hideToast}>
+        {/* Sheets mount inside this host, so they can show toasts and never cover one. */}
+        <SheetHost>{children}</SheetHost>
+      </HideToastContext>
       {toast && <Toast key={toast.id} {...toast} />}
     </ToastContext>
   );

@@ -40,6 +40,7 @@ export function Chip({ label, selected, onPress }: ChipProps): ReactNode {
 const useStyles = createStyles(({ colors }) => ({
   chip: {
     minHeight: chipHeight,
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,

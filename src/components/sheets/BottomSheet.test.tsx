@@ -1,16 +1,18 @@
 import { ComponentProviders } from '@dev/testing/ComponentProviders';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler, Platform, Text } from 'react-native';
 
+import { useToast } from '../feedback/Toast';
 import { BottomSheet } from './BottomSheet';
 
 jest.useFakeTimers();
 afterEach(() => jest.restoreAllMocks());
 
 function RosterScreen({ isSheetOpen }) {
+  const showToast = useToast();
   return (
     <>
-      <Text>Roster</Text>
+      <Text onPress={() => showToast('Saved')}>Roster</Text>
       <BottomSheet visible={isSheetOpen} title="Ana Ruiz" onClose={jest.fn()} />
     </>
   );
@@ -32,6 +34,16 @@ test('unmounts after the exit animation', async () => {
   await renderClosingSheet();
   await act(() => jest.advanceTimersByTime(500));
   expect(screen.queryByText('Ana Ruiz', { includeHiddenElements: true })).toBeNull();
+});
+
+test('hides an earlier toast when it opens', async () => {
+  await render(<RosterScreen isSheetOpen={false} />, { wrapper: ComponentProviders });
+  await fireEvent.press(screen.getByText('Roster'));
+  const toast = screen.getByText('Saved');
+
+  await screen.rerender(<RosterScreen isSheetOpen />);
+
+  expect(toast).not.toBeOnTheScreen();
 });
 
 test('closes on the Android back button', async () => {

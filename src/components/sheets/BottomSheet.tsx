@@ -4,6 +4,7 @@ import { Portal } from 'react-native-paper';
 
 import { durationsMs } from '@/theme';
 
+import { useToastDismissal } from '../feedback/Toast';
 import { useSheetRegistration } from './SheetHost';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
 
@@ -20,6 +21,7 @@ export function BottomSheet(props: SheetPanelProps): ReactNode {
   if (visible && renderedProps !== props) setRenderedProps(props);
 
   useSheetRegistration(visible);
+  useToastDismissal(visible);
 
   useEffect(() => {
     if (visible || !renderedProps) return;

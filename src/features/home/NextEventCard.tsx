@@ -9,12 +9,13 @@ import { useGroup } from '@/hooks/useGroup';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { useRsvp } from '@/hooks/useRsvp';
 import { createStyles, radii, spacing } from '@/theme';
+import { formatWeekNumber } from '@/utils/labels';
 import { getEventPhase } from '@/utils/eventPhase';
 import { OutboxStatus } from '@/widgets/OutboxStatus';
 import { describeQueueStatus } from '@/widgets/queueStatus';
 import { RsvpButtons } from '@/widgets/RsvpButtons';
 
-import { describeMatchup, formatHeadline, formatOverline, formatWeek } from './nextEventText';
+import { describeMatchup, formatHeadline, formatOverline } from './nextEventText';
 
 /** With less width than this beside the court number, the names move below it. */
 const minMatchupWidth = 120;
@@ -49,7 +50,7 @@ export function NextEventCard({ event }: { event: NextEvent }): ReactNode {
           <Icon name="chevron-forward" color="onHero" />
         </Row>
         <Text variant="bodySmall" color="onHero">
-          {event.seriesName} · {formatWeek(event)}
+          {event.seriesName} · week {formatWeekNumber(event.weekNumber, event.weekCount)}
         </Text>
         <Row gap="xs">
           <Icon name="location-outline" size={16} color="onHero" />

@@ -1,13 +1,6 @@
 import { buildEventHeader } from '@dev/testing/builders/events';
 
-import { formatOverline, formatWeek } from './nextEventText';
-
-test.each([
-  [5, 5, 'week 5 of 5'],
-  [5, 3, 'week 5'],
-])('formats weekNumber %i with weekCount %i as "%s"', (weekNumber, weekCount, expectedText) => {
-  expect(formatWeek(buildEventHeader({ weekNumber, weekCount }))).toBe(expectedText);
-});
+import { formatOverline } from './nextEventText';
 
 test.each([
   ['18:59', 'Next up · today'],

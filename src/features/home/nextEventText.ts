@@ -17,11 +17,6 @@ export function formatOverline(event: EventHeader, currentTime: number): string 
   return phase === 'upcoming' ? `Next up · ${relativeDay}` : `Finished ${relativeDay}`;
 }
 
-/** An event that was kept when its series was shortened has a `weekNumber` above `weekCount`. */
-export function formatWeek({ weekNumber, weekCount }: EventHeader): string {
-  return weekNumber > weekCount ? `week ${weekNumber}` : `week ${weekNumber} of ${weekCount}`;
-}
-
 /** A weekday identifies a date only within the coming week. */
 export function formatHeadline(startsAt: string, currentTime: number): string {
   const isWithinWeek = differenceInCalendarDays(startsAt, currentTime) < 7;

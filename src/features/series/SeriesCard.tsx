@@ -6,7 +6,7 @@ import type { SeriesListItem } from '@/api';
 import { Button, ButtonRow, Card, Pill, ProgressBar, Row, Text } from '@/components';
 import { spacing } from '@/theme';
 import { formatEventDate } from '@/utils/eventTimes';
-import { formatSeriesType } from '@/utils/labels';
+import { formatSeriesType, formatWeekNumber } from '@/utils/labels';
 import { formatCount } from '@/utils/numbers';
 
 import { DetailLine } from './DetailLine';
@@ -21,7 +21,7 @@ function SeriesProgress({ series: { nextEvent, weeks } }: { series: SeriesListIt
       <ProgressBar label="Weeks completed" value={nextEvent.weekNumber - 1} max={weeks} />
       <Row justify="space-between" wrap>
         <Text variant="caption" weight="semibold">
-          Week {nextEvent.weekNumber} of {weeks}
+          Week {formatWeekNumber(nextEvent.weekNumber, weeks)}
         </Text>
         <Text variant="caption" color="onSurfaceVariant">
           Next: {formatEventDate(nextEvent.startsAt)}

@@ -17,7 +17,7 @@ export function selectResultItem(
 }
 
 /** Whether a score for the court `assignmentId` is queued or in flight. */
-export function selectHasQueuedResult(state: RootState, assignmentId: number): boolean {
+function selectHasQueuedResult(state: RootState, assignmentId: number): boolean {
   const item = selectResultItem(state, assignmentId);
   return item !== undefined && item.status !== 'refused';
 }
