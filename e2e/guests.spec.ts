@@ -22,6 +22,7 @@ async function answerInForPlayers(captain: Page, names: string[]) {
   for (const name of names) await findAnswer(captain, `${name} is in`).click();
   await expect(findText(captain, '12 in · 0 out · 0 to answer')).toBeVisible();
   await pressButton(captain, 'Back');
+  await expect(findText(captain, 'You have enough players for every court.')).toBeVisible();
 }
 
 async function publishCourts(captain: Page) {
@@ -99,8 +100,21 @@ test('answers that a captain gives offline arrive after reconnecting', async ({
   await expect(findText(page, 'Pending')).toHaveCount(2);
   await setOffline(page, false);
 
+  await expect(findText(page, 'Pending')).toHaveCount(0);
   await expect(findText(page, '1 in · 1 out · 1 to answer')).toBeVisible();
   await expect(findAnswer(page, 'Ben is out')).toBeChecked();
+});
+
+test('the answer counts include queued answers', async ({ club, openApp }) => {
+  await club.addGuests(['Ana']);
+  const [event] = await club.createEvents();
+  const page = await openApp(`${club.path}/events/${event.id}/players`, club.captain);
+  await pressButton(page, 'Answer for players');
+  await setOffline(page, true);
+
+  await findAnswer(page, 'Ana is in').click();
+
+  await expect(findText(page, '1 in · 0 out · 1 to answer')).toBeVisible();
 });
 
 test('a captain merges a guest who joined with the code', async ({ club, openApp }) => {

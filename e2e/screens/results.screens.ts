@@ -25,7 +25,7 @@ test('result entry', async ({ club, openApp }) => {
   await captureScreen(page, 'result-entry-tiebreak');
 
   await pressRadio(page, 'Retired');
-  await captureScreen(page, 'result-entry-forfeit');
+  await captureScreen(page, 'result-entry-retired-prompt');
   await pressRadio(page, 'You & Marco B.');
   await captureScreen(page, 'result-entry-retired');
 
@@ -47,6 +47,7 @@ test('unsent result', async ({ club, openApp }) => {
   await club.submitResult(court, '6-3 4-6 2-6', players[1]);
   await setOffline(page, false);
   await expect(findText(page, 'Pending approval')).toBeVisible();
+  await expect(findText(page, /^Score saved/)).toBeHidden();
   await captureScreen(page, 'court-result-conflict');
 
   await page.goto(club.path);
@@ -101,7 +102,7 @@ test('result approval', async ({ server, openApp }) => {
   const page = await openApp('/groups/1/results', await server.signInDemoUser('captain'));
   await page.getByRole('button', { name: 'Reject' }).first().click();
   await pressButton(page, 'Reject score');
-  await captureScreen(page, 'result-rejection');
+  await captureScreen(page, 'result-rejection-invalid');
   await pressButton(page, 'Close');
   await captureDataStates(page, 'result-approval', '/groups/1/pending-results');
 });

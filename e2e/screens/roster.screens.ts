@@ -59,7 +59,7 @@ test('invitations', async ({ club, openApp }) => {
   await club.addPlayers([longName]);
   const page = await openApp(`${club.path}/roster`, club.captain);
   await pressRadio(page, 'Invited');
-  await captureScreen(page, 'roster-empty');
+  await captureScreen(page, 'roster-no-invitations');
 
   await pressRadio(page, 'Subs');
   await captureScreen(page, 'roster-no-subs');

@@ -7,9 +7,7 @@ import { captureDataStates, captureScreen, longName } from '../support/screensho
 test('home', async ({ server, openApp }) => {
   const page = await openApp('/groups/1', await server.signInDemoUser('captain'));
   await expect(findText(page, 'Needs you')).toBeVisible();
-  await findText(page, 'Last match').hover();
-  await page.mouse.wheel(0, 2000);
-  await captureScreen(page, 'home-scrolled');
+  await captureScreen(page, 'home-scrolled', findText(page, 'Last match'));
   await page.reload();
   await expect(findText(page, 'Needs you')).toBeVisible();
   await captureDataStates(page, 'home', '/groups/1/home');

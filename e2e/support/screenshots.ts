@@ -12,9 +12,9 @@ const viewports = [
 
 /** Resolves once two screenshots in a row are equal, or a looping animation exhausts the attempts. */
 async function saveStableScreenshot(page: Page, path: string) {
-  let previous = await page.screenshot();
+  let previous = await page.screenshot({ animations: 'disabled' });
   for (let attempt = 0; attempt < 3; attempt += 1) {
-    const current = await page.screenshot({ path });
+    const current = await page.screenshot({ path, animations: 'disabled' });
     if (current.equals(previous)) return;
     previous = current;
   }

@@ -42,7 +42,7 @@ export function CourtResult({ event, court }: CourtResultProps): ReactNode {
 
   const scoreProps = { sides: getCourtSides(court), myMemberId: group.myMemberId };
   const editLink = (
-    <TextLink label={action === 'correct' ? 'Correct score' : 'Edit score'} onPress={openEntry} />
+    <TextLink label={action === 'correct' ? 'Change score' : 'Edit score'} onPress={openEntry} />
   );
 
   return (

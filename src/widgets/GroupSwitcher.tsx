@@ -84,7 +84,7 @@ export function GroupSwitcher(): ReactNode {
             />
           ))}
         </ListCard>
-        <SectionLabel>This group</SectionLabel>
+        <SectionLabel>{currentGroup.name}</SectionLabel>
         {currentGroup.description !== '' && (
           <Text variant="bodySmall">{currentGroup.description}</Text>
         )}

@@ -61,7 +61,7 @@ export function OutboxStatus({ item }: OutboxStatusProps): ReactNode {
         <Text color="onSurfaceVariant">
           {item.refusalMessage
             ? preventScoreBreaks(item.refusalMessage)
-            : 'This is saved on your phone, and goes out as soon as we can reach Upcourt.'}
+            : 'This is saved on your phone. We’ll send it as soon as the connection is back.'}
         </Text>
       </BottomSheet>
     </>

@@ -51,7 +51,7 @@ function ReportForm({ disclosure, sendReport, onClose }: ReportFormProps): React
   return (
     <>
       <Text variant="bodySmall" color="onSurfaceVariant">
-        {disclosure} A captain you report isn’t shown your name.
+        {disclosure} If you report a captain, that captain won’t see your name.
       </Text>
       <FormField form={form} name="category">
         {({ value, onChange, error }) => (

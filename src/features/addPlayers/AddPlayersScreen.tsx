@@ -76,7 +76,7 @@ export function AddPlayersScreen(): ReactNode {
         <ListRow
           icon="document-text-outline"
           title="Choose a CSV file"
-          subtitle="From a spreadsheet or your contacts"
+          subtitle="Exported from a spreadsheet"
           trailing={fileUpload.isUploading && <Spinner />}
           disabled={fileUpload.isUploading}
           onPress={fileUpload.chooseFile}

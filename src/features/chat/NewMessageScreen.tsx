@@ -22,11 +22,29 @@ import { matchesSearch } from '@/utils/search';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 
-const noMatchText = { title: 'No one by that name', message: 'Check the spelling and try again.' };
-const noContactsText = {
-  title: 'No one to message yet',
-  message: 'Players appear here once they join the group.',
-};
+const noMatchState = (
+  <EmptyState
+    icon="people-outline"
+    title="No one by that name"
+    message="Check the spelling and try again."
+  />
+);
+
+function NoContactsState(): ReactNode {
+  const { id: groupId, myRole } = useGroup();
+  const inviteAction = {
+    label: 'Add players',
+    onPress: () => router.push(`/groups/${groupId}/invite`),
+  };
+  return (
+    <EmptyState
+      icon="people-outline"
+      title="No one to message yet"
+      message="Players appear here once they join the group."
+      action={myRole === 'captain' ? inviteAction : undefined}
+    />
+  );
+}
 
 interface ContactListProps {
   contacts: MemberSummary[];
@@ -60,12 +78,7 @@ function ContactList({ contacts, onRefresh }: ContactListProps): ReactNode {
             />
           </ListCardItem>
         )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="people-outline"
-            {...(contacts.length > 0 ? noMatchText : noContactsText)}
-          />
-        }
+        ListEmptyComponent={contacts.length > 0 ? noMatchState : <NoContactsState />}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"

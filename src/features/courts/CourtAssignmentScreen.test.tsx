@@ -203,7 +203,7 @@ test('offers no swap on a locked court', async () => {
 test('leads to the answers when nobody is In', async () => {
   const { getPathname } = await renderDraft({ courts: [buildDraftCourt(1, [], [])] });
 
-  await pressButton('Open the answers');
+  await pressButton('See who’s answered');
 
   expect(getPathname()).toBe('/groups/1/events/1/players');
 });

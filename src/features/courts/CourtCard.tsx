@@ -59,7 +59,7 @@ export function CourtCard({ court }: CourtCardProps): ReactNode {
   return (
     <Card aria-label={`Court ${courtNumber}`}>
       <Row wrap gap="xs" justify="space-between">
-        <Text role="heading" variant="heading">
+        <Text role="heading" weight="semibold">
           Court {courtNumber}
         </Text>
         <CourtStatus court={court} />

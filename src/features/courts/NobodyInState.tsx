@@ -15,7 +15,7 @@ export function NobodyInState({ eventId }: { eventId: number }): ReactNode {
       message="You can assign the courts as soon as players answer, or you answer for them."
       action={{ label: 'Remind players', onPress: remindMembers, loading: isReminding }}
       secondaryAction={{
-        label: 'Open the answers',
+        label: 'See who’s answered',
         onPress: () => router.push(`/groups/${groupId}/events/${eventId}/players`),
       }}
     />

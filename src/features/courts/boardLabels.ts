@@ -63,7 +63,7 @@ export function describeLocation(location: BoardLocation, playType: PlayType): s
 
 export function describeTrayPlayer(player: DraftPlayer): string {
   const details = joinDetails(
-    !player.isIn && 'Wasn’t In',
+    !player.isIn && 'Not signed up',
     player.waitlistPosition !== null && `Waitlist ${player.waitlistPosition}`,
     player.isSub && 'Sub',
     player.earnedCourtNumber !== null && `Earned court ${player.earnedCourtNumber}`,

@@ -2,9 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactNode, useState } from 'react';
 
 import type { EventDetail } from '@/api';
-import { ConfirmSheet, ListCardItem, SectionLabel } from '@/components';
-import { createStyles, gutter, spacing } from '@/theme';
+import { ConfirmSheet, ListCardItem } from '@/components';
+import { createStyles, gutter } from '@/theme';
 
+import { AnswerCounts } from './AnswerCounts';
 import { MemberAnswerRow } from './MemberAnswerRow';
 
 interface ReleaseRequest {
@@ -41,18 +42,14 @@ export function MemberAnswerList({ event }: { event: EventDetail }): ReactNode {
             />
           </ListCardItem>
         )}
-        ListHeaderComponent={
-          <SectionLabel style={styles.heading}>
-            {`${event.inCount} in · ${event.outCount} out · ${event.noAnswerCount} to answer`}
-          </SectionLabel>
-        }
+        ListHeaderComponent={<AnswerCounts event={event} />}
         contentContainerStyle={styles.content}
       />
       <ConfirmSheet
         visible={releaseRequest !== null}
         title="Give up this spot?"
-        message={`${releaseRequest?.displayName ?? 'This player'} is on court. The spot goes to whoever is next in line.`}
-        confirmLabel="Answer Out"
+        message={`${releaseRequest?.displayName ?? 'This player'} already has a court. The spot goes to whoever is next in line.`}
+        confirmLabel="Mark as Out"
         cancelLabel="Keep the spot"
         destructive
         onConfirm={confirmRelease}
@@ -63,6 +60,5 @@ export function MemberAnswerList({ event }: { event: EventDetail }): ReactNode {
 }
 
 const useStyles = createStyles(() => ({
-  heading: { paddingVertical: spacing.md },
   content: { paddingHorizontal: gutter, paddingBottom: gutter },
 }));

@@ -34,6 +34,7 @@ export function RegenerateCodeSheet(props: RegenerateCodeSheetProps): ReactNode 
       title="Get a new code?"
       message="The current code, link and QR code will stop working. Members stay in the group, and invitations can still be accepted in the app."
       confirmLabel="Replace code"
+      destructive
       onConfirm={replaceCode}
     />
   );

@@ -30,7 +30,7 @@ export function CurrentMatchSection({ event, court }: CurrentMatchSectionProps):
       <Card highlighted>
         {!court.result && !unsentItem && (
           <Text variant="bodySmall" color="onSurfaceVariant">
-            How did it go? Only one of you needs to enter it.
+            How did it go? Only one of you needs to enter the score.
           </Text>
         )}
         <CourtResult event={event} court={court} />

@@ -7,5 +7,5 @@ import { RecordScreen } from './RecordScreen';
 
 export function PlayerRecordScreen(): ReactNode {
   const memberId = useIdParam('memberId');
-  return <RecordScreen memberId={memberId} header={<AppHeader title="Player record" />} />;
+  return <RecordScreen memberId={memberId} header={<AppHeader title="Player profile" />} />;
 }

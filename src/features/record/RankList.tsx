@@ -23,6 +23,7 @@ export function RankList({ ranks }: { ranks: SeriesRank[] }): ReactNode {
           <ListRow
             key={seriesId}
             title={`${formatOrdinal(rank)} in ${seriesName}`}
+            subtitle={groupId === group.id ? undefined : 'In another group'}
             trailing={<MovementPill movement={movement} />}
             onPress={
               groupId === group.id

@@ -23,9 +23,9 @@ function describeRoleChange(
   }
   if (role === 'captain') {
     return {
-      title: `Make ${displayName} a player?`,
+      title: `Remove ${displayName} as captain?`,
       message: `They’ll stay in the group, but no longer ${captainTasks}.`,
-      confirmLabel: 'Make player',
+      confirmLabel: 'Make them a player',
     };
   }
   return {

@@ -27,8 +27,8 @@ export function EmptyRoster({ filter, searchText }: EmptyRosterProps): ReactNode
   if (filter === 'subs') {
     const nextStep =
       group.myRole === 'captain'
-        ? 'Tap a player under All to make them one.'
-        : 'A captain can make any player one.';
+        ? 'Tap a player under All to make them a sub.'
+        : 'A captain can make any player a sub.';
     return (
       <EmptyState
         icon="swap-horizontal-outline"

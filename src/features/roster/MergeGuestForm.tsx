@@ -44,7 +44,7 @@ export function MergeGuestForm({ guest, members, onMerged }: MergeGuestFormProps
       <FormField form={form} name="memberId">
         {(field) => <SelectField {...field} label="Same person as" options={options} />}
       </FormField>
-      <SubmitButton form={form} label="Merge" />
+      <SubmitButton form={form} label="Merge" variant="danger" />
     </>
   );
 }

@@ -2,14 +2,24 @@ import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { useListMembersQuery } from '@/api';
-import { IconButton, ListSkeleton, Screen } from '@/components';
+import { IconButton, ListSkeleton, Screen, Skeleton } from '@/components';
 import { useGroup } from '@/hooks/useGroup';
+import { radii } from '@/theme';
 import { AppHeader } from '@/widgets/AppHeader';
 import { QueryScreen } from '@/widgets/QueryScreen';
 
 import { InvitationSheet } from './InvitationSheet';
 import { MemberSheets } from './MemberSheets';
 import { RosterList } from './RosterList';
+
+const skeleton = (
+  <>
+    <Skeleton height={50} radius={radii.card} />
+    <Skeleton width="75%" height={36} radius={radii.pill} />
+    <Skeleton width="25%" height={20} />
+    <ListSkeleton rowCount={8} />
+  </>
+);
 
 export function RosterScreen(): ReactNode {
   const group = useGroup();
@@ -26,7 +36,7 @@ export function RosterScreen(): ReactNode {
   const header = <AppHeader title="Roster" right={group.myRole === 'captain' && inviteButton} />;
 
   return (
-    <QueryScreen query={query} header={header} skeleton={<ListSkeleton rowCount={8} />}>
+    <QueryScreen query={query} header={header} skeleton={skeleton}>
       {(roster) => (
         <Screen header={header}>
           <RosterList

@@ -32,7 +32,7 @@ const emptyScreen = (
       icon="calendar-outline"
       title="Nothing to answer"
       message="Once a series is scheduled, you can answer for all its weeks here."
-      secondaryAction={{ label: 'Go back', onPress: navigateBack }}
+      action={{ label: 'Go back', onPress: navigateBack }}
     />
   </ScrollScreen>
 );

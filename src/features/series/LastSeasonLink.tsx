@@ -12,7 +12,7 @@ export function LastSeasonLink({ series }: { series: SeriesResponse }): ReactNod
       <ListRow
         icon="repeat"
         title="Start from last season"
-        subtitle={`Use the settings and final order of ${name}`}
+        subtitle={`Use the settings and final standings of ${name}`}
         onPress={() => router.replace(`/groups/${groupId}/series/next?seriesId=${id}`)}
       />
     </ListCard>

@@ -27,7 +27,7 @@ export function SeedingOption({
       <SwitchRow
         {...switchProps}
         title="Seed from last season"
-        subtitle={`The final standings of ${seedSeriesName} set the first courts. New players follow.`}
+        subtitle={`The final standings of ${seedSeriesName} decide the courts in week 1. New players start at the bottom.`}
       />
     </ListCard>
   );

@@ -16,8 +16,9 @@ interface PodiumEntryProps {
 
 function PodiumEntry({ rank, standings }: PodiumEntryProps): ReactNode {
   const styles = useStyles();
-  // A member without a match can outrank one who only lost, and is left off the podium.
-  const standing = standings.find((other) => other.rank === rank && other.played > 0);
+  // A member without a match can outrank one who only lost. The podium ends before that member.
+  const isDecided = standings.slice(0, rank).every(({ played }) => played > 0);
+  const standing = isDecided ? standings[rank - 1] : undefined;
   const isLeader = rank === 1;
   const size = isLeader ? 60 : 46;
 

@@ -14,6 +14,7 @@ import { StandingsList } from './StandingsList';
 
 const skeleton = (
   <>
+    <Skeleton width="40%" height={20} />
     <Skeleton height={140} radius={radii.hero} />
     <ListSkeleton rowCount={6} />
   </>

@@ -158,7 +158,7 @@ async def test_answer_page_says_that_captain_answered(api, club):
     await publish_singles(club, await add_email_member(club))
     email = (await deliver_emails(api, EMAIL))[-1]
 
-    response = await api.client.get(find_link(email, "Check or change your answer"))
+    response = await api.client.get(find_link(email, "Change your answer"))
 
     assert "Answered by the captain. See you on court 1." in response.text
 

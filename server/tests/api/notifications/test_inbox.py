@@ -31,6 +31,15 @@ async def test_score_is_shown_from_own_side(club, event):
     assert (await list_notifications(loser))[0]["body"] == "The score was 3–6 4–6."
 
 
+async def test_score_to_approve_is_shown_from_winning_side(club, event):
+    loser, winner = await club.add_players("AB")
+    [court] = await club.publish_courts(event, [loser, winner])
+
+    await club.submit_result(court, "3-6 4-6", winner)
+
+    assert (await list_notifications(club.captain))[0]["body"] == "6–3 6–4, entered by B."
+
+
 async def test_captain_hears_who_dropped_out(club, player, event):
     await club.publish_courts(event, [player])
 

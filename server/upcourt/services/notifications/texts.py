@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 from upcourt.domain.enums import CourtSide, ResultState
-from upcourt.domain.score import format_score
+from upcourt.domain.score import format_score, get_winning_side
 from upcourt.models.events import Event
 from upcourt.models.notifications import NotificationKind
 from upcourt.models.results import Result
@@ -81,12 +81,13 @@ def _list_result_texts(
     details: NotificationDetails, result: Result
 ) -> dict[NotificationKind, tuple[str, str]]:
     own_side = details.matchup.side if details.matchup else CourtSide.A
-    score = format_score(result.set_scores, result.tiebreak_points)
+    winning_side = get_winning_side(result.set_scores)
+    winners_score = format_score(result.set_scores, result.tiebreak_points, winning_side)
     own_score = format_score(result.set_scores, result.tiebreak_points, own_side)
     return {
         NotificationKind.RESULT_SUBMITTED: (
             "Result to approve" if result.state is ResultState.PENDING else "Result entered",
-            f"{result.submitted_by.display_name} entered {score}.",
+            f"{winners_score}, entered by {result.submitted_by.display_name}.",
         ),
         NotificationKind.RESULT_APPROVED: ("Result approved", f"The score was {own_score}."),
         NotificationKind.RESULT_REJECTED: (

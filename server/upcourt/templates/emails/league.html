@@ -17,7 +17,7 @@
 {{ render_button("I’m in", rsvp_url ~ "?answer=in") }}
 {{ render_button("I’m out", rsvp_url ~ "?answer=out", is_primary=false) }}
 {% elif rsvp_url %}
-{{ render_button("Check or change your answer", rsvp_url, is_primary=false) }}
+{{ render_button("Change your answer", rsvp_url, is_primary=false) }}
 {% endif %}
 {% endblock %}
 {% block footer %}

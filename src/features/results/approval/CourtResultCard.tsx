@@ -31,7 +31,7 @@ export function CourtResultCard({ event, court }: CourtResultCardProps): ReactNo
   return (
     <Card padded={false} aria-label={`Court ${court.courtNumber}`}>
       <View style={{ gap: spacing.sm, padding: cardPadding }}>
-        <Text role="heading" weight="bold">
+        <Text role="heading" weight="semibold">
           Court {court.courtNumber}
         </Text>
         {!isFull && (

@@ -53,7 +53,7 @@ export function ResultApprovalScreen(): ReactNode {
       <EmptyState
         icon="checkmark-done"
         title="All caught up"
-        message="Scores that players enter wait here for your approval."
+        message="When a player enters a score, you approve it here."
         secondaryAction={{
           label: 'See standings',
           onPress: () => router.dismissTo(`/groups/${group.id}/standings`),

@@ -34,7 +34,7 @@ export function SubCountsRow({ eventId, assignmentId, sub }: SubCountsRowProps):
 
   return (
     <CheckboxRow
-      title="Counts in the standings"
+      title="Sub’s result counts"
       subtitle={`For ${sub.displayName}, playing as a sub`}
       value={sub.countsInStandings}
       disabled={isLoading}

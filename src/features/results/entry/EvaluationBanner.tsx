@@ -26,6 +26,6 @@ export function EvaluationBanner({ evaluation, sides, topSide }: EvaluationBanne
   const text =
     score.outcome === 'retired'
       ? { title: winner, message: `Recorded as ${formatScore(score, topSide)}` }
-      : { message: winner };
+      : { message: score.outcome === 'walkover' ? `${winner} by walkover` : winner };
   return <Banner tone="success" icon="trophy" {...text} />;
 }

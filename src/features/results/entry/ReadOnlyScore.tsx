@@ -31,7 +31,7 @@ export function ReadOnlyScore(props: ReadOnlyScoreProps): ReactNode {
         title="No score to enter"
         iconTone="neutral"
         message={message}
-        secondaryAction={{ label: 'Go back', onPress: navigateBack }}
+        action={{ label: 'Go back', onPress: navigateBack }}
       />
     );
   }

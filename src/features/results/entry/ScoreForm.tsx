@@ -33,7 +33,7 @@ const actionTexts = {
   enter: { title: 'Enter score', ...submitTexts },
   replace: { title: 'Edit score', ...submitTexts },
   correct: {
-    title: 'Correct score',
+    title: 'Change score',
     button: 'Correct and approve',
     hint: 'The standings update straight away.',
   },

@@ -3,7 +3,7 @@
 <h1>Delete your account?</h1>
 <p class="muted">This deletes the account of <strong>{{ email }}</strong> and can’t be undone.</p>
 <ul>
-  <li>Your name, email and RSVPs are erased.</li>
+  <li>Your name, email and answers are erased.</li>
   <li>You leave every group. Where you’re the only captain, the longest-standing member takes over.</li>
   <li>Your results and messages stay, as “Former member”.</li>
 </ul>

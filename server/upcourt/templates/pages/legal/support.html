@@ -6,7 +6,7 @@
 <h2>How do I join my group?</h2>
 <p>Ask your captain for the invite link or the 6-character code. Create an account in the app, then choose “Join with code”.</p>
 
-<h2>My code hasn’t arrived</h2>
+<h2>My email code hasn’t arrived</h2>
 <p>Look in your spam folder and check the address on the screen. You can correct it there, or choose “Resend code”.</p>
 
 <h2>I’ve forgotten my password</h2>
