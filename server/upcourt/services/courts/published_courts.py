@@ -10,7 +10,6 @@ from upcourt.models.events import Event
 from upcourt.models.groups import Membership
 from upcourt.models.results import Result
 from upcourt.schemas.events import CourtPlayer, PublishedCourt
-from upcourt.schemas.results import ResultResponse
 from upcourt.services.context import Context
 from upcourt.services.results.matches import RESULT_BUNDLE, Submitter
 
@@ -54,7 +53,7 @@ async def list_published_courts(context: Context, event: Event) -> list[Publishe
             side_a=[],
             side_b=[],
             players=[],
-            result=ResultResponse.model_validate(result) if result.id else None,
+            result=result if result["id"] else None,
         )
         for *_, side, member_id, name, is_sub, counts_in_standings in slots:
             (court.side_a if side is CourtSide.A else court.side_b).append(member_id)

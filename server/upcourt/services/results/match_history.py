@@ -18,7 +18,7 @@ from upcourt.services.context import Context
 from upcourt.services.results.matches import (
     PLAYER_ROWS_QUERY,
     PlayerRow,
-    build_match,
+    get_match_fields,
     group_by_result,
 )
 
@@ -111,11 +111,11 @@ def _build_played_match(players: list[PlayerRow]) -> PlayedMatch:
     row = players[0]
     next_court_number = None
     if row.own_slot.counts_in_standings and row.format in FORMATS_WITH_MOVEMENT:
-        sets = [SetScore(**games) for games in row.result.sets]
+        sets = [SetScore(**games) for games in row.result["sets"]]
         score = compute_side_score(sets, row.own_slot.side)
         next_court_number = compute_next_court_number(row.court_number, row.court_count, score)
     return PlayedMatch(
-        **dict(build_match(players)),
+        **get_match_fields(players),
         member_id=row.own_slot.member_id,
         counts_in_standings=row.own_slot.counts_in_standings,
         next_court_number=next_court_number,

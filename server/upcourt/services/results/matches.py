@@ -5,22 +5,21 @@ from itertools import groupby
 from typing import Any
 
 from sqlalchemy import Row, bindparam, select
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import DictBundle, aliased
 
 from upcourt.domain.enums import CourtSide, ResultState
 from upcourt.models.courts import CourtAssignment, CourtSlot
 from upcourt.models.events import Event
 from upcourt.models.groups import Membership
 from upcourt.models.results import Result
-from upcourt.schemas.base import MemberSummary
-from upcourt.schemas.results import MatchResponse, PendingResultList, ResultResponse
+from upcourt.schemas.results import MatchResponse, PendingResultList
 from upcourt.services.context import Context
 from upcourt.services.schedule.event_summaries import EVENT_HEADER_BUNDLE, build_event_header
 
 Submitter = aliased(Membership)
 
 # The fields of a ResultResponse. Requires a join to Submitter.
-RESULT_BUNDLE: Bundle[Any] = Bundle(
+RESULT_BUNDLE: DictBundle[Any] = DictBundle(
     "result",
     Result.id,
     Result.assignment_id,
@@ -29,7 +28,7 @@ RESULT_BUNDLE: Bundle[Any] = Bundle(
     Result.outcome,
     Result.state,
     Result.reject_reason,
-    Bundle("submitted_by", Submitter.id, Submitter.display_name),
+    DictBundle("submitted_by", Submitter.id, Submitter.display_name),
 )
 
 # A row of PLAYER_ROWS_QUERY: one player of one result.
@@ -41,8 +40,7 @@ PLAYER_ROWS_QUERY = (
         RESULT_BUNDLE,
         CourtAssignment.court_number,
         CourtSlot.side,
-        CourtSlot.member_id,
-        Membership.display_name.label("player_name"),
+        DictBundle("player", Membership.id, Membership.display_name),
     )
     .join_from(Result, Submitter, Result.submitted_by)
     .join(Result.assignment)
@@ -77,22 +75,18 @@ async def list_approved_matches(context: Context, series_id: int) -> list[MatchR
 
 def group_by_result(rows: Iterable[PlayerRow]) -> list[list[PlayerRow]]:
     """The `rows` of one result must be consecutive."""
-    return [list(players) for _, players in groupby(rows, lambda row: row.result.id)]
+    return [list(players) for _, players in groupby(rows, lambda row: row.result["id"])]
 
 
 def build_match(players: Sequence[PlayerRow]) -> MatchResponse:
-    return MatchResponse(
-        event=build_event_header(players[0].event),
-        court_number=players[0].court_number,
-        side_a=_list_side_members(players, CourtSide.A),
-        side_b=_list_side_members(players, CourtSide.B),
-        result=ResultResponse.model_validate(players[0].result),
-    )
+    return MatchResponse(**get_match_fields(players))
 
 
-def _list_side_members(players: Sequence[PlayerRow], side: CourtSide) -> list[MemberSummary]:
-    return [
-        MemberSummary(id=player.member_id, display_name=player.player_name)
-        for player in players
-        if player.side is side
-    ]
+def get_match_fields(players: Sequence[PlayerRow]) -> dict[str, Any]:
+    return {
+        "event": build_event_header(players[0].event),
+        "court_number": players[0].court_number,
+        "side_a": [row.player for row in players if row.side is CourtSide.A],
+        "side_b": [row.player for row in players if row.side is CourtSide.B],
+        "result": players[0].result,
+    }
