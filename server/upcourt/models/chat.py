@@ -10,6 +10,8 @@ from upcourt.models.base import Base, Entity
 from upcourt.models.groups import GroupEntity, Membership
 
 MAX_MESSAGE_LENGTH = 2000
+# For queries of a thread's latest messages. MySQL can otherwise choose to read the whole thread.
+SEQUENCE_INDEX_HINT = "FORCE INDEX (uq_message_thread_id_sequence)"
 
 
 class ThreadType(StrEnum):

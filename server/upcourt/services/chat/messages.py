@@ -6,7 +6,7 @@ from sqlalchemy import bindparam, insert, select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import joinedload
 
-from upcourt.models.chat import Message, Thread, ThreadType
+from upcourt.models.chat import SEQUENCE_INDEX_HINT, Message, Thread, ThreadType
 from upcourt.models.groups import Membership
 from upcourt.schemas.base import MemberSummary
 from upcourt.schemas.chat import MessagePage, MessageQuery, MessageResponse, SendMessageRequest
@@ -42,6 +42,7 @@ STORED_MESSAGE_QUERY = (
 HISTORY_QUERY = (
     select(Message.id, Message.sequence, Message.client_id, Message.text, Message.sent_at)
     .add_columns(Message.sender_id, Membership.display_name)
+    .with_hint(Message, SEQUENCE_INDEX_HINT)
     .join(Message.sender)
     .where(
         Message.thread_id == bindparam("thread_id"),

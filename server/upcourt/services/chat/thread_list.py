@@ -4,7 +4,7 @@ from sqlalchemy import and_, bindparam, select
 from sqlalchemy.orm import aliased, joinedload, load_only
 
 from upcourt.domain.names import normalize_name
-from upcourt.models.chat import Message, ThreadMember, ThreadType
+from upcourt.models.chat import SEQUENCE_INDEX_HINT, Message, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
 from upcourt.schemas.base import MemberSummary
 from upcourt.schemas.chat import ContactList, ThreadList, ThreadResponse
@@ -22,10 +22,10 @@ from upcourt.services.groups.members import is_active_member_of
 READ_STATES = select_read_states(Membership.id == bindparam("member_id")).subquery()
 OtherMember = aliased(Membership)
 
-# With any other index or order, MySQL sorts the whole thread.
+# Without `thread_id` in the order, MySQL sorts the whole thread.
 LAST_VISIBLE_SEQUENCE = (
     select(Message.sequence)
-    .with_hint(Message, "FORCE INDEX (uq_message_thread_id_sequence)")
+    .with_hint(Message, SEQUENCE_INDEX_HINT)
     .where(Message.thread_id == READ_STATES.c.thread_id, IS_MESSAGE_VISIBLE)
     .order_by(Message.thread_id.desc(), Message.sequence.desc())
     .limit(1)

@@ -20,7 +20,7 @@ from sqlalchemy import (
     union_all,
 )
 
-from upcourt.models.chat import Message, Thread, ThreadMember, ThreadType
+from upcourt.models.chat import SEQUENCE_INDEX_HINT, Message, Thread, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
 from upcourt.services.chat.visibility import IS_MESSAGE_VISIBLE, THREAD_MEMBER_JOIN
 from upcourt.services.context import Context
@@ -101,6 +101,7 @@ def _build_unread_counts_query(thread_count: int) -> Select[int, int]:
     """The bounds are parameters, because with joined columns MySQL reads each whole thread."""
     return (
         select(Message.thread_id, func.count())
+        .with_hint(Message, SEQUENCE_INDEX_HINT)
         .where(IS_MESSAGE_VISIBLE, or_(*map(_is_unread, range(thread_count))))
         .group_by(Message.thread_id)
     )

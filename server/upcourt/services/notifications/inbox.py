@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import delete, select, tuple_
+from sqlalchemy import bindparam, delete, select, tuple_
 from sqlalchemy.orm import aliased
 
 from upcourt.models.notifications import Notification
@@ -20,21 +20,24 @@ DELETE_BATCH_SIZE = 1000
 
 CursorRow = aliased(Notification)
 
+PAGE_IDS_QUERY = (
+    select(Notification.id)
+    .where(is_addressed_to(bindparam("user_id")))
+    .order_by(Notification.created_at.desc(), Notification.id.desc())
+    .limit(PAGE_SIZE + 1)
+)
+
 
 async def list_notifications(
     context: Context, user_id: int, cursor: int | None
 ) -> NotificationPage:
-    id_query = (
-        select(Notification.id)
-        .where(is_addressed_to(user_id))
-        .order_by(Notification.created_at.desc(), Notification.id.desc())
-    )
+    id_query = PAGE_IDS_QUERY
     if cursor is not None:
         id_query = id_query.join(CursorRow, CursorRow.id == cursor).where(
             tuple_(Notification.created_at, Notification.id)
             < tuple_(CursorRow.created_at, CursorRow.id)
         )
-    notification_ids = list(await context.db.scalars(id_query.limit(PAGE_SIZE + 1)))
+    notification_ids = list(await context.db.scalars(id_query, {"user_id": user_id}))
     page_ids = notification_ids[:PAGE_SIZE]
     details_by_row = await load_details(context, Notification, page_ids)
     return NotificationPage(
