@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 
-from sqlalchemy import and_, bindparam, exists, select
+from sqlalchemy import and_, bindparam, select
 
 from upcourt.models.chat import SocketPresence, Thread, ThreadMember
 from upcourt.models.groups import Membership
@@ -21,9 +21,15 @@ class Recipient:
     needs_push: bool
 
 
-IS_CONNECTED = exists().where(
-    SocketPresence.user_id == Membership.user_id,
-    SocketPresence.expires_at > bindparam("current_time"),
+# After a burst of connections, outdated statistics make MySQL scan the table once per member.
+IS_CONNECTED = (
+    select(SocketPresence.id)
+    .with_hint(SocketPresence, "FORCE INDEX (fk_socket_presence_user_id)")
+    .where(
+        SocketPresence.user_id == Membership.user_id,
+        SocketPresence.expires_at > bindparam("current_time"),
+    )
+    .exists()
 )
 
 RECIPIENTS_QUERY = (
