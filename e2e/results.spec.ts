@@ -50,7 +50,7 @@ test('a captain corrects an approved score', async ({ club, openApp }) => {
   await club.recordResult(court, '6-3');
   const page = await openApp(`${eventPath}/results`, club.captain);
 
-  await pressButton(page, 'Change score');
+  await pressButton(page, 'Edit score');
   await typeScore(page, '3-6');
   await pressButton(page, 'Correct and approve');
 

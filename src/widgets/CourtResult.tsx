@@ -41,9 +41,7 @@ export function CourtResult({ event, court }: CourtResultProps): ReactNode {
   }
 
   const scoreProps = { sides: getCourtSides(court), myMemberId: group.myMemberId };
-  const editLink = (
-    <TextLink label={action === 'correct' ? 'Change score' : 'Edit score'} onPress={openEntry} />
-  );
+  const editLink = <TextLink label="Edit score" onPress={openEntry} />;
 
   return (
     <View style={{ gap: spacing.sm }}>

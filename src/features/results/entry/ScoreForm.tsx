@@ -33,7 +33,7 @@ const actionTexts = {
   enter: { title: 'Enter score', ...submitTexts },
   replace: { title: 'Edit score', ...submitTexts },
   correct: {
-    title: 'Change score',
+    title: 'Edit score',
     button: 'Correct and approve',
     hint: 'The standings update straight away.',
   },
