@@ -1,14 +1,14 @@
 """Sending messages and reading a thread's history."""
 
 from datetime import timedelta
+from typing import Any
 
 from sqlalchemy import bindparam, insert, select
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import DictBundle, joinedload
 
 from upcourt.models.chat import SEQUENCE_INDEX_HINT, Message, Thread, ThreadType
 from upcourt.models.groups import Membership
-from upcourt.schemas.base import MemberSummary
 from upcourt.schemas.chat import MessagePage, MessageQuery, MessageResponse, SendMessageRequest
 from upcourt.schemas.frames import NewMessageFrame
 from upcourt.services.chat.blocks import hide_sender_from_blockers, require_reachable
@@ -39,9 +39,20 @@ STORED_MESSAGE_QUERY = (
     .options(joinedload(Message.sender))
 )
 
+# The fields of a MessageResponse. Requires a join to the sender.
+MESSAGE_BUNDLE: DictBundle[Any] = DictBundle(
+    "message",
+    Message.id,
+    Message.thread_id,
+    Message.sequence,
+    Message.client_id,
+    Message.text,
+    Message.sent_at,
+    DictBundle("sender", Membership.id, Membership.display_name),
+)
+
 HISTORY_QUERY = (
-    select(Message.id, Message.sequence, Message.client_id, Message.text, Message.sent_at)
-    .add_columns(Message.sender_id, Membership.display_name)
+    select(MESSAGE_BUNDLE)
     .with_hint(Message, SEQUENCE_INDEX_HINT)
     .join(Message.sender)
     .where(
@@ -95,7 +106,7 @@ async def list_messages(
     context: Context, thread: Thread, reader: Membership, query: MessageQuery
 ) -> MessagePage:
     end_sequence = thread.last_sequence + 1 if query.cursor is None else query.cursor
-    rows = await context.db.execute(
+    rows = await context.db.scalars(
         HISTORY_QUERY,
         {
             "thread_id": thread.id,
@@ -105,23 +116,10 @@ async def list_messages(
         },
     )
     newest_first = rows.all()
-    messages = [
-        MessageResponse(
-            id=message_id,
-            thread_id=thread.id,
-            sequence=sequence,
-            client_id=client_id,
-            text=text,
-            sent_at=sent_at,
-            sender=MemberSummary(id=sender_id, display_name=sender_name),
-        )
-        for message_id, sequence, client_id, text, sent_at, sender_id, sender_name in reversed(
-            newest_first[:PAGE_SIZE]
-        )
-    ]
+    messages = list(reversed(newest_first[:PAGE_SIZE]))
     return MessagePage(
         items=messages,
-        next_cursor=messages[0].sequence if len(newest_first) > PAGE_SIZE else None,
+        next_cursor=messages[0]["sequence"] if len(newest_first) > PAGE_SIZE else None,
         removed_ids=await _load_removed_ids(context, thread, query.after_sequence),
         last_sequence=thread.last_sequence,
     )

@@ -1,14 +1,15 @@
 """The Chat tab: a member's threads, and the members with whom they can start one."""
 
-from sqlalchemy import and_, bindparam, select
-from sqlalchemy.orm import aliased, joinedload, load_only
+from sqlalchemy import and_, bindparam, exists, select
+from sqlalchemy.orm import DictBundle, aliased
 
 from upcourt.domain.names import normalize_name
-from upcourt.models.chat import SEQUENCE_INDEX_HINT, Message, ThreadMember, ThreadType
+from upcourt.models.chat import SEQUENCE_INDEX_HINT, HiddenSender, Message, ThreadMember, ThreadType
 from upcourt.models.groups import Membership
 from upcourt.schemas.base import MemberSummary
 from upcourt.schemas.chat import ContactList, ThreadList, ThreadResponse
 from upcourt.services.chat.blocks import has_blocked, load_blocked_member_ids
+from upcourt.services.chat.messages import MESSAGE_BUNDLE
 from upcourt.services.chat.threads import get_or_create_thread
 from upcourt.services.chat.unread import (
     ReadState,
@@ -42,34 +43,30 @@ IS_OTHER_PARTICIPANT = and_(
     ThreadMember.member_id != bindparam("member_id"),
 )
 
+HAS_HIDDEN_SENDERS = exists().where(HiddenSender.blocker_id == bindparam("user_id"))
+
 THREADS_QUERY = (
-    select(OtherMember, Message, READ_STATES)
+    select(
+        DictBundle("other_member", OtherMember.id, OtherMember.display_name),
+        MESSAGE_BUNDLE,
+        HAS_HIDDEN_SENDERS,
+        READ_STATES,
+    )
     .outerjoin_from(READ_STATES, ThreadMember, IS_OTHER_PARTICIPANT)
     .outerjoin(OtherMember, OtherMember.id == ThreadMember.member_id)
     .outerjoin(Message, IS_LAST_MESSAGE)
+    .outerjoin(Message.sender)
     .order_by(READ_STATES.c.type == ThreadType.DIRECT, READ_STATES.c.thread_id)
-    .options(
-        load_only(OtherMember.display_name),
-        joinedload(Message.sender).load_only(Membership.display_name),
-    )
 )
 
 
 async def list_threads(context: Context, member: Membership) -> ThreadList:
     """Return the group thread, which the first call creates, and then the direct threads."""
     threads = await _load_threads(context, member)
-    if not any(thread.type is ThreadType.GROUP for thread in threads):
-        await get_or_create_thread(context, member.group_id)
-        threads = await _load_threads(context, member)
-    blocked_ids = await load_blocked_member_ids(context, member)
-    return ThreadList(
-        items=[
-            thread
-            for thread in threads
-            if thread.other_member is None or thread.other_member.id not in blocked_ids
-        ],
-        blocked_member_ids=blocked_ids,
-    )
+    if any(thread.type is ThreadType.GROUP for thread in threads.items):
+        return threads
+    await get_or_create_thread(context, member.group_id)
+    return await _load_threads(context, member)
 
 
 async def list_contacts(context: Context, member: Membership) -> ContactList:
@@ -88,21 +85,26 @@ async def list_contacts(context: Context, member: Membership) -> ContactList:
     )
 
 
-async def _load_threads(context: Context, member: Membership) -> list[ThreadResponse]:
-    rows = await context.db.execute(
+async def _load_threads(context: Context, member: Membership) -> ThreadList:
+    result = await context.db.execute(
         THREADS_QUERY, {"member_id": member.id, "user_id": member.user_id}
     )
-    previews = {ReadState(*state): (other, message) for other, message, *state in rows}
+    rows = result.all()
+    previews = {ReadState(*state): (other, message) for other, message, _, *state in rows}
+    has_blocks = any(has_hidden_senders for _, _, has_hidden_senders, *_ in rows)
+    blocked_ids = await load_blocked_member_ids(context, member) if has_blocks else []
     unread_counts = await count_unread_by_thread(context, member.user_id, list(previews))
-    return [
+    threads = [
         ThreadResponse(
             id=state.thread_id,
             type=state.thread_type,
-            other_member=other_member,
-            last_message=last_message,
+            other_member=other_member if other_member["id"] else None,
+            last_message=last_message if last_message["id"] else None,
             last_sequence=state.last_sequence,
             unread_count=unread_counts[state.thread_id],
             is_muted=state.is_muted,
         )
         for state, (other_member, last_message) in previews.items()
+        if other_member["id"] not in blocked_ids
     ]
+    return ThreadList(items=threads, blocked_member_ids=blocked_ids)
