@@ -5,7 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import bindparam, case, delete, select, update
+from sqlalchemy import bindparam, case, delete, func, update
 from sqlalchemy.dialects.mysql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -29,19 +29,16 @@ PREVIOUS_COUNT = case((IS_WINDOW_OPEN, RateLimitCounter.attempt_count), else_=0)
 NEW_EXPIRY = bindparam("new_expiry", type_=UtcDateTime)
 
 # A list keeps the order: MySQL assigns left to right, and IS_WINDOW_OPEN reads expires_at.
+# LAST_INSERT_ID(count) returns the count, and reports it as the statement's `lastrowid`.
 COUNTER_UPSERT = (
     insert(RateLimitCounter)
-    .values(attempt_count=bindparam("added_count"), expires_at=NEW_EXPIRY)
+    .values(attempt_count=func.last_insert_id(bindparam("added_count")), expires_at=NEW_EXPIRY)
     .on_duplicate_key_update(
         [
-            ("attempt_count", PREVIOUS_COUNT + bindparam("added_count")),
+            ("attempt_count", func.last_insert_id(PREVIOUS_COUNT + bindparam("added_count"))),
             ("expires_at", case((IS_WINDOW_OPEN, RateLimitCounter.expires_at), else_=NEW_EXPIRY)),
         ]
     )
-)
-
-ATTEMPT_COUNT_QUERY = select(RateLimitCounter.attempt_count).where(
-    RateLimitCounter.key_hash == bindparam("key_hash")
 )
 
 
@@ -90,7 +87,7 @@ async def _add_attempts(
 ) -> None:
     current_time = context.get_current_time()
     key_hash = _hash_key(context, limit, key)
-    await connection.execute(
+    result = await connection.execute(
         COUNTER_UPSERT,
         {
             "key_hash": key_hash,
@@ -99,8 +96,7 @@ async def _add_attempts(
             "new_expiry": current_time + limit.window,
         },
     )
-    totals = await connection.scalars(ATTEMPT_COUNT_QUERY, {"key_hash": key_hash})
-    if totals.one() > limit.max_attempts:
+    if result.lastrowid > limit.max_attempts:
         raise RateLimitError(limit.message)
 
 
