@@ -2,15 +2,15 @@
 
 from collections.abc import Sequence
 from functools import cache
+from itertools import pairwise
 
 from sqlalchemy import Executable, FromClause, bindparam, select
 from sqlalchemy.orm import joinedload
 from sqlalchemy.orm.attributes import set_committed_value
 
 from upcourt.errors import NotFoundError
-from upcourt.models.base import Entity
 from upcourt.models.events import Event
-from upcourt.models.groups import Group
+from upcourt.models.groups import Group, GroupEntity
 from upcourt.models.series import Series
 from upcourt.services.context import Context
 
@@ -40,8 +40,7 @@ async def lock_event(context: Context, event: Event) -> None:
 
 
 async def lock_series_and_event(context: Context, event: Event) -> None:
-    await lock_series(context, event.series)
-    await lock_event(context, event)
+    await lock_and_reload(context, event.series, event)
 
 
 async def lock_future_events(context: Context, group_id: int) -> Sequence[Event]:
@@ -56,17 +55,29 @@ async def lock_future_events(context: Context, group_id: int) -> Sequence[Event]
     return events.all()
 
 
-async def lock_and_reload(context: Context, entity: Entity) -> None:
-    """Lock the row of `entity` and reload its columns. Its loaded relationships are kept."""
+async def lock_and_reload(context: Context, *entities: GroupEntity) -> None:
+    """Lock the rows of `entities` in order and reload their columns. Relationships are kept.
+
+    The entities must be from one group and from different tables.
+    """
     await context.db.flush()
-    rows = await context.db.execute(_build_lock_query(entity.__table__), {"id": entity.id})
-    column_values = rows.mappings().first()
-    if column_values is None:
+    query = _build_lock_query(*(entity.__table__ for entity in entities))
+    ids = {f"row_id_{index}": entity.id for index, entity in enumerate(entities)}
+    row = (await context.db.execute(query, ids)).mappings().first()
+    if row is None:
         raise NotFoundError
-    for column_name, value in column_values.items():
-        set_committed_value(entity, column_name, value)
+    for entity in entities:
+        for column in entity.__table__.columns:
+            set_committed_value(entity, column.key, row[column])
 
 
 @cache
-def _build_lock_query(table: FromClause) -> Executable:
-    return select(table).where(table.c.id == bindparam("id")).with_for_update()
+def _build_lock_query(*tables: FromClause) -> Executable:
+    # STRAIGHT_JOIN makes MySQL read, and so lock, the tables in the listed order.
+    return (
+        select(*tables)
+        .prefix_with("STRAIGHT_JOIN")
+        .where(*(table.c.id == bindparam(f"row_id_{index}") for index, table in enumerate(tables)))
+        .where(*(left.c.group_id == right.c.group_id for left, right in pairwise(tables)))
+        .with_for_update()
+    )

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import and_, bindparam, func, select
+from sqlalchemy import Row, and_, bindparam, func, select
 from sqlalchemy.orm import joinedload
 
 from upcourt.domain.courts import Court
@@ -68,7 +68,7 @@ async def update_event_state(context: Context, event: Event) -> None:
     event.state = EventState.PLAYED if is_played else EventState.ASSIGNED
 
 
-def build_court(slots: Iterable[Slot]) -> Court:
+def build_court(slots: Iterable[Slot | Row[CourtSide, int]]) -> Court:
     sides: dict[CourtSide, list[int]] = {CourtSide.A: [], CourtSide.B: []}
     for slot in slots:
         sides[slot.side].append(slot.member_id)

@@ -14,7 +14,7 @@ from upcourt.schemas.results import ApproveResultsResponse, ResultResponse, Scor
 from upcourt.services.access import LOADER_OPTIONS
 from upcourt.services.context import Context
 from upcourt.services.courts.assignments import update_event_state
-from upcourt.services.locks import lock_and_reload, lock_event, lock_series, lock_series_and_event
+from upcourt.services.locks import lock_and_reload, lock_event, lock_series
 from upcourt.services.notifications.queue import notify_members
 from upcourt.services.results.standings_cache import rebuild_standings
 from upcourt.services.results.submission import (
@@ -89,8 +89,8 @@ async def correct_result(
 
 
 async def _lock_result(context: Context, result: Result) -> None:
-    await lock_series_and_event(context, result.assignment.event)
-    await lock_and_reload(context, result)
+    event = result.assignment.event
+    await lock_and_reload(context, event.series, event, result)
 
 
 async def _lock_results(context: Context, group_id: int, result_ids: set[int]) -> Sequence[Result]:

@@ -21,7 +21,9 @@ from upcourt.services.notifications.queue import notify_members
 from upcourt.services.schedule.event_checks import check_not_cancelled
 from upcourt.services.schedule.series_status import update_series_status
 
-COURT_SLOTS_QUERY = select(CourtSlot).where(CourtSlot.assignment_id == bindparam("assignment_id"))
+COURT_SLOTS_QUERY = select(CourtSlot.side, CourtSlot.member_id).where(
+    CourtSlot.assignment_id == bindparam("assignment_id")
+)
 
 COURT_RESULTS_QUERY = (
     select(Result)
@@ -90,9 +92,8 @@ def build_pending_result(
 
 
 async def load_court(context: Context, assignment_id: int) -> Court:
-    return build_court(
-        await context.db.scalars(COURT_SLOTS_QUERY, {"assignment_id": assignment_id})
-    )
+    slots = (await context.db.execute(COURT_SLOTS_QUERY, {"assignment_id": assignment_id})).all()
+    return build_court(slots)
 
 
 async def load_court_results(context: Context, assignment_id: int) -> list[Result]:
